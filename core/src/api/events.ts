@@ -1,0 +1,16 @@
+import { z } from "zod";
+
+export const ENTITIES = [
+  "organization",
+  "member",
+  "invitation",
+  "template",
+  "task",
+  "submission",
+  "report",
+] as const;
+export type Entity = (typeof ENTITIES)[number];
+
+/** What the live stream says: that something changed, never how. */
+export const liveEvent = z.object({ entity: z.enum(ENTITIES), id: z.string() });
+export type LiveEvent = z.infer<typeof liveEvent>;
