@@ -1,0 +1,67 @@
+import type { Member, Organization } from "@fieldwork/core/api/accounts";
+import { hasRole, type Role } from "@fieldwork/core/workflow/roles";
+import type { MiddlewareHandler } from "hono";
+import { createMiddleware } from "hono/factory";
+import { openOrg } from "../db/org";
+import type { MemberEnv } from "../http/env";
+import { Problem } from "../http/problem";
+import type { Parts } from "../parts";
+import { ACCESS_TOKEN } from "./tokens";
+
+export type Membership = { member: Member; organization: Organization };
+
+type MembershipRow = Member & Omit<Organization, "id">;
+
+export function accountInactive(): Problem {
+  return new Problem("account_inactive", "Account inactive");
+}
+
+/** Runs on every request, so that a change of roles or a deactivation holds at once. */
+export async function activeMembership(
+  parts: Parts,
+  orgId: string,
+  memberId: string,
+): Promise<Membership> {
+  const { rows } = await parts.pool.query<MembershipRow>({
+    name: "active-membership",
+    text: `
+      select m.id, m.org_id, m.auth_subject, m.email, m.display_name, m.roles, m.active,
+             o.name, o.time_zone, o.created_at
+      from members m join organizations o on o.id = m.org_id
+      where m.org_id = $1 and m.id = $2 and m.active`,
+    values: [orgId, memberId],
+  });
+  if (!rows[0]) throw accountInactive();
+
+  const { name, time_zone, created_at, ...member } = rows[0];
+  return { member, organization: { id: orgId, name, time_zone, created_at } };
+}
+
+export const requireMember = createMiddleware<MemberEnv>(async (c, next) => {
+  const token = c.req.header("authorization")?.match(/^Bearer +(\S+)$/i)?.[1];
+  const claims =
+    token && (await c.var.parts.tokens.verify(ACCESS_TOKEN, token));
+  if (!claims) throw new Problem("unauthorized", "Sign in first.");
+
+  const { member, organization } = await activeMembership(
+    c.var.parts,
+    claims.org_id,
+    claims.sub,
+  );
+  c.set("member", member);
+  c.set("org", openOrg(c.var.parts, organization));
+  await next();
+});
+
+/** Lets in a member who has any of these roles. */
+export function requireRole(...roles: Role[]): MiddlewareHandler<MemberEnv> {
+  return async (c, next) => {
+    if (!roles.some((role) => hasRole(c.var.member, role))) {
+      throw new Problem(
+        "forbidden",
+        `This needs the ${roles.join(" or ")} role.`,
+      );
+    }
+    await next();
+  };
+}

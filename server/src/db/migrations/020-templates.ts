@@ -1,0 +1,34 @@
+import { sql, type Kysely } from "kysely";
+
+export async function up(db: Kysely<unknown>): Promise<void> {
+  await sql`
+    create table templates (
+      id uuid primary key default gen_random_uuid(),
+      org_id uuid not null references organizations,
+      name text not null,
+      kind text not null,
+      state text not null default 'draft',
+      current_version integer not null default 0,
+      current_version_id uuid,
+      draft_fields jsonb not null,
+      -- Milliseconds, so that it compares equal after a trip through JSON.
+      updated_at timestamptz(3) not null default now(),
+      unique (org_id, id)
+    );
+
+    create table template_versions (
+      id uuid primary key default gen_random_uuid(),
+      org_id uuid not null,
+      template_id uuid not null,
+      version integer not null,
+      fields jsonb not null,
+      published_at timestamptz not null default now(),
+      unique (org_id, id),
+      unique (template_id, version),
+      foreign key (org_id, template_id) references templates (org_id, id)
+    );
+
+    alter table templates add foreign key (org_id, current_version_id)
+      references template_versions (org_id, id);
+  `.execute(db);
+}

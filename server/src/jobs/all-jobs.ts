@@ -1,0 +1,5 @@
+import { sweepSignInsJob } from "../accounts/sweep-job";
+import { mailJob } from "../mail/mail-job";
+import type { Job } from "./queue";
+
+export const ALL_JOBS: Job<never>[] = [mailJob, sweepSignInsJob];

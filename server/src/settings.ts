@@ -1,0 +1,53 @@
+import { z } from "zod";
+
+const required = z.string("is missing");
+
+const environment = z.object({
+  DATABASE_URL: required.pipe(
+    z.string().regex(/^postgres(ql)?:\/\//, "must be a postgres:// address"),
+  ),
+  PUBLIC_URL: required
+    .pipe(
+      z.url({ protocol: /^https?$/, error: "must be an http(s):// address" }),
+    )
+    .transform((url) => url.replace(/\/+$/, "")),
+  SECRET_KEY: required.min(32, "must have 32 characters or more"),
+  SMTP_URL: required.pipe(
+    z.url({ protocol: /^smtps?$/, error: "must be an smtp(s):// address" }),
+  ),
+  MAIL_FROM: required.includes("@", "must hold an e-mail address"),
+  HOST: z.string().default("127.0.0.1"),
+  PORT: wholeNumberUpTo(65_535).default(3000),
+  STORAGE_DIR: required,
+  TRUSTED_PROXIES: wholeNumberUpTo(10).default(0),
+  LOG_LEVEL: z
+    .enum(
+      ["info", "warn", "error", "silent"],
+      "must be info, warn, error or silent",
+    )
+    .default("info"),
+});
+export type Settings = z.infer<typeof environment>;
+
+function wholeNumberUpTo(max: number): z.ZodType<number> {
+  const message = `must be a whole number from 0 to ${max}`;
+  return z.coerce
+    .number(message)
+    .int(message)
+    .min(0, message)
+    .max(max, message);
+}
+
+/** Throws an error that names every missing or bad setting. */
+export function readSettings(
+  variables: Record<string, string | undefined>,
+): Settings {
+  const filled = Object.entries(variables).filter(([, value]) => value !== "");
+  const result = environment.safeParse(Object.fromEntries(filled));
+  if (result.success) return result.data;
+
+  const faults = result.error.issues.map(
+    (issue) => `${issue.path.join(".")} ${issue.message}.`,
+  );
+  throw new Error(faults.join(" "));
+}

@@ -1,0 +1,43 @@
+import { createTokens } from "./accounts/tokens";
+import { createApp } from "./app";
+import { connect } from "./db/connection";
+import { migrate } from "./db/migrate";
+import { listen } from "./http/listen";
+import { ALL_JOBS } from "./jobs/all-jobs";
+import { openJobs } from "./jobs/queue";
+import { startLive } from "./live/fan-out";
+import type { Parts, Surroundings } from "./parts";
+
+export type RunningServer = {
+  port: number;
+  parts: Parts;
+  /** Lets requests and jobs under way finish, then closes everything. */
+  stop: () => Promise<void>;
+};
+
+/** Migrates the database, then serves the API and runs the jobs. */
+export async function startServer(
+  surroundings: Surroundings,
+): Promise<RunningServer> {
+  const { settings, log } = surroundings;
+  const { pool, db } = await connect(settings.DATABASE_URL, log);
+  await migrate(db);
+
+  const tokens = await createTokens(settings.SECRET_KEY, surroundings.now);
+  const jobs = await openJobs(settings.DATABASE_URL, ALL_JOBS, log);
+  const live = await startLive(settings.DATABASE_URL, pool, log);
+  const parts: Parts = { ...surroundings, pool, db, tokens, jobs, live };
+
+  await jobs.work(parts);
+  const http = await listen(createApp(parts), settings.HOST, settings.PORT);
+
+  async function stop(): Promise<void> {
+    live.endSubscriptions();
+    await http.close();
+    await jobs.stop();
+    await live.stop();
+    await db.destroy();
+  }
+
+  return { port: http.port, parts, stop };
+}

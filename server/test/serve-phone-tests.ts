@@ -1,0 +1,29 @@
+// The phone's tests cannot import the server, so they fork this file. It
+// writes each mail to a file named for its recipient, in the folder it is given.
+import { appendFileSync } from "node:fs";
+import path from "node:path";
+import { startTestServer } from "./test-server";
+
+const mailFolder = process.argv[2];
+
+const server = await startTestServer({
+  onMail({ recipient, subject, text, attachments }) {
+    const mail = {
+      subject,
+      text,
+      attachments: attachments.map(({ filename }) => ({ filename })),
+    };
+    appendFileSync(
+      path.join(mailFolder, recipient),
+      `${JSON.stringify(mail)}\n`,
+    );
+  },
+});
+
+process.once("disconnect", async () => {
+  process.stderr.write(
+    server.logLines.filter((line) => line.includes("request failed")).join(""),
+  );
+  await server.stop();
+});
+process.send({ url: server.url });
