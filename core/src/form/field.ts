@@ -96,3 +96,20 @@ export const fieldDef = z.object({
     .optional(),
 });
 export type FieldDef = z.infer<typeof fieldDef>;
+
+/** Whether someone answers this field, as opposed to reading it. */
+export function isQuestion({ type }: FieldDef): boolean {
+  return type !== "section" && type !== "note" && type !== "calculated";
+}
+
+export function hasOptions({ type }: FieldDef): boolean {
+  return type === "choice" || type === "multichoice";
+}
+
+export function isRepeat({ type, repeat }: FieldDef): boolean {
+  return type === "section" && repeat !== undefined;
+}
+
+export function isMediaKind(type: FieldType): type is MediaKind {
+  return type === "photo" || type === "video" || type === "audio";
+}

@@ -1,0 +1,75 @@
+import { daysOf, formatDays } from "../formula/calendar";
+import { decimalText } from "../formula/value";
+import {
+  isGps,
+  isSignature,
+  itemsOf,
+  type Answer,
+  type GpsAnswer,
+} from "./answer";
+import { hasOptions, isMediaKind, type FieldDef } from "./field";
+import { optionOf } from "./options";
+
+const MEDIA_NOUNS = { photo: "photo", video: "video", audio: "recording" };
+
+/** Six decimals of a degree are about 10 cm. */
+const COORDINATE_DECIMALS = 6;
+
+function degrees(value: number): string {
+  return decimalText(Number(value.toFixed(COORDINATE_DECIMALS)));
+}
+
+function positionText({
+  lat,
+  lng,
+  accuracy_m,
+  address = "",
+}: GpsAnswer): string {
+  if (lat === undefined || lng === undefined) return address;
+  const accuracy =
+    accuracy_m === undefined ? "" : ` ±${Math.round(accuracy_m)} m`;
+  const coordinates = `${degrees(lat)}, ${degrees(lng)}${accuracy}`;
+  return address ? `${address} (${coordinates})` : coordinates;
+}
+
+/** An answer as people read it: "Yes", "Fail", "1 Mar 2027", "2 photos". Empty if there is none. */
+export function answerText(
+  field: FieldDef,
+  answer: Answer | undefined,
+): string {
+  if (answer === undefined) return "";
+  if (hasOptions(field)) {
+    return itemsOf(answer)
+      .map((value) => optionOf(field, value)?.label ?? value)
+      .join(", ");
+  }
+  if (typeof answer === "boolean") return answer ? "Yes" : "No";
+  if (typeof answer === "number") return decimalText(answer);
+  if (typeof answer === "string") {
+    return field.type === "date"
+      ? formatDays(daysOf(answer), "%e %b %Y")
+      : answer;
+  }
+  if (isGps(answer)) return positionText(answer);
+  if (isSignature(answer)) return "Signed";
+
+  const count = answer.length;
+  if (isMediaKind(field.type))
+    return `${count} ${MEDIA_NOUNS[field.type]}${count === 1 ? "" : "s"}`;
+  return entriesText(count);
+}
+
+export function entriesText(count: number): string {
+  return count === 1 ? "1 entry" : `${count} entries`;
+}
+
+/** One field's answers from several entries of a repeat, as one text. */
+export function answersText(
+  field: FieldDef,
+  answers: (Answer | undefined)[],
+): string {
+  return answers
+    .map((answer) => answerText(field, answer))
+    .filter(Boolean)
+    .join(", ");
+}

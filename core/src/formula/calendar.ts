@@ -1,0 +1,70 @@
+// Formulas count time in days since 1970-01-01 on the wall clock: an offset is
+// ignored, so that no result depends on the time zone of whoever computes it.
+
+const DAY_SECONDS = 86_400;
+const DAY_MILLISECONDS = DAY_SECONDS * 1000;
+
+const DATE = /^\d{4}-\d\d-\d\d$/;
+const TIME =
+  /^([01]\d|2[0-3]):([0-5]\d)(?::([0-5]\d(?:\.\d+)?))?(?:Z|[+-]\d\d(?::?\d\d)?)?$/;
+
+const MONTHS = "Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec".split(" ");
+const WEEKDAYS = "Sun Mon Tue Wed Thu Fri Sat".split(" ");
+
+function daysOfDate(text: string): number {
+  if (!DATE.test(text)) return NaN;
+  const date = new Date(`${text}T00:00:00Z`);
+  // JavaScript rolls 30 February over into March.
+  const exists = date.getUTCDate() === Number(text.slice(8));
+  return exists ? date.getTime() / DAY_MILLISECONDS : NaN;
+}
+
+function daysOfTime(text: string): number {
+  const match = TIME.exec(text);
+  if (!match) return NaN;
+  const [, hours, minutes, seconds = "0"] = match;
+  return (
+    (Number(hours) * 3600 + Number(minutes) * 60 + Number(seconds)) /
+    DAY_SECONDS
+  );
+}
+
+export function isCalendarDate(text: string): boolean {
+  return !Number.isNaN(daysOfDate(text)) && !text.startsWith("0000");
+}
+
+/** A date, an instant or a time of day, in days. NaN for any other text. */
+export function daysOf(text: string): number {
+  if (text[2] === ":") return daysOfTime(text);
+  if (text[10] !== "T") return daysOfDate(text);
+  return daysOfDate(text.slice(0, 10)) + daysOfTime(text.slice(11));
+}
+
+/** Writes a moment with ODK's codes, such as `%Y-%m-%d`. Empty if it is none. */
+export function formatDays(days: number, format: string): string {
+  const moment = new Date(Math.round(days * DAY_MILLISECONDS));
+  const year = moment.getUTCFullYear();
+  if (!(year >= 1 && year <= 9999)) return "";
+
+  const iso = moment.toISOString();
+  const parts: Record<string, string | undefined> = {
+    "%Y": iso.slice(0, 4),
+    "%y": iso.slice(2, 4),
+    "%m": iso.slice(5, 7),
+    "%n": String(moment.getUTCMonth() + 1),
+    "%b": MONTHS[moment.getUTCMonth()],
+    "%d": iso.slice(8, 10),
+    "%e": String(moment.getUTCDate()),
+    "%a": WEEKDAYS[moment.getUTCDay()],
+    "%H": iso.slice(11, 13),
+    "%h": String(moment.getUTCHours()),
+    "%M": iso.slice(14, 16),
+    "%S": iso.slice(17, 19),
+    "%3": iso.slice(20, 23),
+  };
+  return format.replace(/%./g, (code) => parts[code] ?? code);
+}
+
+export function dateOfDays(days: number): string {
+  return formatDays(days, "%Y-%m-%d");
+}
