@@ -35,12 +35,10 @@ function repeatStateOf({ field, entries, shownEntries }: Cell): RepeatState {
   const { min, max } = entryLimits(field.def);
   const isByHand = !field.formulas.count;
   return {
-    entries: entries
-      .slice(0, shownEntries)
-      .map(({ id, cells }) => ({
-        id,
-        paths: [...cells.values()].map(pathOfCell),
-      })),
+    entries: entries.slice(0, shownEntries).map(({ id, cells }) => ({
+      id,
+      paths: [...cells.values()].map(pathOfCell),
+    })),
     canAdd: isByHand && entries.length < max,
     canRemove: isByHand && entries.length > min,
   };

@@ -41,12 +41,10 @@ function findNodes(sheet: Sheet, from: Entry, key: string): FormNode[] {
   spend(sheet.budget, cells.length);
   const section = cells[0];
   if (section && isRepeat(field.def)) {
-    return section.entries
-      .slice(0, section.shownEntries)
-      .map((entry) => ({
-        value: entry.index + 1,
-        group: groupOf(sheet, entry),
-      }));
+    return section.entries.slice(0, section.shownEntries).map((entry) => ({
+      value: entry.index + 1,
+      group: groupOf(sheet, entry),
+    }));
   }
   return cells
     .filter((cell) => cell.visible)
