@@ -27,6 +27,7 @@ import { optionOf } from "./options";
 export const WHOLE_FORM = "[form]";
 
 const MAX_SCORE_POINTS = 1_000_000;
+const MAX_FORM_PATTERN_INSTRUCTIONS = 200_000;
 
 const FORMULA_NAMES: Record<FormulaUse, string> = {
   show_if: "The condition",
@@ -162,6 +163,24 @@ function sizeProblem(fields: FieldDef[]): string | undefined {
     : undefined;
 }
 
+/** Stops at the field that passes the limit, since compiling the rest could take minutes. */
+function fieldPastPatternLimit(form: Form): FieldDef | undefined {
+  const seen = new Set<string>();
+  let instructions = 0;
+  for (const { def, formulas } of form.fields) {
+    const inFormulas = Object.values(formulas).flatMap(({ patterns }) =>
+      patterns.map(({ source }) => source),
+    );
+    for (const source of [def.regex, ...inFormulas]) {
+      if (!source || seen.has(source)) continue;
+      seen.add(source);
+      instructions += patternOf(source).size;
+      if (instructions > MAX_FORM_PATTERN_INSTRUCTIONS) return def;
+    }
+  }
+  return undefined;
+}
+
 /**
  * Why a form cannot be published: one message for each field at fault, by key,
  * or under `WHOLE_FORM`. Empty if it can. `earlier` holds the fields of all its
@@ -175,6 +194,12 @@ export function publishProblems(
   if (tooLarge) return { [WHOLE_FORM]: tooLarge };
 
   const form = compileForm(fields);
+  const pastLimit = fieldPastPatternLimit(form);
+  if (pastLimit)
+    return {
+      [pastLimit.key]: "The form's patterns are too large. Make them simpler.",
+    };
+
   const earlierTypes = new Map(earlier.map(({ key, type }) => [key, type]));
   const seen = new Set<string>();
   const problems = new Map<string, string>();

@@ -58,12 +58,15 @@ Start
   / name:Name _ "(" _ args:Arguments ")" { return { kind: "call", name, args, at: offset() }; }
   / name:Name { return { kind: "name", name, at: offset() }; }
   // Keys are unique in a form, so the last name of /data/group/key says it all.
-  / names:("/" @Name)+ { return { kind: "reference", key: names.pop(), at: offset() }; }
+  / names:(Slash @Name)+ { return { kind: "reference", key: names.pop(), at: offset() }; }
 
 Step
   = "[" test:Nested "]" _ { return { kind: "filter", test }; }
   / "/.." _ { return { kind: "parent" }; }
-  / "/" name:Name _ { return { kind: "name", name, at: offset() + 1 }; }
+  / Slash name:Name _ { return { kind: "name", name, at: offset() + 1 }; }
+
+// Looking ahead puts the error of `${a} / 2` on the slash, not after it.
+Slash = &("/" Letter) "/"
 
 Arguments
   = &")" { return []; }

@@ -1,6 +1,5 @@
 import { arityOf } from "./functions/catalogue";
 import type { Arity } from "./functions/definition";
-import { patternOf } from "./pattern";
 import {
   keyNamedBy,
   type Call,
@@ -32,6 +31,8 @@ export type Formula = {
   optionLists: Mention[];
   /** The names of the functions that it calls. */
   calls: string[];
+  /** The patterns written in it. They are compiled only when needed. */
+  patterns: { source: string; at: number }[];
 };
 
 type Inspection = {
@@ -55,6 +56,7 @@ export function inspect(expression: Expression, use: FormulaUse): Inspection {
     reads: [],
     optionLists: [],
     calls: [],
+    patterns: [],
   };
   const inspection: Inspection = { use, formula, problems: [] };
   visit(expression, use === "choice_filter" ? "option" : "field", inspection);
@@ -123,6 +125,9 @@ function visitCall(call: Call, focus: Focus, into: Inspection): void {
   into.formula.calls.push(name);
   const message = callProblem(call, into.use);
   if (message) into.problems.push({ at, message });
+  if (name === "regex" && args[1]?.kind === "literal") {
+    into.formula.patterns.push({ source: String(args[1].value), at });
+  }
 
   args.forEach((arg, index) => {
     if (name === "jr:choice-name" && index === 1) {
@@ -149,10 +154,6 @@ function callProblem(
   const isStored = use === "formula" || use === "default";
   if (!isStored && (DRAWS.includes(name) || name === "once")) {
     return `Put ${name}() in a calculated field, and refer to that field here.`;
-  }
-  if (name === "regex" && args[1]?.kind === "literal") {
-    const pattern = patternOf(String(args[1].value));
-    if (!pattern.ok) return pattern.message;
   }
   return undefined;
 }

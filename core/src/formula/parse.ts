@@ -6,6 +6,7 @@ import {
   type FormulaUse,
 } from "./inspect";
 import { parse, SyntaxError as ParserError } from "./parser.generated";
+import { patternOf } from "./pattern";
 
 export type ParsedFormula =
   { ok: true; formula: Formula } | { ok: false; problem: FormulaProblem };
@@ -41,7 +42,7 @@ function syntaxProblem(text: string, error: ParserError): FormulaProblem {
   };
 }
 
-/** Reads a formula and checks all that can be checked without its form. */
+/** Reads a formula, and checks its syntax and its functions. */
 export function parseFormula(text: string, use: FormulaUse): ParsedFormula {
   if (text.length > MAX_LABEL_CHARACTERS) {
     const message = `Use at most ${MAX_LABEL_CHARACTERS} characters.`;
@@ -70,7 +71,11 @@ export function formulaProblem(
 ): FormulaProblem | undefined {
   const parsed = parseFormula(text, use);
   if (!parsed.ok) return parsed.problem;
-  const { reads, optionLists } = parsed.formula;
+  const { reads, optionLists, patterns } = parsed.formula;
+  for (const { source, at } of patterns) {
+    const pattern = patternOf(source);
+    if (!pattern.ok) return { at, message: pattern.message };
+  }
   const unknown = [...reads, ...optionLists].find(({ key }) => !hasKey(key));
   return (
     unknown && {

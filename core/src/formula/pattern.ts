@@ -6,21 +6,21 @@ const MAX_PROGRAM_INSTRUCTIONS = 2_500;
 
 const MAX_CACHED_PATTERNS = 200;
 
+/** `size` counts the instructions that were compiled, even if they were too many. */
 export type Pattern =
   | { ok: true; size: number; matches: (text: string) => boolean }
-  | { ok: false; message: string };
+  | { ok: false; size: number; message: string };
 
-const TOO_LARGE: Pattern = {
-  ok: false,
-  message: "This pattern is too large. Make it simpler.",
-};
+const TOO_LARGE = "This pattern is too large. Make it simpler.";
 
 function compile(source: string): Pattern {
-  if (source.length > MAX_PATTERN_CHARACTERS) return TOO_LARGE;
+  if (source.length > MAX_PATTERN_CHARACTERS)
+    return { ok: false, size: 0, message: TOO_LARGE };
   try {
     const program = RE2JS.compile(source);
     const size = program.programSize();
-    if (size > MAX_PROGRAM_INSTRUCTIONS) return TOO_LARGE;
+    if (size > MAX_PROGRAM_INSTRUCTIONS)
+      return { ok: false, size, message: TOO_LARGE };
     return {
       ok: true,
       size,
@@ -29,7 +29,11 @@ function compile(source: string): Pattern {
   } catch (error) {
     if (!(error instanceof RE2JSException)) throw error;
     const cause = error.message.replace("error parsing regexp: ", "");
-    return { ok: false, message: `This pattern cannot be used: ${cause}.` };
+    return {
+      ok: false,
+      size: 0,
+      message: `This pattern cannot be used: ${cause}.`,
+    };
   }
 }
 

@@ -99,10 +99,10 @@ export function openSession(
   const editListeners = new Set<Listener>();
   let announced = view.summary();
 
-  function update(edited: Cell[], vacated: Path[] = []): void {
+  function update(edited: Cell[]): void {
     const pages = view.pages();
     sheet.budget = newBudget();
-    const changed = view.refresh(propagate(sheet, edited), vacated);
+    const changed = view.refresh(propagate(sheet, edited));
 
     for (const path of changed) notify(fieldListeners.get(path));
     if (view.pages() !== pages) notify(pageListeners);
@@ -136,12 +136,14 @@ export function openSession(
     const removed = section?.entries[index];
     if (!section || !removed || !repeatAt(key)?.canRemove) return;
 
-    const vacated = cellsIn(section.entries.slice(-1)).map(pathOfCell);
     view.forget(removed.cells.values());
     section.entries.splice(index, 1);
     const moved = section.entries.slice(index);
     for (const entry of moved) entry.index -= 1;
-    update([section, ...cellsIn(moved)], vacated);
+    // Just past the end, its cells settle as hidden. That updates all that read
+    // them, and the fields still on screen at the paths that are now vacant.
+    removed.index = section.entries.length;
+    update([section, ...cellsIn([...moved, removed])]);
     notify(editListeners);
   }
 

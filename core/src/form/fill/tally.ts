@@ -101,7 +101,7 @@ function readingOrder(a: Cell, b: Cell): number {
 }
 
 export function createTally(form: Form): Tally {
-  const shares = new Map<Cell, Share>();
+  const shares = new WeakMap<Cell, Share>();
   const overall = noTotals();
   const byPage = form.pages.map(noTotals);
   const changedPages = new Map<number, Totals>();

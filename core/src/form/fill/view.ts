@@ -22,7 +22,7 @@ export type View = {
   /** Takes the cells of an entry that is about to be removed out of the summary. */
   forget: (cells: Iterable<Cell>) => void;
   /** Catches up with the sheet, and returns the paths whose state changed. */
-  refresh: (touched: Set<Cell>, vacated: Path[]) => Path[];
+  refresh: (touched: Set<Cell>) => Path[];
 };
 
 export function createView(sheet: Sheet): View {
@@ -87,10 +87,10 @@ export function createView(sheet: Sheet): View {
     forget(cells) {
       for (const cell of cells) tally.forget(cell);
     },
-    refresh(touched, vacated) {
+    refresh(touched) {
       for (const cell of touched) tally.record(cell, judge(sheet, cell));
       refreshPages(touched);
-      return [...touched].map(pathOfCell).concat(vacated).filter(refreshField);
+      return [...touched].map(pathOfCell).filter(refreshField);
     },
   };
 }

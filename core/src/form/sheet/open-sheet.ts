@@ -102,7 +102,7 @@ export function openSheet(
   }
   for (const [path, remark] of Object.entries(saved.remarks)) {
     const cell = cellAt(sheet, path);
-    if (cell) cell.remark = remark;
+    if (cell && cell.field.def.type !== "section") cell.remark = remark;
     else strays.push(path);
   }
   return { sheet, strays };

@@ -1,6 +1,7 @@
 import { answerFunctions } from "./answers";
 import { dateFunctions } from "./dates";
 import type { Arity } from "./definition";
+import { distance } from "./distance";
 import { numberFunctions } from "./numbers";
 import { textFunctions } from "./text";
 
@@ -10,6 +11,7 @@ export const FUNCTIONS = new Map(
     ...dateFunctions,
     ...numberFunctions,
     ...textFunctions,
+    distance,
   }),
 );
 

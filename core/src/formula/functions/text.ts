@@ -64,9 +64,9 @@ function translate(text: string, from: string, to: string): string {
 
 function regex({ budget }: Scope, value: Value, source: Value): boolean {
   const pattern = patternOf(toText(source));
-  if (!pattern.ok) throw new FormulaLimit(pattern.message);
   const text = toText(value);
   spend(budget, sizeOf(text) * pattern.size);
+  if (!pattern.ok) throw new FormulaLimit(pattern.message);
   return pattern.matches(text);
 }
 
