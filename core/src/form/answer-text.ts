@@ -1,5 +1,6 @@
 import { daysOf, formatDays } from "../formula/calendar";
 import { decimalText } from "../formula/value";
+import { MAX_LABEL_CHARACTERS } from "../limits";
 import {
   isGps,
   isSignature,
@@ -63,13 +64,18 @@ export function entriesText(count: number): string {
   return count === 1 ? "1 entry" : `${count} entries`;
 }
 
-/** One field's answers from several entries of a repeat, as one text. */
+/** One field's answers from several entries of a repeat, as one text for a label. */
 export function answersText(
   field: FieldDef,
   answers: (Answer | undefined)[],
 ): string {
-  return answers
-    .map((answer) => answerText(field, answer))
-    .filter(Boolean)
-    .join(", ");
+  const texts: string[] = [];
+  let characters = 0;
+  for (const answer of answers) {
+    if (characters > MAX_LABEL_CHARACTERS) return `${texts.join(", ")}…`;
+    const text = answerText(field, answer);
+    if (text) texts.push(text);
+    characters += text.length;
+  }
+  return texts.join(", ");
 }

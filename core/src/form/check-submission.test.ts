@@ -98,6 +98,19 @@ test("a pattern that would backtrack for ever refuses 5,000 a's", () => {
   });
 });
 
+test("too much text for a large pattern is refused where the limit is passed", () => {
+  const form = [
+    field("section", "r", { repeat: {} }),
+    field("text", "q", { regex: "a*|b{1000}c{1000}" }),
+  ];
+
+  expect(
+    errorsOf(form, { r: Array(10).fill({ q: "a".repeat(10_000) }) }),
+  ).toEqual({
+    "r[9].q": "There is too much text to check against this form's patterns.",
+  });
+});
+
 test("keys that the form lacks are refused, whatever they are called", () => {
   const values = JSON.parse(
     '{"__proto__": {"q": 1}, "constructor": 1, "other": 1}',

@@ -4,7 +4,7 @@ import { RE2JS, RE2JSException } from "re2js";
 const MAX_PATTERN_CHARACTERS = 1_000;
 const MAX_PROGRAM_INSTRUCTIONS = 2_500;
 
-const MAX_CACHED_PATTERNS = 200;
+const MAX_CACHED_PATTERNS = 1_000;
 
 /** `size` counts the instructions that were compiled, even if they were too many. */
 export type Pattern =

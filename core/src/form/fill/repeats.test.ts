@@ -93,3 +93,11 @@ test("lowering a count hides the last entries without losing them", () => {
   });
   expect(session.draft().values.kits).toEqual([{ weight: 1 }, { weight: 2 }]);
 });
+
+test("a label that lists a repeat's answers is cut short when they are very long", () => {
+  const session = open([field("note", "all", { label: "${why}" }), ...kits()], {
+    kits: Array(100).fill({ weight: 9, why: "x".repeat(6000) }),
+  });
+
+  expect(session.field("all").label).toMatch(/^x{6000}, x{6000}…$/);
+});

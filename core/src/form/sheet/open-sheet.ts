@@ -1,5 +1,6 @@
 import type { FormContext } from "../../formula/context";
 import { DRAWS } from "../../formula/inspect";
+import { patternOf } from "../../formula/pattern";
 import { newBudget } from "../../formula/scope";
 import { isBlank, isRecord } from "../answer";
 import { answerError } from "../answer-schema";
@@ -34,7 +35,28 @@ type Saved = {
   remarks: Remarks;
 };
 
-type Loading = { form: Form; kind: Saved["kind"]; strays: Path[] };
+type Loading = {
+  form: Form;
+  kind: Saved["kind"];
+  strays: Path[];
+  matchingSteps: number;
+};
+
+/** Matching is linear, but megabytes of text against a large pattern would still take a minute. */
+const MAX_MATCHING_STEPS = 200_000_000;
+
+function loadText(loading: Loading, cell: Cell, text: unknown): void {
+  const { regex } = cell.field.def;
+  if (regex && typeof text === "string" && loading.kind === "submission") {
+    loading.matchingSteps += text.length * patternOf(regex).size;
+    if (loading.matchingSteps > MAX_MATCHING_STEPS) {
+      cell.givenError =
+        "There is too much text to check against this form's patterns.";
+      return;
+    }
+  }
+  give(cell, text);
+}
 
 function loadEntries(loading: Loading, section: Cell, list: unknown): void {
   if (isBlank(list)) return;
@@ -76,6 +98,7 @@ function loadValues(
     if (!cell) loading.strays.push(pathOf(key, placeOf(entry)));
     else if (isRepeat(field.def)) loadEntries(loading, cell, value);
     else if (field.def.type === "calculated") loadResult(loading, cell, value);
+    else if (field.def.type === "text") loadText(loading, cell, value);
     else give(cell, isMediaKind(field.def.type) ? lowerCased(value) : value);
   }
 }
@@ -96,7 +119,11 @@ export function openSheet(
   };
   const strays: Path[] = [];
 
-  loadValues({ form, kind: saved.kind, strays }, root, saved.values);
+  loadValues(
+    { form, kind: saved.kind, strays, matchingSteps: 0 },
+    root,
+    saved.values,
+  );
   for (const field of form.order) {
     for (const cell of cellsOf(sheet, field)) settle(sheet, cell);
   }
