@@ -1,0 +1,56 @@
+import type { ReactNode } from "react";
+import { Pressable } from "react-native";
+import { Icon, type IconName } from "./icon";
+import { Text } from "./text";
+import { themedStyles } from "./theme";
+import { border, radius, size, space } from "./tokens";
+
+type Props = {
+  label: string;
+  value: string | undefined;
+  placeholder: string;
+  icon: IconName;
+  onPress: () => void;
+};
+
+/** Looks like a text box, and opens a picker. */
+export function Opener({
+  label,
+  value,
+  placeholder,
+  icon,
+  onPress,
+}: Props): ReactNode {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-valuetext={value ?? placeholder}
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.box, pressed && styles.pressed]}
+    >
+      <Text muted={value === undefined} style={styles.value}>
+        {value ?? placeholder}
+      </Text>
+      <Icon name={icon} />
+    </Pressable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  box: {
+    minHeight: size.target,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.s,
+    paddingHorizontal: space.m,
+    paddingVertical: space.s,
+    backgroundColor: colors.surface,
+    borderColor: colors.outline,
+    borderWidth: border.thin,
+    borderRadius: radius.plate,
+  },
+  pressed: { backgroundColor: colors.pressed },
+  value: { flex: 1 },
+}));
