@@ -8,6 +8,16 @@ export default defineConfig({
     projects: [
       { extends: true, test: { name: "core", dir: "core" } },
       { extends: true, test: { name: "server", dir: "server" } },
+      {
+        extends: true,
+        test: {
+          name: "phone",
+          dir: "mobile",
+          include: ["{src,test}/**/*.test.ts"],
+          globalSetup: "mobile/test/vitest-start.ts",
+          setupFiles: "mobile/test/vitest-setup.ts",
+        },
+      },
     ],
   },
 });

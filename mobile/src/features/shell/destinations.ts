@@ -1,0 +1,95 @@
+import { hasRole, type Role } from "@fieldwork/core/workflow/roles";
+import type { IconName } from "../../ui/icon";
+
+/** Five fit a phone's width, and More is the fifth. */
+const MAX_TABS = 4;
+
+export type Destination = {
+  path: string;
+  label: string;
+  detail?: string;
+  icon: IconName;
+  /** Without one, it is for every member. */
+  role?: Role;
+};
+
+/** Routes under `app/(tabs)`, in the order in which they claim a place in the bar. */
+export const TAB_CANDIDATES: Destination[] = [
+  { path: "/", label: "Home", icon: "home-variant" },
+  {
+    path: "/submissions",
+    label: "Submissions",
+    icon: "inbox-arrow-down",
+    role: "supervisor",
+  },
+  {
+    path: "/tasks",
+    label: "Tasks",
+    icon: "clipboard-account",
+    role: "supervisor",
+  },
+  {
+    path: "/templates",
+    label: "Templates",
+    icon: "file-document-edit",
+    role: "designer",
+  },
+  {
+    path: "/analytics",
+    label: "Analytics",
+    detail: "Charts and a map of the answers",
+    icon: "chart-bar",
+    role: "supervisor",
+  },
+  {
+    path: "/sent",
+    label: "Sent",
+    detail: "What you have submitted",
+    icon: "send-check",
+    role: "operator",
+  },
+  {
+    path: "/team",
+    label: "Team",
+    detail: "Members, roles and invitations",
+    icon: "account-group",
+    role: "admin",
+  },
+];
+
+const ALWAYS_UNDER_MORE: Destination[] = [
+  {
+    path: "/reports",
+    label: "Reports",
+    detail: "Files to share or e-mail",
+    icon: "file-chart",
+    role: "supervisor",
+  },
+  {
+    path: "/outbox",
+    label: "Outbox",
+    detail: "What is waiting to be sent",
+    icon: "tray-arrow-up",
+  },
+  {
+    path: "/settings",
+    label: "Settings",
+    detail: "Uploads, storage and your account",
+    icon: "cog",
+  },
+];
+
+export const MORE: Destination = { path: "/more", label: "More", icon: "menu" };
+
+export function destinationsOf(member: { roles: Role[] }): {
+  tabs: Destination[];
+  more: Destination[];
+} {
+  const isOpen = ({ role }: Destination): boolean =>
+    !role || hasRole(member, role);
+  const candidates = TAB_CANDIDATES.filter(isOpen);
+  return {
+    tabs: [...candidates.slice(0, MAX_TABS), MORE],
+    more: [...candidates.slice(MAX_TABS), ...ALWAYS_UNDER_MORE.filter(isOpen)],
+  };
+}

@@ -1,0 +1,53 @@
+import type { Newcomer } from "@fieldwork/core/api/accounts";
+import { useEffect, useState, type ReactNode } from "react";
+import { BackHandler } from "react-native";
+import { Placement } from "../../ui/screen";
+import { CodeStep } from "./code-step";
+import { EmailStep } from "./email-step";
+import { NewcomerStep } from "./newcomer-step";
+
+const STANDS_ALONE = { hasBack: false, aboveTabBar: false };
+
+type Step =
+  | { name: "email" }
+  | { name: "code" }
+  | { name: "newcomer"; newcomer: Newcomer };
+
+/** `reason` says why the last member was signed out, if it was not their choice. */
+export function SignInFlow({ reason }: { reason?: string }): ReactNode {
+  const [email, setEmail] = useState("");
+  const [step, setStep] = useState<Step>({ name: "email" });
+  const startOver = (): void => setStep({ name: "email" });
+
+  useEffect(() => {
+    if (step.name === "email") return;
+    const back = BackHandler.addEventListener("hardwareBackPress", () => {
+      setStep({ name: "email" });
+      return true;
+    });
+    return () => back.remove();
+  }, [step.name]);
+
+  return (
+    <Placement value={STANDS_ALONE}>
+      {step.name === "email" && (
+        <EmailStep
+          email={email}
+          reason={reason}
+          onChange={setEmail}
+          onSent={() => setStep({ name: "code" })}
+        />
+      )}
+      {step.name === "code" && (
+        <CodeStep
+          email={email}
+          onNewcomer={(newcomer) => setStep({ name: "newcomer", newcomer })}
+          onStartOver={startOver}
+        />
+      )}
+      {step.name === "newcomer" && (
+        <NewcomerStep newcomer={step.newcomer} onStartOver={startOver} />
+      )}
+    </Placement>
+  );
+}

@@ -1,0 +1,79 @@
+import { randomUUID } from "node:crypto";
+import { useEffect, useEffectEvent } from "react";
+
+export function testSystem(locale) {
+  const listeners = new Set();
+  let foreground = true;
+  let wallAheadMs = 0;
+  let passedMs = 0;
+
+  const control = {
+    /** Time really passes: both clocks move. */
+    pass(ms) {
+      passedMs += ms;
+    },
+    /** Only the wall clock moves. */
+    setClock(instant) {
+      wallAheadMs = new Date(instant).getTime() - Date.now() - passedMs;
+    },
+    setForeground(next) {
+      foreground = next;
+      listeners.forEach((listener) => listener(next));
+    },
+    /** What the user answers in each dialog, and the questions that were asked. */
+    confirms: true,
+    questions: [],
+    /** What the user picks in the date picker. Undefined cancels it. */
+    picks: undefined,
+    /** What was handed to other apps, such as `{ copyText: "..." }`. */
+    handedOver: [],
+  };
+
+  function DatePicker({ onPick, onCancel }) {
+    const answer = useEffectEvent(() =>
+      control.picks ? onPick(control.picks) : onCancel(),
+    );
+    useEffect(() => void answer(), []);
+    return null;
+  }
+
+  const handOver =
+    (name) =>
+    async (what = true) =>
+      void control.handedOver.push({ [name]: what });
+
+  const parts = {
+    locale: {
+      tag: "en-GB",
+      decimalMark: ".",
+      timeZone: "Europe/Rome",
+      ...locale,
+    },
+    newId: () => randomUUID(),
+    clock: {
+      now: () => new Date(Date.now() + passedMs + wallAheadMs),
+      monotonicMs: () => process.uptime() * 1000 + passedMs,
+    },
+    lifecycle: {
+      isForeground: () => foreground,
+      onChange(listener) {
+        listeners.add(listener);
+        return () => listeners.delete(listener);
+      },
+    },
+    dialogs: {
+      async confirm(question) {
+        control.questions.push(question);
+        return control.confirms;
+      },
+    },
+    DatePicker,
+    otherApps: {
+      openSettings: handOver("openSettings"),
+      openDirections: handOver("openDirections"),
+      copyText: handOver("copyText"),
+      shareFile: handOver("shareFile"),
+    },
+  };
+  return { control, parts };
+}

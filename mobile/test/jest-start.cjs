@@ -1,0 +1,5 @@
+const startForkedServer = require("./forked-server.cjs");
+
+module.exports = async () => {
+  globalThis.stopForkedServer = await startForkedServer();
+};

@@ -1,0 +1,4 @@
+import { afterEach } from "vitest";
+import { stopAllPhones } from "./phone";
+
+afterEach(stopAllPhones);
