@@ -1,6 +1,7 @@
 import { saveSignIn } from "../src/account/saved-sign-in";
 import { createRuntime } from "../src/runtime";
 import { testCapture } from "./device/capture";
+import { testLaunchers } from "./device/launchers";
 import { testNetwork } from "./device/network";
 import { testPlace } from "./device/place";
 import { testStorage } from "./device/storage";
@@ -9,12 +10,13 @@ import { testSystem } from "./device/system";
 const running = new Set();
 
 /** A phone with the app installed but not running. It needs no screens. */
-export function newPhone({ locale, ...deviceChanges } = {}) {
+export function newPhone({ locale, shortcutKind, ...deviceChanges } = {}) {
   const network = testNetwork();
   const storage = testStorage(network.parts.fetch);
   const system = testSystem(locale);
   const capture = testCapture(storage.control.cache);
   const place = testPlace(system.parts.clock);
+  const launchers = testLaunchers(shortcutKind);
 
   const phone = {
     device: {
@@ -23,6 +25,7 @@ export function newPhone({ locale, ...deviceChanges } = {}) {
       ...system.parts,
       ...capture.parts,
       ...place.parts,
+      ...launchers.parts,
       ...deviceChanges,
     },
     network: network.control,
@@ -30,6 +33,8 @@ export function newPhone({ locale, ...deviceChanges } = {}) {
     system: system.control,
     capture: capture.control,
     location: place.control,
+    shortcuts: launchers.shortcuts,
+    reminders: launchers.reminders,
     runtime: undefined,
     get session() {
       return phone.runtime?.session();

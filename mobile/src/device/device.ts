@@ -1,7 +1,8 @@
 import type { Camera, Gallery, Photos, Player, Recorder } from "./capture";
+import type { Reminders, Shortcuts } from "./launchers";
 import type { Fetch, Network } from "./network";
 import type { Geocoder, Location, MapView } from "./place";
-import type { Database, Files, Secrets } from "./storage";
+import type { Database, Documents, Files, Secrets } from "./storage";
 import type {
   Clock,
   DatePicker,
@@ -22,6 +23,7 @@ export type Device = {
 
   database: Database;
   files: Files;
+  documents: Documents;
   secrets: Secrets;
 
   clock: Clock;
@@ -44,4 +46,7 @@ export type Device = {
   dialogs: Dialogs;
   DatePicker: DatePicker;
   otherApps: OtherApps;
+
+  shortcuts: Shortcuts;
+  reminders: Reminders;
 };

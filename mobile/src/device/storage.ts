@@ -36,6 +36,20 @@ export type Files = {
   remove: (path: string) => Promise<void>;
 };
 
+export type PickedDocument = {
+  name: string;
+  mime: string;
+  /** In bytes. Check it first: `read` holds the whole file in memory. */
+  size: number;
+  read: () => Promise<Uint8Array<ArrayBuffer>>;
+};
+
+/** The system's own file picker, which needs no permission. */
+export type Documents = {
+  /** The types only narrow what is offered, so check what comes back. */
+  pick: (mimes: string[]) => Promise<PickedDocument | "cancelled">;
+};
+
 /** A call that throws means that the phone is locked, not that nothing is kept. */
 export type Secrets = {
   get: (key: string) => Promise<string | null>;

@@ -15,6 +15,8 @@ export function testStorage(fetch) {
   const control = {
     full: false,
     locked: false,
+    /** What the user picks in the file picker: `{ name, bytes, mime? }`. Undefined cancels it. */
+    picks: undefined,
     cache: fs.mkdtempSync(path.join(root, "cache-")),
     /** As an update of the app does on iOS. */
     moveDocuments() {
@@ -86,6 +88,14 @@ export function testStorage(fetch) {
       fs.rmSync(inDocuments(relative), { force: true }),
   };
 
+  const picker = {
+    async pick() {
+      if (!control.picks) return "cancelled";
+      const { name, bytes, mime = "application/octet-stream" } = control.picks;
+      return { name, mime, size: bytes.length, read: async () => bytes };
+    },
+  };
+
   function unlocked() {
     if (control.locked) throw new Error("User interaction is not allowed.");
     return keychain;
@@ -96,5 +106,5 @@ export function testStorage(fetch) {
     remove: async (key) => void unlocked().delete(key),
   };
 
-  return { control, parts: { database, files, secrets } };
+  return { control, parts: { database, files, documents: picker, secrets } };
 }
