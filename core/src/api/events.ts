@@ -5,6 +5,8 @@ export const ENTITIES = [
   "member",
   "invitation",
   "template",
+  "site",
+  "schedule",
   "task",
   "submission",
   "report",

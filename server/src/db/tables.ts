@@ -1,4 +1,6 @@
 import type { AccountTables } from "../accounts/tables";
+import type { SiteTables } from "../sites/tables";
+import type { TaskTables } from "../tasks/tables";
 import type { TemplateTables } from "../templates/tables";
 
-export type Tables = AccountTables & TemplateTables;
+export type Tables = AccountTables & TemplateTables & SiteTables & TaskTables;
