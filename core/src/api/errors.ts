@@ -24,6 +24,7 @@ export const ERROR_STATUS = {
   invalid_answers: 422,
   invalid_template: 422,
   hash_mismatch: 422,
+  media_missing: 422,
   too_many_submissions: 422,
 
   too_many_requests: 429,
