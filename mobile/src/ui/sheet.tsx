@@ -2,14 +2,18 @@ import type { ReactNode } from "react";
 import { Modal, Pressable, ScrollView, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useDevice } from "../runtime-context";
 import { IconButton } from "./icon-button";
 import { Text } from "./text";
 import { themedStyles } from "./theme";
 import { border, radius, size, space } from "./tokens";
+import { DISCARD_CHANGES } from "./unsaved";
 
 type Props = {
   title: string;
   onClose: () => void;
+  /** While this is set, closing the sheet asks first. */
+  unsaved?: boolean;
   footer?: ReactNode;
   /** Turn this off when the content is a list. The sheet then takes the full height. */
   scroll?: boolean;
@@ -20,23 +24,33 @@ type Props = {
 export function Sheet({
   title,
   onClose,
+  unsaved,
   footer,
   scroll = true,
   children,
 }: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { dialogs } = useDevice();
+
+  function close(): void {
+    if (!unsaved) return onClose();
+    void dialogs
+      .confirm(DISCARD_CHANGES)
+      .then((discard) => discard && onClose());
+  }
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      onRequestClose={onClose}
+      onRequestClose={close}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Pressable
           aria-hidden
-          onPress={onClose}
+          onPress={close}
           style={[
             { minHeight: insets.top + size.target },
             scroll && styles.fill,
@@ -58,7 +72,7 @@ export function Sheet({
             >
               {title}
             </Text>
-            <IconButton icon="close" label="Close" onPress={onClose} />
+            <IconButton icon="close" label="Close" onPress={close} />
           </View>
           {scroll ? (
             <ScrollView

@@ -66,6 +66,13 @@ const ALWAYS_UNDER_MORE: Destination[] = [
     role: "supervisor",
   },
   {
+    path: "/organization",
+    label: "Organization",
+    detail: "Its name, time zone and logo",
+    icon: "domain",
+    role: "admin",
+  },
+  {
     path: "/outbox",
     label: "Outbox",
     detail: "What is waiting to be sent",
