@@ -1,6 +1,6 @@
 import { z } from "zod";
-import { fieldDef, type FieldDef } from "../form/field";
-import { MAX_FIELDS, MAX_OPTIONS } from "../limits";
+import { FIELD_TYPES, fieldDef, type FieldDef } from "../form/field";
+import { MAX_FIELDS, MAX_NAME_CHARACTERS, MAX_OPTIONS } from "../limits";
 import { id, instant, name } from "./common";
 
 export const TEMPLATE_KINDS = [
@@ -31,16 +31,38 @@ export const templateSummary = z.object({
 });
 export type TemplateSummary = z.infer<typeof templateSummary>;
 
-/** `fields` are the draft's for a designer, else the current version's. */
-export const template = templateSummary.extend({ fields: z.array(fieldDef) });
+/** In a list, `name` and `kind` are the published ones, whoever reads it. */
+export const listedTemplate = templateSummary.extend({
+  /** For designers, while the draft differs from what is published. */
+  draft: templateSummary.pick({ name: true, kind: true }).optional(),
+});
+export type ListedTemplate = z.infer<typeof listedTemplate>;
+
+/** A key that some version has had, with every option value it has had. */
+export const publishedKey = z.object({
+  key: z.string(),
+  type: z.enum(FIELD_TYPES),
+  values: z.array(z.string()),
+});
+export type PublishedKey = z.infer<typeof publishedKey>;
+
+/** `name`, `kind` and `fields` are the draft's for a designer, else the published ones. */
+export const template = listedTemplate.extend({
+  fields: z.array(fieldDef),
+  published_keys: z.array(publishedKey),
+});
 export type Template = z.infer<typeof template>;
 
-export const templateVersion = z.object({
+export const versionSummary = z.object({
   id,
   template_id: id,
   version: z.int(),
-  fields: z.array(fieldDef),
   published_at: instant,
+});
+export type VersionSummary = z.infer<typeof versionSummary>;
+
+export const templateVersion = versionSummary.extend({
+  fields: z.array(fieldDef),
 });
 export type TemplateVersion = z.infer<typeof templateVersion>;
 
@@ -60,3 +82,18 @@ export const templateRequest = z.object({
     ),
 });
 export type TemplateRequest = z.infer<typeof templateRequest>;
+
+/** A client that names the `id` can send the request again without making a twin. */
+export const newTemplateRequest = templateRequest.extend({ id: id.optional() });
+export type NewTemplateRequest = z.infer<typeof newTemplateRequest>;
+
+export const draftRequest = templateRequest.extend({ updated_at: instant });
+export type DraftRequest = z.infer<typeof draftRequest>;
+
+/** With `updated_at`, only the draft that the designer saw is published. */
+export const publishQuery = z.object({ updated_at: instant.optional() });
+
+export function nameOfCopy(original: string): string {
+  const suffix = " (copy)";
+  return original.slice(0, MAX_NAME_CHARACTERS - suffix.length) + suffix;
+}

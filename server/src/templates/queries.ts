@@ -1,13 +1,15 @@
 import type { Member } from "@fieldwork/core/api/accounts";
 import { id, type Page, type PageQuery } from "@fieldwork/core/api/common";
 import type {
+  ListedTemplate,
   Template,
-  TemplateRequest,
+  TemplateKind,
   TemplateSummary,
   TemplateVersion,
+  VersionSummary,
 } from "@fieldwork/core/api/templates";
-import { hasRole, ROLES } from "@fieldwork/core/workflow/roles";
-import { sql } from "kysely";
+import { hasRole } from "@fieldwork/core/workflow/roles";
+import { z } from "zod";
 import type { Org } from "../db/org";
 import { readCursor, toPage } from "../http/paging";
 import { notFound } from "../http/problem";
@@ -22,30 +24,81 @@ const SUMMARY_COLUMNS = [
   "current_version_id",
   "updated_at",
 ] as const;
-const VERSION_COLUMNS = [
+const LISTED_COLUMNS = [
+  ...SUMMARY_COLUMNS,
+  "draft_name",
+  "draft_kind",
+  "draft_differs",
+] as const;
+export const VERSION_COLUMNS = [
   "id",
   "template_id",
   "version",
-  "fields",
   "published_at",
 ] as const;
+
+type ListedRow = TemplateSummary & {
+  draft_name: string;
+  draft_kind: TemplateKind;
+  draft_differs: boolean;
+};
+
+function toListed(
+  { draft_name, draft_kind, draft_differs, ...summary }: ListedRow,
+  forDesigner: boolean,
+): ListedTemplate {
+  if (!forDesigner || !draft_differs) return summary;
+  return { ...summary, draft: { name: draft_name, kind: draft_kind } };
+}
 
 export async function listTemplates(
   org: Org,
   reader: Member,
   page: PageQuery,
-): Promise<Page<TemplateSummary>> {
+): Promise<Page<ListedTemplate>> {
+  const isDesigner = hasRole(reader, "designer");
   const after = readCursor(page, id);
-  let query = org.db.selectFrom("templates").select(SUMMARY_COLUMNS);
-  if (!hasRole(reader, "designer"))
-    query = query.where("current_version", ">", 0);
+  let query = org.db.selectFrom("templates").select(LISTED_COLUMNS);
+  if (!isDesigner) query = query.where("current_version", ">", 0);
   if (after) query = query.where("id", ">", after);
 
   const rows = await query
     .orderBy("id")
     .limit(page.limit + 1)
     .execute();
-  return toPage(rows, page, (row) => row.id);
+  const templates = rows.map((row) => toListed(row, isDesigner));
+  return toPage(templates, page, (template) => template.id);
+}
+
+/** A template as designers see it. */
+export async function getDraft(
+  org: Org,
+  templateId: string,
+): Promise<Template> {
+  const { fields, published_keys, ...row } = await org.db
+    .selectFrom("templates")
+    .select([...LISTED_COLUMNS, "draft_fields as fields", "published_keys"])
+    .where("id", "=", templateId)
+    .executeTakeFirstOrThrow(() => notFound("template"));
+  const listed = toListed(row, true);
+  return { ...listed, ...listed.draft, fields, published_keys };
+}
+
+export async function getTemplate(
+  org: Org,
+  reader: Member,
+  templateId: string,
+): Promise<Template> {
+  if (hasRole(reader, "designer")) return getDraft(org, templateId);
+
+  const template = await org.db
+    .selectFrom("templates")
+    .select([...SUMMARY_COLUMNS, "published_keys"])
+    .where("id", "=", templateId)
+    .executeTakeFirst();
+  if (!template?.current_version_id) throw notFound("template");
+  const { fields } = await getVersion(org, template.current_version_id);
+  return { ...template, fields };
 }
 
 export function getVersion(
@@ -54,63 +107,30 @@ export function getVersion(
 ): Promise<TemplateVersion> {
   return org.db
     .selectFrom("template_versions")
-    .select(VERSION_COLUMNS)
+    .select([...VERSION_COLUMNS, "fields"])
     .where("id", "=", versionId)
     .executeTakeFirstOrThrow(() => notFound("template version"));
 }
 
-export async function createTemplate(
-  org: Org,
-  { name, kind, fields }: TemplateRequest,
-): Promise<Template> {
-  const created = await org.db
-    .insertInto("templates")
-    .values({
-      org_id: org.id,
-      name,
-      kind,
-      draft_fields: JSON.stringify(fields),
-    })
-    .returning(SUMMARY_COLUMNS)
-    .executeTakeFirstOrThrow();
-  org.announce({ entity: "template", id: created.id, roles: ["designer"] });
-  return { ...created, fields };
-}
-
-export function publishTemplate(
+/** Newest first. */
+export async function listVersions(
   org: Org,
   templateId: string,
-): Promise<TemplateVersion> {
-  return org.transaction(async (org) => {
-    const template = await org.db
-      .selectFrom("templates")
-      .select(["current_version", "draft_fields"])
-      .where("id", "=", templateId)
-      .forNoKeyUpdate()
-      .executeTakeFirstOrThrow(() => notFound("template"));
+  page: PageQuery,
+): Promise<Page<VersionSummary>> {
+  const { current_version } = await org.db
+    .selectFrom("templates")
+    .select("current_version")
+    .where("id", "=", templateId)
+    .executeTakeFirstOrThrow(() => notFound("template"));
 
-    const version = await org.db
-      .insertInto("template_versions")
-      .values({
-        org_id: org.id,
-        template_id: templateId,
-        version: template.current_version + 1,
-        fields: JSON.stringify(template.draft_fields),
-      })
-      .returning(VERSION_COLUMNS)
-      .executeTakeFirstOrThrow();
-    await org.db
-      .updateTable("templates")
-      .set({
-        state: "published",
-        current_version: version.version,
-        current_version_id: version.id,
-        updated_at: sql`now()`,
-      })
-      .where("id", "=", templateId)
-      .execute();
-
-    org.announce({ entity: "template", id: templateId, roles: ROLES });
-    return version;
-  });
+  const rows = await org.db
+    .selectFrom("template_versions")
+    .select(VERSION_COLUMNS)
+    .where("template_id", "=", templateId)
+    .where("version", "<", readCursor(page, z.int32()) ?? current_version + 1)
+    .orderBy("version", "desc")
+    .limit(page.limit + 1)
+    .execute();
+  return toPage(rows, page, (row) => row.version);
 }

@@ -1,4 +1,5 @@
 import type {
+  PublishedKey,
   TemplateKind,
   TemplateState,
 } from "@fieldwork/core/api/templates";
@@ -14,7 +15,11 @@ export type TemplateTables = {
     state: Generated<TemplateState>;
     current_version: Generated<number>;
     current_version_id: string | null;
+    draft_name: string;
+    draft_kind: TemplateKind;
     draft_fields: JSONColumnType<FieldDef[]>;
+    draft_differs: Generated<boolean>;
+    published_keys: JSONColumnType<PublishedKey[], string | undefined>;
     updated_at: Generated<string>;
   };
   template_versions: {
