@@ -11,7 +11,11 @@ import {
 import { hasOptions, isMediaKind, type FieldDef } from "./field";
 import { optionOf } from "./options";
 
-const MEDIA_NOUNS = { photo: "photo", video: "video", audio: "recording" };
+export const MEDIA_NOUNS = {
+  photo: "photo",
+  video: "video",
+  audio: "recording",
+};
 
 /** Six decimals of a degree are about 10 cm. */
 const COORDINATE_DECIMALS = 6;
