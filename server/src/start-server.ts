@@ -15,9 +15,13 @@ export type RunningServer = {
   stop: () => Promise<void>;
 };
 
-/** Migrates the database, then serves the API and runs the jobs. */
+/**
+ * Migrates the database, then serves the API and runs the jobs.
+ * With `buildApp`, an entry point can put something of its own around the API.
+ */
 export async function startServer(
   surroundings: Surroundings,
+  buildApp = createApp,
 ): Promise<RunningServer> {
   const { settings, log } = surroundings;
   const { pool, db } = await connect(settings.DATABASE_URL, log);
@@ -29,7 +33,7 @@ export async function startServer(
   const parts: Parts = { ...surroundings, pool, db, tokens, jobs, live };
 
   await jobs.work(parts);
-  const http = await listen(createApp(parts), settings.HOST, settings.PORT);
+  const http = await listen(buildApp(parts), settings.HOST, settings.PORT);
 
   async function stop(): Promise<void> {
     live.endSubscriptions();
