@@ -7,7 +7,6 @@ import { createApi, type Api } from "../api/api";
 import type { Device } from "../device/device";
 import { createQueries, type Queries } from "../queries";
 import { openStore, type Store } from "../store/store";
-import { replaceTemplates } from "../store/templates";
 import { createSync, type Sync } from "../sync/sync";
 import {
   createCredentials,
@@ -41,7 +40,7 @@ export async function openSession(
     member.id,
     (tables) => void queries.storedChanged(tables),
   );
-  const sync = createSync(api, store);
+  const sync = createSync({ device, store, api, member: () => member });
   return {
     member,
     organization,
@@ -70,7 +69,9 @@ export async function signOutOf(session: Session): Promise<void> {
   await stopWork(session);
   try {
     await session.credentials.revoke();
-    await session.store.write([], (sql) => replaceTemplates(sql, []));
+    await session.store.write([], (sql) =>
+      sql.exec("delete from mirrored; delete from mirrored_pages;"),
+    );
   } finally {
     await session.store.close();
   }

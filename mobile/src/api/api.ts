@@ -3,7 +3,18 @@ import { MAX_PAGE_ITEMS } from "@fieldwork/core/limits";
 import type { z } from "zod";
 import type { Credentials } from "../account/credentials";
 import type { Device } from "../device/device";
-import { Refusal, send, type ApiRequest } from "./http";
+import {
+  answerIn,
+  Refusal,
+  replyTo,
+  type ApiRequest,
+  type Reply,
+} from "./http";
+
+const NOT_MODIFIED = 304;
+
+/** The server works out an ETag only for a request that offers one. */
+const NO_ETAG = '"none"';
 
 type Call = <Answer>(
   path: string,
@@ -26,6 +37,12 @@ export type Api = {
   post: CallWithBody;
   put: CallWithBody;
   patch: CallWithBody;
+  /** Gives `known` back if its ETag still stands for the server's answer. */
+  getIfChanged: <Answer, Known extends { etag: string | null }>(
+    path: string,
+    known: Known | undefined,
+    schema: z.ZodType<Answer>,
+  ) => Promise<Known | { etag: string | null; answer: Answer }>;
   /** Every page of a list. */
   getAll: <Item>(path: string, item: z.ZodType<Item>) => Promise<Item[]>;
 };
@@ -47,27 +64,33 @@ export function withQuery(path: string, values: QueryValues): string {
 }
 
 export function createApi(device: Device, credentials: Credentials): Api {
-  const sendWithToken: Api["request"] = (request, schema) => {
+  function replyWithToken(request: ApiRequest): Promise<Reply> {
     const headers = {
       ...request.headers,
       authorization: `Bearer ${credentials.accessToken()}`,
     };
-    return send(
-      device,
-      { ...request, headers, signal: credentials.ended },
-      schema,
-    );
-  };
+    return replyTo(device, { ...request, headers, signal: credentials.ended });
+  }
 
-  const request: Api["request"] = async (request, schema) => {
+  async function replyAsMember(request: ApiRequest): Promise<Reply> {
     try {
-      return await sendWithToken(request, schema);
+      return await replyWithToken(request);
     } catch (error) {
       if (!(error instanceof Refusal && [401, 403].includes(error.status)))
         throw error;
       await credentials.refresh();
-      return sendWithToken(request, schema);
+      return replyWithToken(request);
     }
+  }
+
+  const request: Api["request"] = async (request, schema) =>
+    answerIn(await replyAsMember(request), schema);
+
+  const getIfChanged: Api["getIfChanged"] = async (path, known, schema) => {
+    const headers = { "if-none-match": known?.etag ?? NO_ETAG };
+    const reply = await replyAsMember({ method: "GET", path, headers });
+    if (known && reply.status === NOT_MODIFIED) return known;
+    return { etag: reply.etag, answer: answerIn(reply, schema) };
   };
 
   async function getAll<Item>(
@@ -93,6 +116,7 @@ export function createApi(device: Device, credentials: Credentials): Api {
   return {
     request,
     getAll,
+    getIfChanged,
     get: (path, schema) => request({ method: "GET", path }, schema),
     delete: (path, schema) => request({ method: "DELETE", path }, schema),
     post: (path, json, schema) =>

@@ -2,7 +2,11 @@ import { errorBody, type ErrorBody } from "@fieldwork/core/api/errors";
 import type { z } from "zod";
 import type { Device } from "../device/device";
 
-const TIMEOUT_MS = 10_000;
+export const TIMEOUT_MS = 10_000;
+
+/** JSON cannot be sent in chunks, so a long one gets the time that this link would need. */
+const SLOWEST_BYTES_PER_MS = 10;
+const UNSTATED_ANSWER_BYTES = 500_000;
 
 /** Our own server's answer that it will not do this, with its reason. */
 export class Refusal extends Error {
@@ -40,36 +44,57 @@ export type ApiRequest = {
   signal?: AbortSignal;
 };
 
+export type Reply = { status: number; etag: string | null; body: unknown };
+
 /** Gives an answer that fits `schema`, or throws `Refusal` or `Unreachable`. */
 export async function send<Answer>(
   device: Device,
   request: ApiRequest,
   schema: z.ZodType<Answer>,
 ): Promise<Answer> {
-  const { status, body } = await exchange(device, request);
-  if (status >= 400) {
-    const refusal = errorBody.safeParse(body);
-    throw refusal.success
-      ? new Refusal(status, refusal.data)
-      : new Unreachable();
-  }
+  return answerIn(await replyTo(device, request), schema);
+}
 
-  const answer = schema.safeParse(body);
+export function answerIn<Answer>(
+  reply: Reply,
+  schema: z.ZodType<Answer>,
+): Answer {
+  const answer = schema.safeParse(reply.body);
   if (!answer.success) throw new Unreachable(answer.error);
   return answer.data;
 }
 
-async function exchange(
+/** Throws unless the reply claims success. */
+export async function replyTo(
   device: Device,
   request: ApiRequest,
-): Promise<{ status: number; body: unknown }> {
+): Promise<Reply> {
+  const reply = await exchange(device, request);
+  if (reply.status < 400) return reply;
+
+  const refusal = errorBody.safeParse(reply.body);
+  throw refusal.success
+    ? new Refusal(reply.status, refusal.data)
+    : new Unreachable();
+}
+
+async function exchange(device: Device, request: ApiRequest): Promise<Reply> {
   if (request.signal?.aborted) throw new Unreachable();
 
   const controller = new AbortController();
   const abort = (): void => controller.abort();
-  const timer = setTimeout(abort, request.timeoutMs ?? TIMEOUT_MS);
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  function allowTimeFor(jsonBytes: number): void {
+    clearTimeout(timer);
+    const travelMs = jsonBytes / SLOWEST_BYTES_PER_MS;
+    timer = setTimeout(abort, (request.timeoutMs ?? TIMEOUT_MS) + travelMs);
+  }
+
   request.signal?.addEventListener("abort", abort);
   try {
+    const json =
+      request.json === undefined ? undefined : JSON.stringify(request.json);
+    allowTimeFor(json?.length ?? 0);
     const response = await device.fetch(device.serverUrl + request.path, {
       method: request.method,
       headers: {
@@ -78,10 +103,16 @@ async function exchange(
           : "application/json",
         ...request.headers,
       },
-      body: request.bytes ?? JSON.stringify(request.json),
+      body: request.bytes ?? json,
       signal: controller.signal,
     });
-    return { status: response.status, body: JSON.parse(await response.text()) };
+    const { status, headers } = response;
+    allowTimeFor(
+      Number(headers.get("content-length") ?? UNSTATED_ANSWER_BYTES),
+    );
+    const text = await response.text();
+    const body: unknown = text === "" ? undefined : JSON.parse(text);
+    return { status, etag: headers.get("etag"), body };
   } catch (error) {
     throw new Unreachable(error);
   } finally {

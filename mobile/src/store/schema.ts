@@ -1,9 +1,91 @@
-export type Table = "templates" | "versions";
+/** The server's lists that the phone holds a copy of. They share the table `mirrored`. */
+export type MirrorName =
+  "templates" | "colleagues" | "standings" | "tasks" | "sites";
+
+/** What a screen can watch. */
+export type Table =
+  | MirrorName
+  | "versions"
+  | "drafts"
+  | "submissions"
+  | "media"
+  | "outbox"
+  | "preferences"
+  | "template_edits";
 
 /** They run in order, once each. One that was released never changes. */
 export const MIGRATIONS = [
   `
-  create table templates (id text primary key, json text not null);
+  create table mirrored (
+    list text not null,
+    id text not null,
+    json text not null,
+    primary key (list, id)
+  );
+  create table mirrored_pages (list text primary key, json text not null);
   create table versions (id text primary key, json text not null);
+  create table preferences (name text primary key, json text not null);
+  create table template_edits (id text primary key, json text not null);
+
+  create table drafts (
+    id text primary key,
+    submission_id text not null unique,
+    saved_at text not null,
+    summary text not null,
+    content text not null
+  );
+  -- Submitted or discarded, so that a late autosave cannot bring them back.
+  create table closed_drafts (id text primary key) without rowid;
+
+  create table submissions (
+    id text primary key,
+    revision integer not null,
+    state text not null,
+    review_comment text,
+    template_id text not null,
+    template_name text not null,
+    version_id text not null,
+    task_id text,
+    first_submitted_at text not null,
+    submitted_at text not null,
+    request text not null
+  );
+
+  create table media (
+    id text primary key,
+    owner_id text not null,
+    kind text not null,
+    mime text not null,
+    bytes integer not null,
+    sha256 text not null,
+    uploaded integer not null default 0,
+    -- Null while the file is only on the server.
+    path text
+  );
+  create index media_by_owner on media (owner_id);
+  create index media_by_path on media (path);
+
+  create table outbox (
+    id integer primary key autoincrement,
+    kind text not null,
+    ref_id text not null,
+    owner_id text not null,
+    title text not null,
+    -- The item whose receipt must come first.
+    after_id integer references outbox on delete set null,
+    attempts integer not null default 0,
+    last_error text,
+    -- Set once the server has said no for good.
+    refusal text,
+    tried_at integer,
+    next_try_at integer,
+    payload text not null,
+    unique (kind, ref_id)
+  );
+  create index outbox_by_owner on outbox (owner_id);
+  create index outbox_by_after on outbox (after_id) where after_id is not null;
+  create index outbox_resting on outbox (next_try_at) where next_try_at is not null;
+  create index outbox_due on outbox (kind = 'media', id)
+    where after_id is null and refusal is null and next_try_at is null;
   `,
 ];

@@ -1,5 +1,6 @@
+import type { Device } from "../device/device";
 import type { Connection, Database, Sql } from "../device/storage";
-import { takeTurns } from "../in-turn";
+import { takeTurns, type InTurn } from "../in-turn";
 import { MIGRATIONS, type Table } from "./schema";
 
 /** One member's SQLite file. Never call the store from inside its own `work`: it would wait for itself. */
@@ -10,8 +11,14 @@ export type Store = {
     tables: Table[],
     work: (sql: Sql) => Promise<Result>,
   ) => Promise<Result>;
+  mediaFolder: string;
+  /** Keeps a sweep from seeing a new file before its row is written. */
+  withFiles: InTurn;
   close: () => Promise<void>;
 };
+
+/** A member's data on this phone. A `Session` is one. */
+export type Local = { device: Device; store: Store };
 
 export async function openStore(
   database: Database,
@@ -31,6 +38,7 @@ export async function openStore(
 
   // One queue, so that no statement strays into another's transaction.
   const inTurn = takeTurns();
+  const withFiles = takeTurns();
 
   return {
     read: (work) => inTurn(() => work(connection)),
@@ -39,7 +47,9 @@ export async function openStore(
       onChange(tables);
       return result;
     },
-    close: () => inTurn(connection.close),
+    mediaFolder: `media-${memberId}`,
+    withFiles,
+    close: () => withFiles(() => inTurn(connection.close)),
   };
 }
 

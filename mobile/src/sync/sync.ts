@@ -1,27 +1,34 @@
-import { templateSummary } from "@fieldwork/core/api/templates";
-import type { Api } from "../api/api";
-import type { Store } from "../store/store";
-import { replaceTemplates } from "../store/templates";
+import { PLAIN_MIRRORS } from "./mirrors";
+import type { SyncParts } from "./parts";
+import { pullMirror } from "./pull-mirror";
+import { pullTemplates } from "./pull-templates";
 
 export type Sync = {
   /** Never rejects: what could not be done is tried again later. */
   run: () => Promise<void>;
+  /** Settles once the mirrors are up to date, without waiting for uploads. */
+  pull: () => Promise<void>;
   stop: () => Promise<void>;
 };
 
-export function createSync(api: Api, store: Store): Sync {
+export function createSync(parts: SyncParts): Sync {
   let last: Promise<unknown> = Promise.resolve();
 
-  async function pullTemplates(): Promise<void> {
-    const templates = await api.getAll("/templates", templateSummary);
-    await store.write(["templates"], (sql) => replaceTemplates(sql, templates));
+  function pullAll(): Promise<unknown> {
+    return Promise.allSettled([
+      pullTemplates(parts),
+      ...PLAIN_MIRRORS.map((mirror) => pullMirror(parts, mirror)),
+    ]);
+  }
+
+  async function run(): Promise<void> {
+    last = last.then(pullAll);
+    await last;
   }
 
   return {
-    async run() {
-      last = Promise.allSettled([last.then(pullTemplates)]);
-      await last;
-    },
+    run,
+    pull: run,
     async stop() {
       await last;
     },

@@ -1,0 +1,130 @@
+import {
+  receipt,
+  type Receipt,
+  type SubmissionRequest,
+} from "@fieldwork/core/api/submissions";
+import type { Values } from "@fieldwork/core/form/answer";
+import type { Sql } from "../device/storage";
+import { enqueue, type OutboxKind } from "./outbox";
+
+/** One of the member's own submissions, as this phone knows it. */
+export type OwnSubmissionSummary = {
+  id: string;
+  revision: number;
+  /** "queued" until the server's receipt for this revision. */
+  state: "queued" | Receipt["state"];
+  reviewComment: string | null;
+  templateId: string;
+  templateName: string;
+  versionId: string;
+  taskId: string | null;
+  firstSubmittedAt: string;
+  submittedAt: string;
+};
+
+export type CheckedRequest = SubmissionRequest & { values: Values };
+export type OwnSubmission = OwnSubmissionSummary & { request: CheckedRequest };
+
+/** What the request does not say already. */
+type ToStore = Omit<
+  OwnSubmission,
+  "revision" | "versionId" | "taskId" | "submittedAt"
+>;
+
+const SUMMARY = `
+  id, revision, state, review_comment as reviewComment, template_id as templateId,
+  template_name as templateName, version_id as versionId, task_id as taskId,
+  first_submitted_at as firstSubmittedAt, submitted_at as submittedAt`;
+
+const LAST_FIRST = "order by julianday(submitted_at) desc";
+
+export const submissionKind: OutboxKind<
+  { id: string; request: SubmissionRequest },
+  Receipt
+> = {
+  name: "submission",
+  label: "Answers",
+  send: (api, { id, request }) =>
+    api.put(
+      `/submissions/${id}`,
+      request,
+      receipt.refine(
+        (answer) => answer.id === id && answer.revision === request.revision,
+      ),
+    ),
+  async keepReceipt(sql, { id, revision, state }) {
+    await sql.run(
+      "update submissions set state = ?, review_comment = null where id = ? and revision = ?",
+      [state, id, revision],
+    );
+  },
+  tables: ["submissions"],
+};
+
+export function listOwnSubmissions(sql: Sql): Promise<OwnSubmissionSummary[]> {
+  return sql.all(`select ${SUMMARY} from submissions ${LAST_FIRST}`);
+}
+
+/** Each stays listed until its correction is submitted. */
+export function listReturned(sql: Sql): Promise<OwnSubmissionSummary[]> {
+  return sql.all(
+    `select ${SUMMARY} from submissions where state = 'returned' ${LAST_FIRST}`,
+  );
+}
+
+export async function getOwnSubmission(
+  sql: Sql,
+  id: string,
+): Promise<OwnSubmission | null> {
+  const [row] = await sql.all<OwnSubmissionSummary & { request: string }>(
+    `select ${SUMMARY}, request from submissions where id = ?`,
+    [id],
+  );
+  if (!row) return null;
+  return { ...row, request: JSON.parse(row.request) as CheckedRequest };
+}
+
+export async function saveOwnSubmission(
+  sql: Sql,
+  { request, ...submission }: ToStore,
+): Promise<void> {
+  await sql.run(
+    `replace into submissions (
+       id, state, review_comment, template_id, template_name, first_submitted_at,
+       revision, version_id, task_id, submitted_at, request
+     ) values (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+    [
+      submission.id,
+      submission.state,
+      submission.reviewComment,
+      submission.templateId,
+      submission.templateName,
+      submission.firstSubmittedAt,
+      request.revision,
+      request.template_version_id,
+      request.task_id ?? null,
+      request.submitted_at,
+      JSON.stringify(request),
+    ],
+  );
+}
+
+/** Stores it, and puts it and its files in the outbox. */
+export async function queueSubmission(
+  sql: Sql,
+  submission: Omit<ToStore, "state">,
+): Promise<void> {
+  const { id, request, templateName } = submission;
+  await saveOwnSubmission(sql, { ...submission, state: "queued" });
+  await enqueue(sql, submissionKind, {
+    refId: `${id}/${request.revision}/${request.submitted_at}`,
+    ownerId: id,
+    title: templateName,
+    payload: { id, request },
+    mediaIds: request.media.map((media) => media.id),
+  });
+}
+
+export async function forgetOwnSubmission(sql: Sql, id: string): Promise<void> {
+  await sql.run("delete from submissions where id = ?", [id]);
+}

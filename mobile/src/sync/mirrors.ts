@@ -1,0 +1,5 @@
+import { colleaguesMirror } from "../store/colleagues";
+import type { Mirror } from "../store/mirror";
+
+/** The lists that need nothing but copying. */
+export const PLAIN_MIRRORS: Mirror[] = [colleaguesMirror];

@@ -1,0 +1,10 @@
+import type { OutboxKind } from "../store/outbox";
+import { submissionKind } from "../store/submissions";
+
+const OUTBOX_KINDS: OutboxKind[] = [submissionKind];
+
+export function outboxKindNamed(name: string): OutboxKind {
+  const kind = OUTBOX_KINDS.find((candidate) => candidate.name === name);
+  if (!kind) throw new Error(`The outbox knows no "${name}".`);
+  return kind;
+}

@@ -1,0 +1,6 @@
+import type { Member } from "@fieldwork/core/api/accounts";
+import type { Api } from "../api/api";
+import type { Local } from "../store/store";
+
+/** `member` is a function because roles change while sync runs. */
+export type SyncParts = Local & { api: Api; member: () => Member };
