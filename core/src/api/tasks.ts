@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { TASK_STATES } from "../workflow/task-states";
-import { id, instant } from "./common";
+import { id, instant, pageQuery } from "./common";
 import { workplace, workplaceRequest } from "./sites";
 
 export const task = workplace.extend({
@@ -10,6 +10,8 @@ export const task = workplace.extend({
   template_name: z.string(),
   assignee_id: id,
   assignee_name: z.string(),
+  /** False once the assignee is deactivated or is no longer an operator. */
+  assignee_available: z.boolean(),
   created_by: id,
   schedule_id: id.nullable(),
   due_at: instant,
@@ -20,10 +22,15 @@ export const task = workplace.extend({
 });
 export type Task = z.infer<typeof task>;
 
+export const inPlannableYears = z.regex(
+  /^(19|2\d)/,
+  "Choose a year from 1900 to 2999.",
+);
+
 export const taskRequest = workplaceRequest.extend({
-  template_id: id,
-  assignee_id: id,
-  due_at: instant,
+  template_id: z.string("Choose a template.").pipe(id),
+  assignee_id: z.string("Choose who does it.").pipe(id),
+  due_at: instant.check(inPlannableYears),
 });
 export type TaskRequest = z.infer<typeof taskRequest>;
 
@@ -31,3 +38,23 @@ export const taskChange = taskRequest
   .pick({ assignee_id: true, due_at: true })
   .partial();
 export type TaskChange = z.infer<typeof taskChange>;
+
+export const taskFilter = z
+  .object({ assignee_id: id, template_id: id, site_id: id, schedule_id: id })
+  .partial();
+export type TaskFilter = z.infer<typeof taskFilter>;
+
+export const taskQuery = z.object({
+  ...pageQuery.shape,
+  ...taskFilter.shape,
+  state: z.enum(TASK_STATES).optional(),
+  /** `current` is what a phone keeps: all that is to do, and what ended lately. */
+  only: z.enum(["to_do", "overdue", "current"]).optional(),
+});
+export type TaskQuery = z.infer<typeof taskQuery>;
+
+export const taskCounts = z.record(
+  z.enum([...TASK_STATES, "to_do", "overdue"]),
+  z.int(),
+);
+export type TaskCounts = z.infer<typeof taskCounts>;

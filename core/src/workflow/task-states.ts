@@ -8,7 +8,8 @@ export const TASK_STATES = [
 ] as const;
 export type TaskState = (typeof TASK_STATES)[number];
 
-export type TaskEvent = "start" | "submit" | "approve" | "return" | "cancel";
+export type TaskEvent =
+  "start" | "submit" | "approve" | "return" | "cancel" | "reassign";
 
 /** The states in which the assignee still has work to do. */
 export const TO_DO_STATES: readonly TaskState[] = [
@@ -28,6 +29,8 @@ export const TASK_CHANGES: Record<
   approve: { from: ["submitted", "returned"], to: "approved" },
   return: { from: ["submitted"], to: "returned" },
   cancel: { from: TO_DO_STATES, to: "cancelled" },
+  // The new assignee starts afresh: drafts and returned work stay with their author.
+  reassign: { from: TO_DO_STATES, to: "open" },
 };
 
 export function taskAllows(state: TaskState, event: TaskEvent): boolean {

@@ -16,7 +16,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       starts_on date not null,
       due_time text not null,
       paused boolean not null default false,
-      planned_until timestamptz not null,
+      planned_through date not null,
       unique (org_id, id),
       foreign key (org_id, template_id) references templates (org_id, id),
       foreign key (org_id, assignee_id) references members (org_id, id),
