@@ -10,6 +10,9 @@ import { describe, openApiDocument } from "./http/openapi";
 import { answerError, notFound } from "./http/problem";
 import { logRequest } from "./http/request-log";
 import type { Parts } from "./parts";
+import { scheduleRoutes } from "./schedules/routes";
+import { siteRoutes } from "./sites/routes";
+import { taskRoutes } from "./tasks/routes";
 import { templateRoutes } from "./templates/routes";
 
 export function createApp(parts: Parts): Hono<PublicEnv> {
@@ -38,6 +41,9 @@ export function createApp(parts: Parts): Hono<PublicEnv> {
   app.use(requireMember);
   app.route("/", teamRoutes);
   app.route("/", templateRoutes);
+  app.route("/", siteRoutes);
+  app.route("/", taskRoutes);
+  app.route("/", scheduleRoutes);
 
   return app;
 }

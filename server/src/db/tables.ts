@@ -1,6 +1,11 @@
 import type { AccountTables } from "../accounts/tables";
+import type { ScheduleTables } from "../schedules/tables";
 import type { SiteTables } from "../sites/tables";
 import type { TaskTables } from "../tasks/tables";
 import type { TemplateTables } from "../templates/tables";
 
-export type Tables = AccountTables & TemplateTables & SiteTables & TaskTables;
+export type Tables = AccountTables &
+  TemplateTables &
+  SiteTables &
+  ScheduleTables &
+  TaskTables;
