@@ -10,9 +10,7 @@ export type Shortcut = { id: string; label: string; path: string };
 export type PinnedShortcuts = {
   kind: "pinned";
   /** After "asked", the launcher shows its own question and keeps the answer to itself. */
-  pin: (
-    shortcut: Shortcut,
-  ) => Promise<"asked" | "already_pinned" | "unsupported">;
+  pin: (shortcut: Shortcut) => Promise<"asked" | "unsupported">;
 };
 
 /** iOS cannot pin. It has a menu that opens on a long press of the app's icon. */

@@ -1,7 +1,8 @@
+import type { Point } from "@fieldwork/core/distance";
 import type { ComponentType } from "react";
 import type { Permission, Unsubscribe } from "./system";
 
-export type Point = { lat: number; lng: number };
+export type { Point };
 
 export type Fix = Point & {
   accuracyMetres: number | null;

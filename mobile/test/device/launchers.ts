@@ -19,8 +19,6 @@ function testShortcuts(kind) {
   const pinned = {
     async pin(shortcut) {
       if (!control.launcherPins) return "unsupported";
-      if (control.added.some(({ id }) => id === shortcut.id))
-        return "already_pinned";
       control.added.push(shortcut);
       return "asked";
     },
