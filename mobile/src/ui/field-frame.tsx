@@ -10,6 +10,8 @@ export type FieldWords = {
   hint?: string;
   error?: string;
   required?: boolean;
+  /** A small control at the end of the label. */
+  accessory?: ReactNode;
 };
 
 /** A control with its label and hint above it, and its error below. */
@@ -18,27 +20,31 @@ export function FieldFrame({
   hint,
   error,
   required,
+  accessory,
   children,
 }: FieldWords & { children: ReactNode }): ReactNode {
   return (
     <View style={styles.frame}>
-      <View>
-        <Text
-          variant="strong"
-          aria-label={required ? `${label}, required` : undefined}
-        >
-          <Text variant="strong">{label}</Text>
-          {required && (
-            <Text variant="strong" tone="stop">
-              {"\u00A0*"}
-            </Text>
-          )}
-        </Text>
-        {hint ? (
-          <Text variant="detail" muted>
-            {hint}
+      <View style={styles.head}>
+        <View style={styles.words}>
+          <Text
+            variant="strong"
+            aria-label={required ? `${label}, required` : undefined}
+          >
+            <Text variant="strong">{label}</Text>
+            {required && (
+              <Text variant="strong" tone="stop">
+                {"\u00A0*"}
+              </Text>
+            )}
           </Text>
-        ) : null}
+          {hint ? (
+            <Text variant="detail" muted>
+              {hint}
+            </Text>
+          ) : null}
+        </View>
+        {accessory}
       </View>
       {children}
       {error ? <FieldError message={error} /> : null}
@@ -66,6 +72,8 @@ export function FieldError({ message }: { message: string }): ReactNode {
 
 const styles = StyleSheet.create({
   frame: { gap: space.s },
+  head: { flexDirection: "row", alignItems: "flex-start" },
+  words: { flex: 1 },
   error: { flexDirection: "row", gap: space.xs },
   message: { flex: 1 },
 });

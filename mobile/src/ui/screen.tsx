@@ -27,6 +27,8 @@ type Props = {
   subtitle?: string;
   /** Controls at the end of the top bar. */
   actions?: ReactNode;
+  /** Stays under the top bar while the content scrolls. */
+  pinned?: ReactNode;
   /** The primary action. It stays above the keyboard. */
   footer?: ReactNode;
   /** Turn this off when the content is a list, which scrolls by itself. */
@@ -40,6 +42,7 @@ export function Screen({
   title,
   subtitle,
   actions,
+  pinned,
   footer,
   scroll = true,
   scrollRef,
@@ -95,6 +98,7 @@ export function Screen({
         style={[styles.body, sides, !footer && { marginBottom: bottomInset }]}
       >
         <View style={[styles.body, styles.column]}>
+          {pinned}
           {scroll ? (
             <KeyboardAwareScrollView
               ref={scrollRef}

@@ -9,10 +9,17 @@ export function TextField({
   hint,
   error,
   required,
+  accessory,
   ...input
 }: FieldWords & TextInputProps): ReactNode {
   return (
-    <FieldFrame label={label} hint={hint} error={error} required={required}>
+    <FieldFrame
+      label={label}
+      hint={hint}
+      error={error}
+      required={required}
+      accessory={accessory}
+    >
       <TextBox label={label} invalid={Boolean(error)} {...input} />
     </FieldFrame>
   );
