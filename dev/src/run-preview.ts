@@ -1,0 +1,26 @@
+import { requireFreePort, serverPort } from "./launch/ports";
+import { runCommand, serveUntilStopped } from "./launch/serve";
+
+const LOOPBACK = "127.0.0.1";
+
+await runCommand(async () => {
+  const port = serverPort(process.env.PORT);
+  const previewPort = port + 1;
+  await requireFreePort(LOOPBACK, port);
+  await requireFreePort("localhost", previewPort);
+
+  const previewUrl = `http://localhost:${previewPort}`;
+  await serveUntilStopped({
+    server: {
+      host: LOOPBACK,
+      port,
+      publicUrl: `http://${LOOPBACK}:${port}`,
+      allowedOrigins: [previewUrl, `http://${LOOPBACK}:${previewPort}`],
+    },
+    metro: {
+      workspace: "dev",
+      flags: ["--localhost", "--port", String(previewPort)],
+    },
+    greeting: `Open the preview at ${previewUrl} (the first screen takes up to a minute to bundle).`,
+  });
+});

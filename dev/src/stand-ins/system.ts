@@ -1,0 +1,34 @@
+import type { Secrets } from "@fieldwork/mobile/src/device/storage";
+import type {
+  Clock,
+  Lifecycle,
+  Locale,
+} from "@fieldwork/mobile/src/device/system";
+import { onConditionChange, readConditions } from "../preview/conditions";
+
+export const secrets: Secrets = {
+  get: async (key) => localStorage.getItem(`secret.${key}`),
+  set: async (key, value) => localStorage.setItem(`secret.${key}`, value),
+  remove: async (key) => localStorage.removeItem(`secret.${key}`),
+};
+
+export const clock: Clock = {
+  now: () => new Date(),
+  monotonicMs: () => performance.now(),
+};
+
+/** Follows the panel, not the tab: a look at the terminal should not pause the app. */
+export const lifecycle: Lifecycle = {
+  isForeground: () => readConditions().app === "foreground",
+  onChange: (listener) =>
+    onConditionChange("app", (app) => listener(app === "foreground")),
+};
+
+export function browserLocale(): Locale {
+  const { locale, timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+  return {
+    tag: locale,
+    decimalMark: (1.5).toLocaleString(locale).charAt(1),
+    timeZone,
+  };
+}
