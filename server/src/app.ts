@@ -9,9 +9,12 @@ import type { PublicEnv } from "./http/env";
 import { describe, openApiDocument } from "./http/openapi";
 import { answerError, notFound } from "./http/problem";
 import { logRequest } from "./http/request-log";
+import { mediaUploadRoutes } from "./media/upload-routes";
+import { mediaViewRoutes } from "./media/view-routes";
 import type { Parts } from "./parts";
 import { scheduleRoutes } from "./schedules/routes";
 import { siteRoutes } from "./sites/routes";
+import { submissionRoutes } from "./submissions/routes";
 import { taskRoutes } from "./tasks/routes";
 import { templateRoutes } from "./templates/routes";
 
@@ -36,6 +39,7 @@ export function createApp(parts: Parts): Hono<PublicEnv> {
   app.get("/openapi.json", openApiDocument(app));
   app.route("/", signInRoutes);
   app.route("/", joinPageRoutes);
+  app.route("/", mediaViewRoutes);
 
   // Every route below this line needs an active member's access token.
   app.use(requireMember);
@@ -44,6 +48,8 @@ export function createApp(parts: Parts): Hono<PublicEnv> {
   app.route("/", siteRoutes);
   app.route("/", taskRoutes);
   app.route("/", scheduleRoutes);
+  app.route("/", submissionRoutes);
+  app.route("/", mediaUploadRoutes);
 
   return app;
 }

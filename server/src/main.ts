@@ -1,5 +1,6 @@
 import { pino } from "pino";
 import { createSmtpMailer } from "./mail/mailer";
+import { openDiskStore } from "./media/disk-store";
 import { readSettings } from "./settings";
 import { startServer } from "./start-server";
 
@@ -10,6 +11,7 @@ async function main(): Promise<void> {
     settings,
     log,
     mailer: createSmtpMailer(settings),
+    mediaStore: await openDiskStore(settings.STORAGE_DIR),
     now: () => new Date(),
   });
   log.info({ host: settings.HOST, port: server.port }, "listening");

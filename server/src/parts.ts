@@ -5,12 +5,14 @@ import type { Db } from "./db/connection";
 import type { Jobs } from "./jobs/queue";
 import type { Live } from "./live/fan-out";
 import type { Mailer } from "./mail/mailer";
+import type { MediaStore } from "./media/media-store";
 import type { Settings } from "./settings";
 
 /** What an entry point chooses and hands in. */
 export type Surroundings = {
   settings: Settings;
   mailer: Mailer;
+  mediaStore: MediaStore;
   log: Logger;
   now: () => Date;
 };

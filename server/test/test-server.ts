@@ -4,6 +4,7 @@ import path from "node:path";
 import { pino } from "pino";
 import { peopleOf } from "../../core/test/people";
 import { createSmtpMailer } from "../src/mail/mailer";
+import { openDiskStore } from "../src/media/disk-store";
 import { readSettings } from "../src/settings";
 import { startServer } from "../src/start-server";
 import { createThrowawayDatabase } from "./database";
@@ -32,6 +33,7 @@ export async function startTestServer({ env = {}, onMail } = {}) {
   const running = await startServer({
     settings,
     mailer: createSmtpMailer(settings),
+    mediaStore: await openDiskStore(settings.STORAGE_DIR),
     log: pino({}, { write: (line) => logLines.push(line) }),
     now: () => new Date(Date.now() + clock.aheadMs),
   });

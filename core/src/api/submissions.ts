@@ -9,6 +9,12 @@ import { declaredMedia, mediaItem } from "./media";
 const revision = z.int32().min(1);
 const state = z.enum(SUBMISSION_STATES);
 
+/** A phone's clock may say anything, but readers get it back in UTC with a four-digit year. */
+const phoneTime = instant.refine((text) => {
+  const year = new Date(text).getUTCFullYear();
+  return year >= 1 && year <= 9999;
+}, "The year must be from 0001 to 9999.");
+
 export const submissionRequest = z.object({
   revision,
   template_version_id: id,
@@ -19,8 +25,8 @@ export const submissionRequest = z.object({
   values: z.record(z.string(), z.unknown()),
   remarks: remarks.optional(),
   media: z.array(declaredMedia).default([]),
-  started_at: instant,
-  submitted_at: instant,
+  started_at: phoneTime,
+  submitted_at: phoneTime,
   /** For a correction, this includes the time spent on earlier revisions. */
   duration_s: z.int32().min(0),
 });

@@ -4,6 +4,7 @@ import * as accounts from "./migrations/010-accounts";
 import * as templates from "./migrations/020-templates";
 import * as sites from "./migrations/030-sites";
 import * as tasks from "./migrations/040-tasks";
+import * as submissions from "./migrations/050-submissions";
 
 /** They run in the order of their names. One that was released never changes. */
 const MIGRATIONS = {
@@ -11,6 +12,7 @@ const MIGRATIONS = {
   "020-templates": templates,
   "030-sites": sites,
   "040-tasks": tasks,
+  "050-submissions": submissions,
 };
 
 /** Safe to run from several processes at once: kysely holds a lock meanwhile. */

@@ -1,6 +1,8 @@
 import type { AccountTables } from "../accounts/tables";
+import type { MediaTables } from "../media/tables";
 import type { ScheduleTables } from "../schedules/tables";
 import type { SiteTables } from "../sites/tables";
+import type { SubmissionTables } from "../submissions/tables";
 import type { TaskTables } from "../tasks/tables";
 import type { TemplateTables } from "../templates/tables";
 
@@ -8,4 +10,6 @@ export type Tables = AccountTables &
   TemplateTables &
   SiteTables &
   ScheduleTables &
-  TaskTables;
+  TaskTables &
+ SubmissionTables &
+ MediaTables;

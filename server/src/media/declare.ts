@@ -1,0 +1,21 @@
+import { MEDIA_MIMES, type DeclaredMedia } from "@fieldwork/core/api/media";
+import { MAX_MEDIA_BYTES } from "@fieldwork/core/limits";
+import { bytesText } from "@fieldwork/core/wording";
+import { Problem } from "../http/problem";
+import type { MediaRow } from "./tables";
+
+type Owners = Pick<MediaRow, "org_id" | "submission_id" | "uploader_id">;
+
+/** The row that awaits a file's bytes. Refuses a file that is too large or of the wrong type. */
+export function pendingMedia(file: DeclaredMedia, owners: Owners): MediaRow {
+  const { kind, field_key } = file;
+  if (!MEDIA_MIMES[kind].includes(file.mime)) {
+    const message = `"${file.mime}" is not a supported type of ${kind}.`;
+    throw new Problem("broken_rule", message, { [field_key]: message });
+  }
+  if (file.bytes > MAX_MEDIA_BYTES[kind]) {
+    const message = `Each ${kind} file can be at most ${bytesText(MAX_MEDIA_BYTES[kind])}.`;
+    throw new Problem("too_large", message, { [field_key]: message });
+  }
+  return { ...file, ...owners, received_bytes: 0 };
+}

@@ -1,0 +1,45 @@
+import { VIEW_LINK_SECONDS, type MediaItem } from "@fieldwork/core/api/media";
+import { z } from "zod";
+import type { TokenKind } from "../accounts/tokens";
+import type { Parts } from "../parts";
+import { objectKey, type MediaPlace } from "./keys";
+import { progressOf } from "./queries";
+import type { MediaRow } from "./tables";
+
+export type ViewedMedia = MediaPlace & { mime: string };
+
+export const VIEW_TOKEN: TokenKind<ViewedMedia> = {
+  audience: "media",
+  lifeSeconds: VIEW_LINK_SECONDS,
+  claims: z.object({
+    org_id: z.string(),
+    submission_id: z.string(),
+    id: z.string(),
+    mime: z.string(),
+  }),
+};
+
+/** A file as the API shows it. Whoever is given this can view the file. */
+export async function withLinks(
+  { tokens, settings }: Parts,
+  media: MediaRow,
+): Promise<MediaItem> {
+  const { org_id, uploader_id, received_bytes, ...declared } = media;
+  const { id, submission_id, mime, kind } = declared;
+  const token = await tokens.sign(VIEW_TOKEN, {
+    org_id,
+    submission_id,
+    id,
+    mime,
+  });
+  const link = (view: string): string =>
+    `${settings.PUBLIC_URL}/media/${id}/${view}?token=${token}`;
+
+  return {
+    ...declared,
+    object_key: objectKey(media),
+    upload_state: progressOf(media).upload_state,
+    url: link("file"),
+    thumbnail_url: kind === "photo" ? link("thumbnail") : null,
+  };
+}

@@ -1,0 +1,41 @@
+import type { SubmissionFilter } from "@fieldwork/core/api/submissions";
+import { sql, type RawBuilder, type SelectQueryBuilder } from "kysely";
+import type { Org } from "../db/org";
+import type { Tables } from "../db/tables";
+
+export type SubmissionsQuery = SelectQueryBuilder<
+  Tables,
+  "submissions",
+  object
+>;
+
+const EXACT_FILTERS = ["template_id", "author_id", "site_id", "state"] as const;
+
+/** The submissions that a filter lets through. The caller chooses what to select of them. */
+export function filteredSubmissions(
+  org: Org,
+  filter: SubmissionFilter,
+): SubmissionsQuery {
+  let query: SubmissionsQuery = org.db.selectFrom("submissions");
+  for (const column of EXACT_FILTERS) {
+    const value = filter[column];
+    if (value) query = query.where(`submissions.${column}`, "=", value);
+  }
+  if (filter.from) {
+    query = query
+      .where("submissions.filed_at", ">=", startOfDay(org, filter.from))
+      // Nothing is filed much later than it arrived. Saying so ends an index scan early.
+      .where("submissions.received_at", ">=", startOfDay(org, filter.from, -2));
+  }
+  if (filter.to)
+    query = query.where(
+      "submissions.filed_at",
+      "<",
+      startOfDay(org, filter.to, 1),
+    );
+  return query;
+}
+
+function startOfDay(org: Org, date: string, daysLater = 0): RawBuilder<string> {
+  return sql`(${date}::date + ${daysLater}::integer)::timestamp at time zone ${org.time_zone}`;
+}

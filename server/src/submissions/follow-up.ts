@@ -1,0 +1,17 @@
+import type { Org } from "../db/org";
+import type { SubmissionRow } from "./tables";
+import { moveTask, type TaskRow } from "./task-rules";
+
+/** Whether `followUp` has anything to do. If not, the write needs no transaction. */
+export function needsFollowUp(submission: SubmissionRow): boolean {
+  return submission.task_id !== null;
+}
+
+/** All else that a revision causes. Runs once, in the transaction that stored it. */
+export async function followUp(
+  org: Org,
+  submission: SubmissionRow,
+  task: TaskRow | undefined,
+): Promise<void> {
+  if (task) await moveTask(org, task, submission, "submit");
+}

@@ -1,0 +1,23 @@
+import type { Org } from "../db/org";
+import type { SubmissionRow } from "./tables";
+import { lockTask, type TaskRow } from "./task-rules";
+
+export type Locked = { submission: SubmissionRow; task: TaskRow | undefined };
+
+/** Holds a record and its task until the transaction ends. */
+export async function lockSubmission(
+  org: Org,
+  id: string,
+): Promise<Locked | undefined> {
+  const byId = org.db.selectFrom("submissions").where("id", "=", id);
+  const found = await byId.select("task_id").executeTakeFirst();
+  if (!found) return undefined;
+
+  // The task first, as a first revision takes them, or the two could deadlock.
+  const task = found.task_id ? await lockTask(org, found.task_id) : undefined;
+  const submission = await byId
+    .selectAll()
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+  return { submission, task };
+}
