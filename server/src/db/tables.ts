@@ -11,5 +11,5 @@ export type Tables = AccountTables &
   SiteTables &
   ScheduleTables &
   TaskTables &
- SubmissionTables &
- MediaTables;
+  SubmissionTables &
+  MediaTables;

@@ -1,14 +1,33 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
-import { approve, newPhoto, read, revisionOf, send, submit } from "../../../core/test/submissions";
-import { DAY_MS, ok, publish, refusalOf, serverForFile } from "../../test/harness";
+import {
+  approve,
+  newPhoto,
+  read,
+  revisionOf,
+  send,
+  submit,
+} from "../../../core/test/submissions";
+import {
+  DAY_MS,
+  ok,
+  publish,
+  refusalOf,
+  serverForFile,
+} from "../../test/harness";
 
 const server = await serverForFile();
 const fran = await server.founder();
 const sam = await server.colleague(fran, ["operator"]);
 const form = await publish(fran, [
   { key: "pump", label: "Pump", type: "text" },
-  { key: "leaks", label: "Leaks", type: "number", max: 100, acceptable: { max: 0 } },
+  {
+    key: "leaks",
+    label: "Leaks",
+    type: "number",
+    max: 100,
+    acceptable: { max: 0 },
+  },
   {
     key: "guard",
     label: "Guard",
@@ -20,7 +39,12 @@ const form = await publish(fran, [
   },
   { key: "where", label: "Where", type: "gps" },
   { key: "photos", label: "Photos", type: "photo" },
-  { key: "damage", label: "Damage", type: "photo", show_if: { key: "guard", equals: "fail" } },
+  {
+    key: "damage",
+    label: "Damage",
+    type: "photo",
+    show_if: { key: "guard", equals: "fail" },
+  },
 ]);
 
 async function stored(values, details?) {
@@ -30,9 +54,17 @@ async function stored(values, details?) {
 describe("what is stored", () => {
   test("a submission arrives with its answers, position and photos", async () => {
     const photo = newPhoto("photos");
-    const where = { source: "device", lat: 45.46, lng: 9.19, accuracy_m: 8, address: "near Milan" };
+    const where = {
+      source: "device",
+      lat: 45.46,
+      lng: 9.19,
+      accuracy_m: 8,
+      address: "near Milan",
+    };
 
-    expect(await stored({ where, photos: [photo.id] }, { files: [photo] })).toMatchObject({
+    expect(
+      await stored({ where, photos: [photo.id] }, { files: [photo] }),
+    ).toMatchObject({
       state: "synced",
       template_name: "Site check",
       author_name: "Sam Colleague",
@@ -56,19 +88,30 @@ describe("what is stored", () => {
     const photo = newPhoto("guard");
     const remarks = { guard: { note: "Bolt missing", photos: [photo.id] } };
 
-    expect(await stored({ guard: "fail" }, { remarks, files: [photo] })).toMatchObject({
+    expect(
+      await stored({ guard: "fail" }, { remarks, files: [photo] }),
+    ).toMatchObject({
       remarks,
       media_received: 1,
     });
   });
 
   test("NUL is taken out of text", async () => {
-    expect((await stored({ pump: "Pump\u0000 3" })).values).toEqual({ pump: "Pump 3" });
+    expect((await stored({ pump: "Pump\u0000 3" })).values).toEqual({
+      pump: "Pump 3",
+    });
   });
 
   test("a hidden answer is dropped with its photo", async () => {
     const photo = newPhoto("damage");
-    const receipt = await ok(send(sam, form, { guard: "pass", damage: [photo.id] }, { files: [photo] }));
+    const receipt = await ok(
+      send(
+        sam,
+        form,
+        { guard: "pass", damage: [photo.id] },
+        { files: [photo] },
+      ),
+    );
 
     const { values, media } = await read(fran, receipt);
 
@@ -79,7 +122,10 @@ describe("what is stored", () => {
     const photo = newPhoto("photos");
     const id = photo.id.toUpperCase();
 
-    const { values } = await stored({ photos: [id] }, { files: [{ ...photo, id }] });
+    const { values } = await stored(
+      { photos: [id] },
+      { files: [{ ...photo, id }] },
+    );
 
     expect(values).toEqual({ photos: [photo.id] });
   });
@@ -110,14 +156,19 @@ describe("flags", () => {
   test("work sent a month late is filed under the day it was done", async () => {
     const submitted_at = new Date(Date.now() - 30 * DAY_MS).toISOString();
 
-    expect(await stored({}, { submitted_at })).toMatchObject({ flags: [], filed_at: submitted_at });
+    expect(await stored({}, { submitted_at })).toMatchObject({
+      flags: [],
+      filed_at: submitted_at,
+    });
   });
 
   test("work on a form that was archived meanwhile is kept and flagged", async () => {
     const old = await publish(fran, [{ key: "a", label: "A", type: "text" }]);
     await ok(fran.post(`/templates/${old.template_id}/archive`));
 
-    expect((await read(fran, await submit(sam, old, {}))).flags).toEqual(["template_archived"]);
+    expect((await read(fran, await submit(sam, old, {}))).flags).toEqual([
+      "template_archived",
+    ]);
   });
 });
 
@@ -125,7 +176,11 @@ describe("repeats", () => {
   test("five at once and one after approval leave one record, still approved", async () => {
     const id = randomUUID();
     const photo = newPhoto("photos");
-    const request = revisionOf(form, { photos: [photo.id] }, { files: [photo] });
+    const request = revisionOf(
+      form,
+      { photos: [photo.id] },
+      { files: [photo] },
+    );
     const put = () => ok(sam.put(`/submissions/${id}`, request));
 
     const receipts = await Promise.all(Array.from({ length: 5 }, put));
@@ -133,14 +188,20 @@ describe("repeats", () => {
 
     expect(receipts).toEqual(Array(5).fill(receipts[0]));
     expect(await put()).toEqual({ ...receipts[0], state: "approved" });
-    expect((await read(fran, { id })).audit).toMatchObject([{ action: "submitted" }, { action: "approved" }]);
+    expect((await read(fran, { id })).audit).toMatchObject([
+      { action: "submitted" },
+      { action: "approved" },
+    ]);
   });
 
   test("the same answers in another order are a repeat", async () => {
     const request = revisionOf(form, { pump: "3", leaks: 0 });
     const { id } = await submit(sam, form, {}, request);
 
-    const reply = await sam.put(`/submissions/${id}`, { ...request, values: { leaks: 0, pump: "3" } });
+    const reply = await sam.put(`/submissions/${id}`, {
+      ...request,
+      values: { leaks: 0, pump: "3" },
+    });
 
     expect(reply.status).toBe(200);
   });
@@ -148,7 +209,9 @@ describe("repeats", () => {
   test("other content under a stored revision is a conflict", async () => {
     const { id } = await submit(sam, form, { pump: "3" });
 
-    expect(refusalOf(await send(sam, form, { pump: "4" }, { id }))).toBe("409 conflict");
+    expect(refusalOf(await send(sam, form, { pump: "4" }, { id }))).toBe(
+      "409 conflict",
+    );
     expect((await read(fran, { id })).values).toEqual({ pump: "3" });
   });
 
@@ -156,20 +219,36 @@ describe("repeats", () => {
     const request = revisionOf(form, {});
     const { id } = await submit(fran, form, {}, request);
 
-    expect(refusalOf(await sam.put(`/submissions/${id}`, request))).toBe("409 conflict");
+    expect(refusalOf(await sam.put(`/submissions/${id}`, request))).toBe(
+      "409 conflict",
+    );
   });
 
   test("another organization's use of the same ids touches nothing of ours", async () => {
     const ours = newPhoto("photos");
-    const { id } = await submit(sam, form, { photos: [ours.id] }, { files: [ours] });
+    const { id } = await submit(
+      sam,
+      form,
+      { photos: [ours.id] },
+      { files: [ours] },
+    );
     const rival = await server.founder();
-    const theirForm = await publish(rival, [{ key: "photos", label: "Photos", type: "photo" }]);
+    const theirForm = await publish(rival, [
+      { key: "photos", label: "Photos", type: "photo" },
+    ]);
     const theirs = { ...newPhoto("photos"), id: ours.id };
 
-    await submit(rival, theirForm, { photos: [ours.id] }, { id, files: [theirs] });
+    await submit(
+      rival,
+      theirForm,
+      { photos: [ours.id] },
+      { id, files: [theirs] },
+    );
 
     const { media } = await read(fran, { id });
-    expect(Buffer.from(await (await fetch(media[0].url)).arrayBuffer())).toEqual(ours.content);
+    expect(
+      Buffer.from(await (await fetch(media[0].url)).arrayBuffer()),
+    ).toEqual(ours.content);
   });
 
   test("someone who is no longer an operator gets old receipts, and sends nothing new", async () => {
@@ -178,7 +257,9 @@ describe("repeats", () => {
     const receipt = await submit(lee, form, {}, request);
     await ok(fran.patch(`/members/${lee.id}`, { roles: ["designer"] }));
 
-    expect((await lee.put(`/submissions/${receipt.id}`, request)).body).toEqual(receipt);
+    expect((await lee.put(`/submissions/${receipt.id}`, request)).body).toEqual(
+      receipt,
+    );
     expect(refusalOf(await send(lee, form, {}))).toBe("403 forbidden");
   });
 });
@@ -196,13 +277,31 @@ describe("refusals", () => {
   test.each([
     ["is not declared", [], "422 invalid_answers"],
     ["is declared twice", [photo, photo], "422 invalid_answers"],
-    ["comes with one that nothing uses", [photo, newPhoto("photos")], "422 invalid_answers"],
-    ["is declared for another field", [{ ...photo, field_key: "pump" }], "422 invalid_answers"],
-    ["is declared as a video", [{ ...photo, kind: "video" }], "422 invalid_answers"],
-    ["could carry a script", [{ ...photo, mime: "image/svg+xml" }], "422 broken_rule"],
+    [
+      "comes with one that nothing uses",
+      [photo, newPhoto("photos")],
+      "422 invalid_answers",
+    ],
+    [
+      "is declared for another field",
+      [{ ...photo, field_key: "pump" }],
+      "422 invalid_answers",
+    ],
+    [
+      "is declared as a video",
+      [{ ...photo, kind: "video" }],
+      "422 invalid_answers",
+    ],
+    [
+      "could carry a script",
+      [{ ...photo, mime: "image/svg+xml" }],
+      "422 broken_rule",
+    ],
     ["is over 20 MB", [{ ...photo, bytes: 20_971_521 }], "413 too_large"],
   ])("a photo that %s is refused", async (_, files, refusal) => {
-    expect(refusalOf(await send(sam, form, { photos: [photo.id] }, { files }))).toBe(refusal);
+    expect(
+      refusalOf(await send(sam, form, { photos: [photo.id] }, { files })),
+    ).toBe(refusal);
   });
 
   test("another submission's file cannot be claimed, and nothing is stored", async () => {
@@ -210,30 +309,44 @@ describe("refusals", () => {
     await submit(fran, form, { photos: [file.id] }, { files: [file] });
     const id = randomUUID();
 
-    expect(refusalOf(await send(sam, form, { photos: [file.id] }, { id, files: [file] }))).toBe("409 conflict");
-    expect(refusalOf(await fran.get(`/submissions/${id}`))).toBe("404 not_found");
+    expect(
+      refusalOf(
+        await send(sam, form, { photos: [file.id] }, { id, files: [file] }),
+      ),
+    ).toBe("409 conflict");
+    expect(refusalOf(await fran.get(`/submissions/${id}`))).toBe(
+      "404 not_found",
+    );
   });
 
   test("another organization's version is not found, though it is cached", async () => {
     await submit(sam, form, {});
 
-    expect(refusalOf(await send(await server.founder(), form, {}))).toBe("404 not_found");
+    expect(refusalOf(await send(await server.founder(), form, {}))).toBe(
+      "404 not_found",
+    );
   });
 
   test("another organization's site is not found", async () => {
     const rival = await server.founder();
     const site = await ok(rival.post("/sites", { name: "Their yard" }));
 
-    expect(refusalOf(await send(sam, form, {}, { site_id: site.id }))).toBe("404 not_found");
+    expect(refusalOf(await send(sam, form, {}, { site_id: site.id }))).toBe(
+      "404 not_found",
+    );
   });
 
   test("a time that no reader could be sent back is malformed", async () => {
     const submitted_at = "9999-12-31T23:00:00-05:00";
 
-    expect(refusalOf(await send(sam, form, {}, { submitted_at }))).toBe("400 malformed_request");
+    expect(refusalOf(await send(sam, form, {}, { submitted_at }))).toBe(
+      "400 malformed_request",
+    );
   });
 
   test("more than 2 MB of answers is too large", async () => {
-    expect(refusalOf(await send(sam, form, { pump: "a".repeat(2_100_000) }))).toBe("413 too_large");
+    expect(
+      refusalOf(await send(sam, form, { pump: "a".repeat(2_100_000) })),
+    ).toBe("413 too_large");
   });
 });
