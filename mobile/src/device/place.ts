@@ -11,6 +11,8 @@ export type Fix = Point & {
 };
 
 export type Location = {
+  /** Never asks the user. */
+  hasPermission: () => Promise<boolean>;
   requestPermission: () => Promise<Permission>;
   /** Reports fixes until it is stopped. The first may be old, and none may come. */
   watch: (listener: (fix: Fix) => void) => Promise<Unsubscribe | "turned_off">;

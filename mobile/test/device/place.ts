@@ -40,6 +40,7 @@ export function testPlace(clock) {
 
   const parts = {
     location: {
+      hasPermission: async () => control.permission === "granted",
       requestPermission: async () => control.permission,
       async watch(watcher) {
         if (!control.turnedOn) return "turned_off";

@@ -1,0 +1,54 @@
+import { getCalendars, getLocales } from "expo-localization";
+import { Alert, AppState } from "react-native";
+import type { Clock, Dialogs, Lifecycle, Locale } from "../system";
+
+export const systemClock: Clock = {
+  now: () => new Date(),
+  monotonicMs: () => performance.now(),
+};
+
+/** iOS has a third state, "inactive", in which the app still shows behind a dialog. */
+const isForeground = (): boolean => AppState.currentState !== "background";
+
+export const systemLifecycle: Lifecycle = {
+  isForeground,
+  onChange(listener) {
+    let last = isForeground();
+    const subscription = AppState.addEventListener("change", (state) => {
+      const foreground = state !== "background";
+      if (foreground === last) return;
+      last = foreground;
+      listener(foreground);
+    });
+    return () => subscription.remove();
+  },
+};
+
+export function systemLocale(): Locale {
+  const [{ languageTag, decimalSeparator }] = getLocales();
+  const [{ timeZone }] = getCalendars();
+  return {
+    tag: languageTag,
+    decimalMark: decimalSeparator ?? ".",
+    timeZone: timeZone ?? "UTC",
+  };
+}
+
+export const systemDialogs: Dialogs = {
+  confirm: ({ title, message, confirmLabel, destructive }) =>
+    new Promise((resolve) => {
+      Alert.alert(
+        title,
+        message,
+        [
+          { text: "Cancel", style: "cancel", onPress: () => resolve(false) },
+          {
+            text: confirmLabel,
+            style: destructive ? "destructive" : "default",
+            onPress: () => resolve(true),
+          },
+        ],
+        { cancelable: true, onDismiss: () => resolve(false) },
+      );
+    }),
+};

@@ -1,0 +1,32 @@
+import type { Shortcut, Shortcuts } from "../../device/launchers";
+
+/** iOS shows no more than this. */
+export const MAX_QUICK_ACTIONS = 4;
+
+export type Added =
+  | { how: "asked" | "unsupported" }
+  | { how: "quick_action"; displaced: Shortcut | undefined };
+
+export function shortcutTo(template: { id: string; name: string }): Shortcut {
+  return {
+    id: template.id,
+    label: template.name,
+    path: `/forms/${template.id}`,
+  };
+}
+
+export async function addShortcut(
+  shortcuts: Shortcuts,
+  shortcut: Shortcut,
+): Promise<Added> {
+  if (shortcuts.kind === "pinned")
+    return { how: await shortcuts.pin(shortcut) };
+
+  const earlier = await shortcuts.list();
+  const newestFirst = [
+    shortcut,
+    ...earlier.filter(({ id }) => id !== shortcut.id),
+  ];
+  await shortcuts.replaceAll(newestFirst.slice(0, MAX_QUICK_ACTIONS));
+  return { how: "quick_action", displaced: newestFirst[MAX_QUICK_ACTIONS] };
+}
