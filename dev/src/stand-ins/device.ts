@@ -15,7 +15,13 @@ import { otherApps } from "./other-apps";
 import { photos } from "./photos";
 import { player } from "./player";
 import { recorder } from "./recorder";
-import { browserLocale, clock, lifecycle, secrets } from "./system";
+import {
+  browserLocale,
+  clock,
+  lifecycle,
+  onBackPress,
+  secrets,
+} from "./system";
 
 export async function createPreviewDevice(serverUrl: string): Promise<Device> {
   return {
@@ -43,6 +49,7 @@ export async function createPreviewDevice(serverUrl: string): Promise<Device> {
     geocoder,
     MapView: readConditions().map === "drawn" ? DrawnMap : null,
 
+    onBackPress,
     dialogs,
     DatePicker,
     otherApps,

@@ -8,6 +8,7 @@ const ACCURACY_METRES = { good: 6, poor: 180 };
 const METRES_PER_DEGREE = 111_000;
 
 export const location: Location = {
+  hasPermission: async () => readConditions().location === "granted",
   requestPermission: async () => readConditions().location,
   async watch(listener) {
     if (readConditions().gps === "turned_off") return "turned_off";

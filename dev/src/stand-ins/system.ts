@@ -3,6 +3,7 @@ import type {
   Clock,
   Lifecycle,
   Locale,
+  OnBackPress,
 } from "@fieldwork/mobile/src/device/system";
 import { onConditionChange, readConditions } from "../preview/conditions";
 
@@ -22,6 +23,15 @@ export const lifecycle: Lifecycle = {
   isForeground: () => readConditions().app === "foreground",
   onChange: (listener) =>
     onConditionChange("app", (app) => listener(app === "foreground")),
+};
+
+/** The Escape key stands in for the back button. */
+export const onBackPress: OnBackPress = (handler) => {
+  function onKey({ key }: KeyboardEvent): void {
+    if (key === "Escape") handler();
+  }
+  window.addEventListener("keyup", onKey);
+  return () => window.removeEventListener("keyup", onKey);
 };
 
 export function browserLocale(): Locale {

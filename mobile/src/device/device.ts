@@ -9,6 +9,7 @@ import type {
   Dialogs,
   Lifecycle,
   Locale,
+  OnBackPress,
   OtherApps,
 } from "./system";
 
@@ -43,6 +44,7 @@ export type Device = {
   /** Null where no map can be drawn: an Android build without a Maps key. */
   MapView: MapView | null;
 
+  onBackPress: OnBackPress;
   dialogs: Dialogs;
   DatePicker: DatePicker;
   otherApps: OtherApps;

@@ -16,6 +16,9 @@ export type Lifecycle = {
   onChange: (listener: (foreground: boolean) => void) => Unsubscribe;
 };
 
+/** Takes over Android's back button until it is unsubscribed. */
+export type OnBackPress = (handler: () => void) => Unsubscribe;
+
 export type Locale = {
   /** Such as "it-IT". */
   tag: string;

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from "react";
 
 export function testSystem(locale) {
   const listeners = new Set();
+  const backHandlers = new Set();
   let foreground = true;
   let wallAheadMs = 0;
   let passedMs = 0;
@@ -20,6 +21,7 @@ export function testSystem(locale) {
       foreground = next;
       listeners.forEach((listener) => listener(next));
     },
+    pressBack: () => [...backHandlers].at(-1)?.(),
     /** What the user answers in each dialog, and the questions that were asked. */
     confirms: true,
     questions: [],
@@ -60,6 +62,10 @@ export function testSystem(locale) {
         listeners.add(listener);
         return () => listeners.delete(listener);
       },
+    },
+    onBackPress(handler) {
+      backHandlers.add(handler);
+      return () => void backHandlers.delete(handler);
     },
     dialogs: {
       async confirm(question) {

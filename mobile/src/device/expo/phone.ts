@@ -19,6 +19,7 @@ import { expoReminders } from "./reminders";
 import { expoSecrets } from "./secrets";
 import { expoShortcuts } from "./shortcuts";
 import {
+  onBackPress,
   systemClock,
   systemDialogs,
   systemLifecycle,
@@ -51,6 +52,7 @@ export function createPhone(serverUrl: string): Device {
     geocoder: gazetteer,
     MapView: ExpoMapView,
 
+    onBackPress,
     dialogs: systemDialogs,
     DatePicker: ExpoDatePicker,
     otherApps: expoOtherApps,

@@ -1,6 +1,6 @@
 import { getCalendars, getLocales } from "expo-localization";
-import { Alert, AppState } from "react-native";
-import type { Clock, Dialogs, Lifecycle, Locale } from "../system";
+import { Alert, AppState, BackHandler } from "react-native";
+import type { Clock, Dialogs, Lifecycle, Locale, OnBackPress } from "../system";
 
 export const systemClock: Clock = {
   now: () => new Date(),
@@ -33,6 +33,14 @@ export function systemLocale(): Locale {
     timeZone: timeZone ?? "UTC",
   };
 }
+
+export const onBackPress: OnBackPress = (handler) => {
+  const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+    handler();
+    return true;
+  });
+  return () => subscription.remove();
+};
 
 export const systemDialogs: Dialogs = {
   confirm: ({ title, message, confirmLabel, destructive }) =>

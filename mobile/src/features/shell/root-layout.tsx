@@ -10,6 +10,7 @@ import { accountAtom } from "../../runtime";
 import { useRuntime } from "../../runtime-context";
 import { useAppFonts } from "../../ui/fonts";
 import { useColors } from "../../ui/theme";
+import { OpenOnTap } from "../shortcuts/open-on-tap";
 import { SignInFlow } from "../sign-in/sign-in-flow";
 import { TroubleScreen } from "./trouble-screen";
 
@@ -41,6 +42,7 @@ export function RootLayout(): ReactNode {
         }}
         screenLayout={({ children }) => <ForMembers>{children}</ForMembers>}
       />
+      <OpenOnTap />
       {account.status === "signed_out" && (
         <View style={StyleSheet.absoluteFill}>
           <SignInFlow reason={account.reason} />

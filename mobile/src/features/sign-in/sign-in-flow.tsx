@@ -1,6 +1,6 @@
 import type { Newcomer } from "@fieldwork/core/api/accounts";
 import { useEffect, useState, type ReactNode } from "react";
-import { BackHandler } from "react-native";
+import { useDevice } from "../../runtime-context";
 import { Placement } from "../../ui/screen";
 import { CodeStep } from "./code-step";
 import { EmailStep } from "./email-step";
@@ -15,18 +15,15 @@ type Step =
 
 /** `reason` says why the last member was signed out, if it was not their choice. */
 export function SignInFlow({ reason }: { reason?: string }): ReactNode {
+  const { onBackPress } = useDevice();
   const [email, setEmail] = useState("");
   const [step, setStep] = useState<Step>({ name: "email" });
   const startOver = (): void => setStep({ name: "email" });
 
   useEffect(() => {
     if (step.name === "email") return;
-    const back = BackHandler.addEventListener("hardwareBackPress", () => {
-      setStep({ name: "email" });
-      return true;
-    });
-    return () => back.remove();
-  }, [step.name]);
+    return onBackPress(() => setStep({ name: "email" }));
+  }, [step.name, onBackPress]);
 
   return (
     <Placement value={STANDS_ALONE}>
