@@ -12,6 +12,8 @@ export const MAX_REPEAT_ENTRIES = 500;
 export const MAX_REQUEST_BYTES = MEGABYTE;
 export const MAX_SUBMISSION_BYTES = 2 * MEGABYTE;
 export const MAX_TEMPLATE_BYTES = 10 * MEGABYTE;
+export const MAX_IMPORT_BYTES = 10 * MEGABYTE;
+export const MAX_UNPACKED_IMPORT_BYTES = 200 * MEGABYTE;
 export const MAX_PAGE_ITEMS = 200;
 
 export const MAX_MEDIA_ITEMS = 10;

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { importChoice } from "./import";
 
 /** Every error code that the server answers with, and its HTTP status. */
 export const ERROR_STATUS = {
@@ -26,6 +27,8 @@ export const ERROR_STATUS = {
   hash_mismatch: 422,
   media_missing: 422,
   too_many_submissions: 422,
+  not_a_form: 422,
+  ambiguous_import: 422,
 
   too_many_requests: 429,
 
@@ -41,6 +44,8 @@ export const errorBody = z.object({
     code: z.string(),
     message: z.string(),
     fields: z.record(z.string(), z.string()).optional(),
+    /** With `ambiguous_import`: what to choose from. */
+    choices: z.array(importChoice).optional(),
   }),
 });
 export type ErrorBody = z.infer<typeof errorBody>;

@@ -13,12 +13,14 @@ export class Refusal extends Error {
   readonly status: number;
   readonly code: string;
   readonly fields: Record<string, string> | undefined;
+  readonly choices: ErrorBody["error"]["choices"];
 
   constructor(status: number, { error }: ErrorBody) {
     super(error.message);
     this.status = status;
     this.code = error.code;
     this.fields = error.fields;
+    this.choices = error.choices;
   }
 
   /** The same request would be refused later too. */
