@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
 import { check, errorsOf, field, PHOTO, submit } from "../../test/form-engine";
+import { scoreText } from "./scoring";
 
 test("N/A, unanswered and hidden questions count on neither side", () => {
   const form = [
@@ -91,3 +92,11 @@ test.each([
     expect(errorsOf(form, { q: answer }, { q: remark })).toEqual(errors);
   },
 );
+
+test.each([
+  [4, 6, "67% (4/6)"],
+  [299, 300, "99% (299/300)"],
+  [-1, 0, "-1/0"],
+])("%d of %d reads %s", (earned, possible, text) => {
+  expect(scoreText({ earned, possible })).toBe(text);
+});

@@ -65,3 +65,11 @@ export function addScore(total: Score | null, score: Score, sign = 1): Score {
     possible: rounded((total?.possible ?? 0) + sign * score.possible),
   };
 }
+
+/** Such as "67% (4/6)". Only full marks read as 100%. */
+export function scoreText({ earned, possible }: Score): string {
+  const points = `${earned}/${possible}`;
+  if (possible <= 0) return points;
+  const percent = Math.round((100 * earned) / possible);
+  return `${earned < possible ? Math.min(percent, 99) : percent}% (${points})`;
+}

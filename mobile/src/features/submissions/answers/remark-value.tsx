@@ -1,0 +1,42 @@
+import type { Remark } from "@fieldwork/core/form/remarks";
+import { capitalized } from "@fieldwork/core/wording";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Text } from "../../../ui/text";
+import { themedStyles } from "../../../ui/theme";
+import { border, space } from "../../../ui/tokens";
+import { useFormat } from "../../../ui/use-format";
+import { Files } from "./files";
+
+type Props = { label: string; remark: Remark };
+
+/** The note, photos and corrective action that were added to an answer. */
+export function RemarkValue({ label, remark }: Props): ReactNode {
+  const styles = useStyles();
+  const format = useFormat();
+  const { note, photos = [], action } = remark;
+  return (
+    <View style={styles.remark}>
+      {note ? <Text selectable>{note}</Text> : null}
+      <Files label={label} kind="photo" ids={photos} />
+      {action && (
+        <View accessible>
+          <Text variant="label">{`Action: ${action.title}`}</Text>
+          <Text variant="detail" muted>
+            {`${capitalized(action.priority)} priority · due ${format.calendarDate(action.due_on)}`}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  remark: {
+    gap: space.s,
+    marginTop: space.xs,
+    paddingLeft: space.m,
+    borderLeftColor: colors.line,
+    borderLeftWidth: border.thick,
+  },
+}));
