@@ -7,7 +7,7 @@ await runCommand(async () => {
   const port = serverPort(process.env.PORT);
   const previewPort = port + 1;
   await requireFreePort(LOOPBACK, port);
-  await requireFreePort("localhost", previewPort);
+  await requireFreePort(LOOPBACK, previewPort);
 
   const previewUrl = `http://localhost:${previewPort}`;
   await serveUntilStopped({

@@ -1,7 +1,7 @@
 import type { Device } from "@fieldwork/mobile/src/device/device";
+import { expoDatabase } from "@fieldwork/mobile/src/device/expo/database";
 import { readConditions } from "../preview/conditions";
 import { camera } from "./camera";
-import { database } from "./database";
 import { DatePicker, dialogs } from "./dialogs";
 import { documents } from "./documents";
 import { openFiles } from "./files";
@@ -29,7 +29,7 @@ export async function createPreviewDevice(serverUrl: string): Promise<Device> {
     fetch: fetchOverNetwork,
     network,
 
-    database,
+    database: expoDatabase,
     files: await openFiles(),
     documents,
     secrets,

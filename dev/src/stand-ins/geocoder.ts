@@ -15,13 +15,15 @@ export const TOWNS = [
   { name: "Liverpool", lat: 53.4084, lng: -2.9916 },
 ];
 
+export function placeNear(point: Point): string | null {
+  const degreesTo = (town: Point): number =>
+    Math.hypot(town.lat - point.lat, town.lng - point.lng);
+  const [nearest] = TOWNS.filter(
+    (town) => degreesTo(town) <= RANGE_DEGREES,
+  ).sort((a, b) => degreesTo(a) - degreesTo(b));
+  return nearest ? `near ${nearest.name}, United Kingdom` : null;
+}
+
 export const geocoder: Geocoder = {
-  async placeNear(point) {
-    const degreesTo = (town: Point): number =>
-      Math.hypot(town.lat - point.lat, town.lng - point.lng);
-    const [nearest] = TOWNS.filter(
-      (town) => degreesTo(town) <= RANGE_DEGREES,
-    ).sort((a, b) => degreesTo(a) - degreesTo(b));
-    return nearest ? `near ${nearest.name}, United Kingdom` : null;
-  },
+  placeNear: async (point) => placeNear(point),
 };

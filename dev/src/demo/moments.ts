@@ -1,0 +1,23 @@
+import { addDays, dateIn, DAY_MS, instantAt } from "@fieldwork/core/calendar";
+import { ORGANIZATION } from "./people";
+
+const MINUTE_MS = 60_000;
+
+/** `day` counts from today, so -1 is yesterday. */
+export function dateOfDay(day: number): string {
+  return addDays(dateIn(new Date(), ORGANIZATION.time_zone), day);
+}
+
+export function dayAt(day: number, time: string): Date {
+  return new Date(
+    instantAt({ date: dateOfDay(day), time }, ORGANIZATION.time_zone),
+  );
+}
+
+export function minutesAfter(moment: Date, minutes: number): Date {
+  return new Date(moment.getTime() + minutes * MINUTE_MS);
+}
+
+export function daysSince(moment: Date): number {
+  return (Date.now() - moment.getTime()) / DAY_MS;
+}
