@@ -1,0 +1,110 @@
+import { hasRole } from "@fieldwork/core/workflow/roles";
+import { useMemo, useState, type ReactNode } from "react";
+import { useSession } from "../../account/session-context";
+import { Banner } from "../../ui/banner";
+import { Button } from "../../ui/button";
+import { List } from "../../ui/list";
+import { Heading } from "../../ui/panel";
+import { MAX_CHOICES_AT_A_GLANCE } from "../../ui/picker-sheet";
+import { Text } from "../../ui/text";
+import { TextBox } from "../../ui/text-field";
+import { TaskTag } from "../tasks/task-tag";
+import { useNow } from "../tasks/use-now";
+import { DraftTag } from "./draft-tag";
+import { FormTag } from "./form-tag";
+import { homeRows, searchSections, type HomeRow } from "./home-rows";
+import { homeSections, type Work } from "./home-sections";
+import { BeforeFirstSync, NoForms } from "./no-forms";
+import { ReturnedTag } from "./returned-tag";
+import { TeamGlance } from "./team-glance";
+import { useCorrect } from "./use-correct";
+import { useDiscardDraft } from "./use-discard-draft";
+
+type Props = { work: Work; hasSynced: boolean };
+
+export function WorkList({ work, hasSynced }: Props): ReactNode {
+  const { member, sync } = useSession();
+  const now = useNow();
+  const correcting = useCorrect();
+  const discarding = useDiscardDraft();
+  const [typed, setTyped] = useState("");
+  const [unfolded, setUnfolded] = useState<string[]>([]);
+
+  const sections = useMemo(() => homeSections(work, now), [work, now]);
+  const search = useMemo(() => searchSections(sections), [sections]);
+  const count = sections.flatMap(({ entries }) => entries).length;
+  const isOperator = hasRole(member, "operator");
+
+  function render(row: HomeRow): ReactNode {
+    switch (row.kind) {
+      case "heading":
+        return <Heading>{row.id}</Heading>;
+      case "unfold":
+        return (
+          <Button
+            kind="plain"
+            icon="chevron-down"
+            label={`Show ${row.hidden} more`}
+            onPress={() => setUnfolded([...unfolded, row.id])}
+          />
+        );
+      case "task":
+        return <TaskTag task={row.task} now={now} />;
+      case "returned":
+        return (
+          <ReturnedTag
+            submission={row.submission}
+            onPress={() => correcting.run(row.id)}
+          />
+        );
+      case "draft":
+        return (
+          <DraftTag
+            draft={row.draft}
+            onDiscard={() => discarding.run(row.draft)}
+          />
+        );
+      case "form":
+        return <FormTag template={row.template} />;
+    }
+  }
+
+  const nothing = hasSynced ? <NoForms /> : <BeforeFirstSync />;
+  return (
+    <List
+      items={homeRows(search(typed), unfolded)}
+      keyOf={(row) => `${row.kind} ${row.id}`}
+      kindOf={(row) => row.kind}
+      render={render}
+      header={
+        <>
+          <Banner tone="stop" message={correcting.error ?? discarding.error} />
+          {!isOperator && hasRole(member, "supervisor") && <TeamGlance />}
+          {!isOperator && count > 0 && (
+            <Banner
+              tone="neutral"
+              message="To fill in these forms yourself, you need the operator role."
+            />
+          )}
+          {(count > MAX_CHOICES_AT_A_GLANCE || typed !== "") && (
+            <TextBox
+              label="Search"
+              placeholder="Search tasks and forms"
+              autoCorrect={false}
+              value={typed}
+              onChangeText={setTyped}
+            />
+          )}
+        </>
+      }
+      empty={
+        count > 0 ? (
+          <Text muted>Nothing matches. Try fewer letters.</Text>
+        ) : (
+          nothing
+        )
+      }
+      onRefresh={sync.pull}
+    />
+  );
+}
