@@ -1,7 +1,8 @@
 import type { OutboxKind } from "../store/outbox";
 import { submissionKind } from "../store/submissions";
+import { taskStartKind } from "../store/tasks";
 
-const OUTBOX_KINDS: OutboxKind[] = [submissionKind];
+const OUTBOX_KINDS: OutboxKind[] = [submissionKind, taskStartKind];
 
 export function outboxKindNamed(name: string): OutboxKind {
   const kind = OUTBOX_KINDS.find((candidate) => candidate.name === name);
