@@ -6,14 +6,17 @@ import { joinPageRoutes } from "./accounts/join-page";
 import { signInRoutes } from "./accounts/sign-in-routes";
 import { teamRoutes } from "./accounts/team-routes";
 import type { PublicEnv } from "./http/env";
+import { answerNotModified } from "./http/not-modified";
 import { describe, openApiDocument } from "./http/openapi";
 import { answerError, notFound } from "./http/problem";
 import { logRequest } from "./http/request-log";
+import { liveRoutes } from "./live/routes";
 import { mediaUploadRoutes } from "./media/upload-routes";
 import { mediaViewRoutes } from "./media/view-routes";
 import type { Parts } from "./parts";
 import { scheduleRoutes } from "./schedules/routes";
 import { siteRoutes } from "./sites/routes";
+import { standingRoutes } from "./standings/routes";
 import { submissionRoutes } from "./submissions/routes";
 import { taskRoutes } from "./tasks/routes";
 import { templateRoutes } from "./templates/routes";
@@ -43,6 +46,9 @@ export function createApp(parts: Parts): Hono<PublicEnv> {
 
   // Every route below this line needs an active member's access token.
   app.use(requireMember);
+  app.route("/", liveRoutes);
+  app.use(answerNotModified);
+  app.route("/", standingRoutes);
   app.route("/", teamRoutes);
   app.route("/", templateRoutes);
   app.route("/", siteRoutes);

@@ -68,7 +68,7 @@ function allowOrigins(
   origins: string[],
 ): Hono<PublicEnv> {
   const app = new Hono<PublicEnv>();
-  app.use(cors({ origin: origins }));
+  app.use(cors({ origin: origins, exposeHeaders: ["etag"] }));
   app.all("*", (c) => api.fetch(c.req.raw, c.env));
   return app;
 }

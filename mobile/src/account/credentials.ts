@@ -17,6 +17,8 @@ export type Credentials = {
   end: () => Promise<void>;
   /** Removes the tokens from the phone and, if it can be reached, from the server. */
   revoke: () => Promise<void>;
+  /** The server no longer knows this sign-in: it lapsed, or a backup was restored. */
+  isUnknownToServer: () => boolean;
 };
 
 export type CredentialEvents = {
@@ -31,6 +33,7 @@ export function createCredentials(
 ): Credentials {
   const ending = new AbortController();
   let current = first;
+  let refusedWith: string | undefined;
   let renewing: Promise<void> | undefined;
 
   async function renew(): Promise<void> {
@@ -46,8 +49,10 @@ export function createCredentials(
       current = renewed;
       events.onRenewed(renewed);
     } catch (error) {
-      if (error instanceof Refusal && SIGN_OUT_CODES.includes(error.code))
+      if (error instanceof Refusal && SIGN_OUT_CODES.includes(error.code)) {
+        refusedWith = error.code;
         events.onRefused(error.message);
+      }
       throw error;
     } finally {
       renewing = undefined;
@@ -57,6 +62,7 @@ export function createCredentials(
   return {
     accessToken: () => current.access_token,
     refresh: () => (renewing ??= renew()),
+    isUnknownToServer: () => refusedWith === "invalid_refresh_token",
     ended: ending.signal,
     async end() {
       ending.abort();

@@ -3,10 +3,15 @@ import type {
   Organization,
   SignIn,
 } from "@fieldwork/core/api/accounts";
+import { ENTITIES } from "@fieldwork/core/api/events";
 import { createApi, type Api } from "../api/api";
+import { coalesce } from "../coalesce";
 import type { Device } from "../device/device";
 import { createQueries, type Queries } from "../queries";
+import { clearForSignOut, tidy } from "../store/cache";
+import type { Table } from "../store/schema";
 import { openStore, type Store } from "../store/store";
+import { stayCurrent } from "../sync/stay-current";
 import { createSync, type Sync } from "../sync/sync";
 import {
   createCredentials,
@@ -24,24 +29,44 @@ export type Session = {
   store: Store;
   queries: Queries;
   sync: Sync;
+  stopWatching: () => void;
 };
+
+/** A draining outbox writes many times a second. Screens need not follow each write. */
+const REREAD_MS = 200;
 
 export async function openSession(
   device: Device,
   signIn: SignIn,
   events: CredentialEvents,
 ): Promise<Session> {
-  const { member, organization } = signIn;
-  const credentials = createCredentials(device, signIn, events);
+  let { member } = signIn;
+  const credentials = createCredentials(device, signIn, {
+    ...events,
+    onRenewed(renewed) {
+      const hasNewRoles = renewed.member.roles.join() !== member.roles.join();
+      member = renewed.member;
+      events.onRenewed(renewed);
+      if (hasNewRoles) void sync.catchUp(ENTITIES);
+    },
+  });
   const api = createApi(device, credentials);
   const queries = createQueries();
-  const store = await openStore(
-    device.database,
-    member.id,
+  const rereads = coalesce<Table>(
+    REREAD_MS,
     (tables) => void queries.storedChanged(tables),
   );
+  const store = await openStore(device.database, member.id, (tables) => {
+    rereads.add(tables);
+    if (tables.includes("outbox") || tables.includes("preferences"))
+      void sync.catchUp();
+  });
   const sync = createSync({ device, store, api, member: () => member });
-  return {
+  // First in the store's queue, and so ahead of any form. It can wait for the next launch.
+  void Promise.allSettled([tidy({ device, store })]);
+
+  const { organization } = signIn;
+  const parts = {
     member,
     organization,
     device,
@@ -51,11 +76,19 @@ export async function openSession(
     queries,
     sync,
   };
+  const stopStayingCurrent = stayCurrent(parts);
+  return {
+    ...parts,
+    stopWatching() {
+      stopStayingCurrent();
+      rereads.stop();
+    },
+  };
 }
 
 async function stopWork(session: Session): Promise<void> {
-  await session.credentials.end();
-  await session.sync.stop();
+  session.stopWatching();
+  await Promise.all([session.sync.stop(), session.credentials.end()]);
   session.queries.client.clear();
 }
 
@@ -69,9 +102,11 @@ export async function signOutOf(session: Session): Promise<void> {
   await stopWork(session);
   try {
     await session.credentials.revoke();
-    await session.store.write([], (sql) =>
-      sql.exec("delete from mirrored; delete from mirrored_pages;"),
-    );
+    // A server restored from a backup has lost recent sign-ins along with
+    // recent work, of which this phone may hold the only copy.
+    await clearForSignOut(session, {
+      keepSent: session.credentials.isUnknownToServer(),
+    });
   } finally {
     await session.store.close();
   }

@@ -25,7 +25,7 @@ export type Draft = {
   /** Over all sittings, and all revisions. */
   durationMs: number;
   /** These two are set in a correction. */
-  firstSubmittedAt: string | null;
+  firstSubmittedOn: string | null;
   reviewComment: string | null;
   /** Set if the server refused these answers, and they were reopened to be fixed. */
   refusal: StoredRefusal | null;
@@ -51,7 +51,7 @@ export function newDraft(device: Device, beginning: Beginning): Draft {
     siteId: beginning.siteId ?? null,
     startedAt: localInstant(device),
     durationMs: 0,
-    firstSubmittedAt: null,
+    firstSubmittedOn: null,
     reviewComment: null,
     refusal: null,
     content: { values: {} },
@@ -99,15 +99,14 @@ export async function writeDraft(
   { content, ...summary }: Draft,
 ): Promise<void> {
   await sql.run(
-    `replace into drafts select ?, ?, ?, ?, ?
-     where not exists (select 1 from closed_drafts where id = ?)`,
+    `replace into drafts select ?1, ?2, ?3, ?4, ?5
+     where not exists (select 1 from closed_drafts where id = ?1)`,
     [
       summary.id,
       summary.submissionId,
       device.clock.now().toISOString(),
       JSON.stringify(summary),
       JSON.stringify(content),
-      summary.id,
     ],
   );
 }

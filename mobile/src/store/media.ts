@@ -123,3 +123,29 @@ export async function markDownloaded(
     id,
   ]);
 }
+
+/** The files that a correction would show, and that are only on the server. */
+export function listMediaToDownload(
+  sql: Sql,
+): Promise<{ id: string; ownerId: string; kind: MediaKind }[]> {
+  return sql.all(
+    `select id, owner_id as ownerId, kind from media
+     where path is null and owner_id in (
+       select id from submissions where state = 'returned'
+       union select submission_id from drafts
+     )`,
+  );
+}
+
+/** Those of `ids` that were confirmed once, and that this phone could send again. */
+export async function listResendable(
+  sql: Sql,
+  ids: string[],
+): Promise<string[]> {
+  const rows = await sql.all<{ id: string }>(
+    `select id from media
+     where uploaded and path is not null and id in (select value from json_each(?))`,
+    [JSON.stringify(ids)],
+  );
+  return rows.map((row) => row.id);
+}

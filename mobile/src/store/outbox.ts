@@ -62,7 +62,7 @@ export async function enqueue<Payload, Receipt>(
   if (added) await enqueueMedia(sql, { mediaIds, title, afterId: added.id });
 }
 
-/** Skips files that the server has, or that this phone has not. */
+/** Skips files that the server has, or that this phone has not. A failed one gets another go. */
 export async function enqueueMedia(
   sql: Sql,
   files: { mediaIds: string[]; title: string; afterId: number | null },
@@ -72,7 +72,8 @@ export async function enqueueMedia(
      select 'media', media.id, owner_id, ?, ?, 'null'
      from json_each(?) as wanted cross join media on media.id = wanted.value
      where not uploaded and media.path is not null
-     on conflict do nothing`,
+     on conflict do update set after_id = excluded.after_id, refusal = null
+       where refusal is not null`,
     [files.title, files.afterId, JSON.stringify(files.mediaIds)],
   );
 }
@@ -116,12 +117,15 @@ export async function countOutbox(sql: Sql): Promise<OutboxCounts> {
   return counts ?? { pending: 0, failed: 0 };
 }
 
-/** Takes out a failed item, and the files that wait for it. False if it is failed no longer. */
-export async function withdrawFailed(sql: Sql, id: number): Promise<boolean> {
-  const { changes } = await sql.run(
-    `delete from outbox where ?1 in (id, after_id)
-     and exists (select 1 from outbox where id = ?1 and refusal is not null)`,
+/** Takes out a failed item and the files that wait for it, and gives its payload's JSON. */
+export async function withdrawFailed(sql: Sql, id: number): Promise<string> {
+  const [item] = await sql.all<{ payload: string }>(
+    "select payload from outbox where id = ? and refusal is not null",
     [id],
   );
-  return changes > 0;
+  if (!item)
+    throw new Error("This is being sent again, so it cannot be changed now.");
+  await sql.run("delete from outbox where after_id = ?", [id]);
+  await sql.run("delete from outbox where id = ?", [id]);
+  return item.payload;
 }

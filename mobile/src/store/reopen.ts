@@ -1,10 +1,10 @@
 import type { Device } from "../device/device";
 import { listDrafts, writeDraft, type Draft } from "./drafts";
 import type { Local } from "./store";
-import { getOwnSubmission, type OwnSubmission } from "./submissions";
+import { getOwnSubmission, type Outgoing } from "./submissions";
 
 /** A draft of the same revision, with the submission's answers. */
-export function draftFrom(device: Device, submission: OwnSubmission): Draft {
+export function draftFrom(device: Device, submission: Outgoing): Draft {
   const { request } = submission;
   return {
     id: device.newId(),
@@ -12,12 +12,12 @@ export function draftFrom(device: Device, submission: OwnSubmission): Draft {
     revision: request.revision,
     templateId: submission.templateId,
     templateName: submission.templateName,
-    versionId: submission.versionId,
-    taskId: submission.taskId,
+    versionId: request.template_version_id,
+    taskId: request.task_id ?? null,
     siteId: request.site_id ?? null,
     startedAt: request.started_at,
     durationMs: request.duration_s * 1000,
-    firstSubmittedAt: request.revision > 1 ? submission.firstSubmittedAt : null,
+    firstSubmittedOn: request.revision > 1 ? submission.firstSubmittedOn : null,
     reviewComment: submission.reviewComment,
     refusal: null,
     content: { values: request.values, remarks: request.remarks },
@@ -42,7 +42,7 @@ export function reopenReturned(
     const draft = {
       ...draftFrom(device, submission),
       revision: submission.revision + 1,
-      firstSubmittedAt: submission.firstSubmittedAt,
+      firstSubmittedOn: submission.firstSubmittedOn,
     };
     await writeDraft(sql, device, draft);
     return draft.id;

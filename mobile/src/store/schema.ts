@@ -25,15 +25,23 @@ export const MIGRATIONS = [
   create table mirrored_pages (list text primary key, json text not null);
   create table versions (id text primary key, json text not null);
   create table preferences (name text primary key, json text not null);
-  create table template_edits (id text primary key, json text not null);
+
+  create table template_edits (
+    id text primary key,
+    name text not null,
+    kind text not null,
+    fields text not null,
+    base text
+  );
 
   create table drafts (
     id text primary key,
-    submission_id text not null unique,
+    submission_id text not null,
     saved_at text not null,
     summary text not null,
     content text not null
   );
+  create index drafts_by_submission on drafts (submission_id);
   -- Submitted or discarded, so that a late autosave cannot bring them back.
   create table closed_drafts (id text primary key) without rowid;
 
@@ -46,7 +54,7 @@ export const MIGRATIONS = [
     template_name text not null,
     version_id text not null,
     task_id text,
-    first_submitted_at text not null,
+    first_submitted_on text not null,
     submitted_at text not null,
     request text not null
   );

@@ -1,3 +1,4 @@
+import type { Standing } from "@fieldwork/core/api/standings";
 import {
   receipt,
   type Receipt,
@@ -18,30 +19,28 @@ export type OwnSubmissionSummary = {
   templateName: string;
   versionId: string;
   taskId: string | null;
-  firstSubmittedAt: string;
+  /** What `today()` means in every revision. */
+  firstSubmittedOn: string;
   submittedAt: string;
 };
 
 export type CheckedRequest = SubmissionRequest & { values: Values };
 export type OwnSubmission = OwnSubmissionSummary & { request: CheckedRequest };
 
-/** What the request does not say already. */
-type ToStore = Omit<
+/** A revision, whole, so that its outbox item needs nothing else to be sent or reopened. */
+export type Outgoing = Omit<
   OwnSubmission,
-  "revision" | "versionId" | "taskId" | "submittedAt"
+  "state" | "revision" | "versionId" | "taskId" | "submittedAt"
 >;
 
 const SUMMARY = `
   id, revision, state, review_comment as reviewComment, template_id as templateId,
   template_name as templateName, version_id as versionId, task_id as taskId,
-  first_submitted_at as firstSubmittedAt, submitted_at as submittedAt`;
+  first_submitted_on as firstSubmittedOn, submitted_at as submittedAt`;
 
 const LAST_FIRST = "order by julianday(submitted_at) desc";
 
-export const submissionKind: OutboxKind<
-  { id: string; request: SubmissionRequest },
-  Receipt
-> = {
+export const submissionKind: OutboxKind<Outgoing, Receipt> = {
   name: "submission",
   label: "Answers",
   send: (api, { id, request }) =>
@@ -52,12 +51,8 @@ export const submissionKind: OutboxKind<
         (answer) => answer.id === id && answer.revision === request.revision,
       ),
     ),
-  async keepReceipt(sql, { id, revision, state }) {
-    await sql.run(
-      "update submissions set state = ?, review_comment = null where id = ? and revision = ?",
-      [state, id, revision],
-    );
-  },
+  keepReceipt: (sql, receipt) =>
+    saveReview(sql, { ...receipt, review_comment: null }),
   tables: ["submissions"],
 };
 
@@ -86,11 +81,11 @@ export async function getOwnSubmission(
 
 export async function saveOwnSubmission(
   sql: Sql,
-  { request, ...submission }: ToStore,
+  { request, ...submission }: Outgoing & Pick<OwnSubmission, "state">,
 ): Promise<void> {
   await sql.run(
     `replace into submissions (
-       id, state, review_comment, template_id, template_name, first_submitted_at,
+       id, state, review_comment, template_id, template_name, first_submitted_on,
        revision, version_id, task_id, submitted_at, request
      ) values (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
     [
@@ -99,7 +94,7 @@ export async function saveOwnSubmission(
       submission.reviewComment,
       submission.templateId,
       submission.templateName,
-      submission.firstSubmittedAt,
+      submission.firstSubmittedOn,
       request.revision,
       request.template_version_id,
       request.task_id ?? null,
@@ -112,7 +107,7 @@ export async function saveOwnSubmission(
 /** Stores it, and puts it and its files in the outbox. */
 export async function queueSubmission(
   sql: Sql,
-  submission: Omit<ToStore, "state">,
+  submission: Outgoing,
 ): Promise<void> {
   const { id, request, templateName } = submission;
   await saveOwnSubmission(sql, { ...submission, state: "queued" });
@@ -120,11 +115,28 @@ export async function queueSubmission(
     refId: `${id}/${request.revision}/${request.submitted_at}`,
     ownerId: id,
     title: templateName,
-    payload: { id, request },
+    payload: submission,
     mediaIds: request.media.map((media) => media.id),
   });
 }
 
-export async function forgetOwnSubmission(sql: Sql, id: string): Promise<void> {
-  await sql.run("delete from submissions where id = ?", [id]);
+export async function saveReview(
+  sql: Sql,
+  review: Pick<Standing, "id" | "revision" | "state" | "review_comment">,
+): Promise<void> {
+  await sql.run(
+    "update submissions set state = ?, review_comment = ? where id = ? and revision = ?",
+    [review.state, review.review_comment, review.id, review.revision],
+  );
+}
+
+export async function forgetOwnSubmission(
+  sql: Sql,
+  id: string,
+  revision: number,
+): Promise<void> {
+  await sql.run("delete from submissions where id = ? and revision = ?", [
+    id,
+    revision,
+  ]);
 }

@@ -19,7 +19,7 @@ import { releaseMediaOf, writeAndSweep } from "./sweep";
 export function formContextOf(device: Device, draft: Draft): FormContext {
   const now = localInstant(device);
   return {
-    today: (draft.firstSubmittedAt ?? now).slice(0, 10),
+    today: draft.firstSubmittedOn ?? now.slice(0, 10),
     now,
     durationSeconds: Math.round(draft.durationMs / 1000),
     random: Math.random,
@@ -63,7 +63,7 @@ export async function submitDraft(
         id: draft.submissionId,
         templateId: draft.templateId,
         templateName: draft.templateName,
-        firstSubmittedAt: draft.firstSubmittedAt ?? context.now,
+        firstSubmittedOn: context.today,
         reviewComment: draft.reviewComment,
         request,
       });

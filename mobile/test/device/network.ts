@@ -1,5 +1,21 @@
 import { server } from "../server";
 
+/** An answer for `intercept` to give. An object is sent as JSON. */
+export function reply(status, body) {
+  const text = typeof body === "string" ? body : JSON.stringify(body);
+  return {
+    status,
+    headers: new Map(),
+    body: null,
+    text: async () => text,
+    arrayBuffer: async () => Buffer.from(text),
+  };
+}
+
+export function cutOff() {
+  throw new TypeError("Network request failed");
+}
+
 /** Real HTTP to the test server, over a connection that a test can change. */
 export function testNetwork() {
   const listeners = new Set();
@@ -32,18 +48,29 @@ export function testNetwork() {
     intercept(handle) {
       interceptor = handle;
     },
-    answerEverythingWith(status, text) {
-      control.intercept(async () => ({
-        status,
-        headers: new Map(),
-        body: null,
-        text: async () => text,
-      }));
+    /** The same, for requests that start like this, such as "PUT /media". */
+    interceptOnly(start, handle) {
+      control.intercept(async (request, pass) =>
+        `${request.method} ${request.path}`.startsWith(start)
+          ? handle(request, pass)
+          : pass(),
+      );
     },
+    interceptOnce(start, handle) {
+      control.interceptOnly(start, (request, pass) => {
+        control.intercept(null);
+        return handle(request, pass);
+      });
+    },
+    answerEverythingWith(status, text) {
+      control.intercept(async () => reply(status, text));
+    },
+    requestsLike: (start) =>
+      control.requests.filter((line) => line.startsWith(start)),
   };
 
   async function fetch(url, request) {
-    if (state === "offline") throw new TypeError("Network request failed");
+    if (state === "offline") cutOff();
     const path = url.slice(server.url.length);
     control.requests.push(`${request.method} ${path}`);
 

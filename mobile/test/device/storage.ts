@@ -76,8 +76,15 @@ export function testStorage(fetch) {
       createHash("sha256")
         .update(fs.readFileSync(inDocuments(relative)))
         .digest("hex"),
-    readBytes: async (relative, offset, length) =>
-      fs.readFileSync(inDocuments(relative)).subarray(offset, offset + length),
+    async readBytes(relative, position, length) {
+      const file = await fs.promises.open(inDocuments(relative));
+      const { buffer, bytesRead } = await file.read({
+        buffer: Buffer.alloc(length),
+        position,
+      });
+      await file.close();
+      return buffer.subarray(0, bytesRead);
+    },
     async list(folder) {
       if (!fs.existsSync(inDocuments(folder))) return [];
       return fs

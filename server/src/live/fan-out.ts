@@ -51,6 +51,7 @@ export async function startLive(
 
   // NOTIFY makes commits queue, so it runs after them, and once for many.
   async function sendWaiting(): Promise<void> {
+    clearTimeout(batchTimer);
     const payloads = waiting.splice(0).map((notice) => JSON.stringify(notice));
     try {
       await pool.query("select pg_notify($1, unnest($2::text[]))", [
@@ -75,15 +76,19 @@ export async function startLive(
       if (waiting.length === 0)
         batchTimer = setTimeout(() => void sendWaiting(), BATCH_MS);
       waiting.push({ orgId, change });
+      // Ahead of other processes' batches, which a lost role may no longer hear.
+      if (change.entity === "member") void sendWaiting();
     },
     subscribe(orgId, subscriber) {
       const subscribers = subscribersByOrg.get(orgId) ?? new Set();
       subscribersByOrg.set(orgId, subscribers.add(subscriber));
-      return () => subscribers.delete(subscriber);
+      return () => {
+        if (subscribers.delete(subscriber) && subscribers.size === 0)
+          subscribersByOrg.delete(orgId);
+      };
     },
     endSubscriptions,
     async stop() {
-      clearTimeout(batchTimer);
       await sendWaiting();
       await listener.stop();
     },

@@ -1,0 +1,64 @@
+import type { Sql } from "../device/storage";
+import type { Local } from "./store";
+import { releaseAllUnusedMedia, sweepFolder, writeAndSweep } from "./sweep";
+import { dropUnneededVersions } from "./templates";
+
+/** Files that the server has confirmed, of submissions that nobody is still working on. */
+const CACHED_FILES = `
+  from media join submissions on submissions.id = owner_id
+  where uploaded and path is not null and state in ('synced', 'approved')
+    and not exists (select 1 from drafts where submission_id = owner_id)`;
+
+export async function cacheBytes(sql: Sql): Promise<number> {
+  const [cache] = await sql.all<{ bytes: number }>(
+    `select total(bytes) as bytes ${CACHED_FILES}`,
+  );
+  return cache?.bytes ?? 0;
+}
+
+/** Deletes the oldest cached files until the rest fit. */
+export async function trimCache(
+  local: Local,
+  limitBytes: number,
+): Promise<void> {
+  if ((await local.store.read(cacheBytes)) <= limitBytes) return;
+
+  await writeAndSweep(local, [], async (sql) => {
+    const evicted = await sql.all<{ id: string; path: string }>(
+      `select id, path from (
+         select media.id, path, sum(bytes) over (order by media.rowid desc) as with_newer
+         ${CACHED_FILES}
+       ) where with_newer > ?`,
+      [limitBytes],
+    );
+    await sql.run(
+      "update media set path = null where id in (select value ->> 'id' from json_each(?))",
+      [JSON.stringify(evicted)],
+    );
+    return evicted;
+  });
+}
+
+/** Deletes what nothing uses. Only at launch and sign-out, when no form is open. */
+export async function tidy(local: Local): Promise<void> {
+  await local.store.write([], async (sql) => {
+    await dropUnneededVersions(sql);
+    await releaseAllUnusedMedia(sql);
+  });
+  await sweepFolder(local);
+}
+
+/** Leaves unsent work, with its versions and files. */
+export async function clearForSignOut(
+  local: Local,
+  { keepSent }: { keepSent: boolean },
+): Promise<void> {
+  await local.store.write([], async (sql) => {
+    await sql.exec("delete from mirrored; delete from mirrored_pages;");
+    if (!keepSent)
+      await sql.run(
+        "delete from submissions where id not in (select owner_id from outbox)",
+      );
+  });
+  await tidy(local);
+}

@@ -1,0 +1,111 @@
+import type { Standing } from "@fieldwork/core/api/standings";
+import { submission } from "@fieldwork/core/api/submissions";
+import { Refusal, Unreachable } from "../api/http";
+import { listResendable, markUploaded } from "../store/media";
+import { listMirrored } from "../store/mirror";
+import { enqueueMedia } from "../store/outbox";
+import { adopt, forget, queueAgain, takeReview } from "../store/reconcile";
+import { standingsMirror } from "../store/standings";
+import {
+  listOwnSubmissions,
+  type OwnSubmissionSummary,
+} from "../store/submissions";
+import type { SyncParts } from "./parts";
+import { pullMirror } from "./pull-mirror";
+import { pullVersions } from "./pull-templates";
+
+/** Brings the member's own submissions in step with the server's, in both directions. */
+export async function pullStandings(parts: SyncParts): Promise<void> {
+  const { store, member } = parts;
+  if (standingsMirror.path(member()) === null) return;
+
+  // Read first: whatever had its receipt by now must be in the list that follows.
+  const owned = byId(await store.read(listOwnSubmissions));
+  await pullMirror(parts, standingsMirror);
+  const standings = byId(
+    await store.read((sql) => listMirrored(sql, standingsMirror)),
+  );
+
+  const failures: unknown[] = [];
+  for (const id of new Set([...owned.keys(), ...standings.keys()])) {
+    try {
+      await reconcile(parts, owned.get(id), standings.get(id));
+    } catch (error) {
+      if (error instanceof Unreachable) throw error;
+      failures.push(error);
+    }
+  }
+  if (failures.length > 0) throw failures[0];
+}
+
+function byId<Item extends { id: string }>(items: Item[]): Map<string, Item> {
+  return new Map(items.map((item) => [item.id, item]));
+}
+
+async function reconcile(
+  parts: SyncParts,
+  own: OwnSubmissionSummary | undefined,
+  standing: Standing | undefined,
+): Promise<void> {
+  if (!own) {
+    if (standing?.state === "returned") await fetchCopy(parts, standing, own);
+    return;
+  }
+  if (own.state === "queued") return;
+  if (!standing) return forgetOrResend(parts, own);
+  if (standing.revision > own.revision) return fetchCopy(parts, standing, own);
+  if (standing.revision < own.revision)
+    return queueAgain(parts, own, standing.revision + 1);
+
+  if (
+    standing.state !== own.state ||
+    standing.review_comment !== own.reviewComment
+  )
+    await takeReview(parts, own, standing);
+  if (standing.missing_media.length > 0)
+    await resendLostFiles(parts, own, standing.missing_media);
+}
+
+async function fetchCopy(
+  parts: SyncParts,
+  { id, first_submitted_on }: Standing,
+  own: OwnSubmissionSummary | undefined,
+): Promise<void> {
+  const copy = await parts.api.get(`/submissions/${id}`, submission);
+  await pullVersions(parts, [copy.template_version_id]);
+  await adopt(parts, own, { ...copy, first_submitted_on });
+}
+
+/** It left the list because it is old, or because the server was restored from a backup. */
+async function forgetOrResend(
+  parts: SyncParts,
+  own: OwnSubmissionSummary,
+): Promise<void> {
+  const copy = await parts.api
+    .get(`/submissions/${own.id}`, submission)
+    .catch((error: unknown) => {
+      if (error instanceof Refusal && error.code === "not_found") return null;
+      throw error;
+    });
+  const storedRevision = copy?.revision ?? 0;
+  if (storedRevision < own.revision)
+    await queueAgain(parts, own, storedRevision + 1);
+  else await forget(parts, own);
+}
+
+async function resendLostFiles(
+  { store }: SyncParts,
+  own: OwnSubmissionSummary,
+  missing: string[],
+): Promise<void> {
+  const mediaIds = await store.read((sql) => listResendable(sql, missing));
+  if (mediaIds.length === 0) return;
+  await store.write(["outbox", "media"], async (sql) => {
+    await markUploaded(sql, mediaIds, false);
+    await enqueueMedia(sql, {
+      mediaIds,
+      title: own.templateName,
+      afterId: null,
+    });
+  });
+}
