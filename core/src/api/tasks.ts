@@ -19,6 +19,8 @@ export const task = workplace.extend({
   /** The submission that the task follows, and when it was first submitted. */
   submission_id: id.nullable(),
   submitted_at: instant.nullable(),
+  /** Why that submission was returned, for as long as it is. */
+  review_comment: z.string().nullable(),
 });
 export type Task = z.infer<typeof task>;
 
@@ -58,3 +60,18 @@ export const taskCounts = z.record(
   z.int(),
 );
 export type TaskCounts = z.infer<typeof taskCounts>;
+
+const timeShare = z.object({
+  id,
+  name: z.string(),
+  submissions: z.int(),
+  duration_s: z.int(),
+});
+export type TimeShare = z.infer<typeof timeShare>;
+
+/** The durations of submissions, added up. The longest comes first. */
+export const timeSpent = z.object({
+  by_member: z.array(timeShare),
+  by_template: z.array(timeShare),
+});
+export type TimeSpent = z.infer<typeof timeSpent>;

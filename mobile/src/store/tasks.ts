@@ -11,7 +11,7 @@ export const TASK_TABLES: Table[] = ["tasks", "outbox", "submissions"];
 
 export const tasksMirror: Mirror<Task> = {
   name: "tasks",
-  entities: ["task"],
+  entities: ["task", "template"],
   path: (member) => `/tasks?only=current&assignee_id=${member.id}`,
   item: task,
 };

@@ -6,11 +6,12 @@ import {
   taskStateAfter,
   type TaskState,
 } from "@fieldwork/core/workflow/task-states";
-import type { Selectable, UpdateObject } from "kysely";
+import type { UpdateObject } from "kysely";
 import type { Org } from "../db/org";
 import type { Tables } from "../db/tables";
 import { notFound, Problem } from "../http/problem";
 import { resolveWorkplace } from "../sites/workplace";
+import { lockTask } from "../submissions/task-rules";
 import { announceTask, AUDIENCE_COLUMNS } from "./announce";
 import { handedTo, requireAssignable, requirePublished } from "./assignment";
 import { getTask } from "./queries";
@@ -62,7 +63,11 @@ export function startTask(
     if (!task.former_assignee_ids.includes(member.id))
       throw new Problem("not_assignee", "Only its assignee can start a task.");
     // What the new assignee sent is not for a former one to read.
-    return { ...(await getTask(org, taskId)), submission_id: null };
+    return {
+      ...(await getTask(org, taskId)),
+      submission_id: null,
+      review_comment: null,
+    };
   });
 }
 
@@ -111,18 +116,6 @@ export async function updateTask(
     .returning(AUDIENCE_COLUMNS)
     .executeTakeFirstOrThrow();
   announceTask(org, task);
-}
-
-function lockTask(
-  org: Org,
-  taskId: string,
-): Promise<Selectable<Tables["tasks"]>> {
-  return org.db
-    .selectFrom("tasks")
-    .selectAll()
-    .where("id", "=", taskId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(() => notFound("task"));
 }
 
 function movedOn(state: TaskState): Problem {

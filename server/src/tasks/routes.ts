@@ -1,4 +1,5 @@
 import { idParam, pageOf } from "@fieldwork/core/api/common";
+import { submissionFilter } from "@fieldwork/core/api/submissions";
 import {
   task,
   taskChange,
@@ -6,6 +7,7 @@ import {
   taskFilter,
   taskQuery,
   taskRequest,
+  timeSpent,
 } from "@fieldwork/core/api/tasks";
 import { Hono } from "hono";
 import { requireRole } from "../accounts/authorize";
@@ -14,6 +16,7 @@ import { describe } from "../http/openapi";
 import { validate } from "../http/validate";
 import { cancelTask, changeTask, createTask, startTask } from "./changes";
 import { countTasks, listTasks, readTask } from "./queries";
+import { sumTimeSpent } from "./time-spent";
 
 const routes = new Hono<MemberEnv>();
 export { routes as taskRoutes };
@@ -92,5 +95,15 @@ routes.post(
   validate("param", idParam),
   async (c) => {
     return c.json(await cancelTask(c.var.org, c.req.valid("param").id));
+  },
+);
+
+routes.get(
+  "/time-spent",
+  describe("Add up time by member and by template", timeSpent),
+  requireRole("supervisor"),
+  validate("query", submissionFilter),
+  async (c) => {
+    return c.json(await sumTimeSpent(c.var.org, c.req.valid("query")));
   },
 );

@@ -1,15 +1,27 @@
+import { hasRole } from "@fieldwork/core/workflow/roles";
 import type { ReactNode } from "react";
 import { useSession } from "../../account/session-context";
-import { useStored } from "../../store/use-stored";
+import { Banner } from "../../ui/banner";
 import { Loaded } from "../../ui/loaded";
 import { Screen } from "../../ui/screen";
 import { SyncBadge } from "../outbox/sync-badge";
-import { readWork, WORK_TABLES } from "./read-work";
+import { BeforeFirstSync, NoForms } from "./no-forms";
+import { TeamGlance } from "./team-glance";
+import { useWork } from "./use-work";
 import { WorkList } from "./work-list";
 
 export function HomeScreen(): ReactNode {
-  const { organization } = useSession();
-  const stored = useStored(WORK_TABLES, ["home"], readWork);
+  const { member, organization } = useSession();
+  const stored = useWork();
+  const header = !hasRole(member, "operator") && (
+    <>
+      {hasRole(member, "supervisor") && <TeamGlance />}
+      <Banner
+        tone="neutral"
+        message="To fill in forms yourself, you need the operator role."
+      />
+    </>
+  );
   return (
     <Screen
       title="Home"
@@ -18,7 +30,13 @@ export function HomeScreen(): ReactNode {
       scroll={false}
     >
       <Loaded query={stored}>
-        {(work) => <WorkList work={work} hasSynced={work.hasSynced} />}
+        {(work) => (
+          <WorkList
+            work={work}
+            header={header}
+            empty={work.hasSynced ? <NoForms /> : <BeforeFirstSync />}
+          />
+        )}
       </Loaded>
     </Screen>
   );

@@ -1,5 +1,8 @@
+import type { Member } from "@fieldwork/core/api/accounts";
+import type { Site } from "@fieldwork/core/api/sites";
 import type { Task } from "@fieldwork/core/api/tasks";
 import type { TemplateSummary } from "@fieldwork/core/api/templates";
+import { hasRole } from "@fieldwork/core/workflow/roles";
 import { isToDo } from "@fieldwork/core/workflow/task-states";
 import type { DraftSummary } from "../../store/drafts";
 import type { OwnSubmissionSummary } from "../../store/submissions";
@@ -47,6 +50,19 @@ export function homeSections(work: Work, now: Date): Section[] {
     { title: "Drafts", entries: looseDrafts(work, tasks).map(draftEntry) },
     { title: "Forms", entries: forms.map(formEntry) },
   ].filter(({ entries }) => entries.length > 0);
+}
+
+/** The member's work at one site, and the forms that they can start there. */
+export function workAtSite(work: Work, site: Site, member: Member): Work {
+  const canStart = hasRole(member, "operator") && !site.archived;
+  return {
+    tasks: work.tasks.filter((task) => task.site_id === site.id),
+    returned: [],
+    drafts: work.drafts.filter(
+      (draft) => draft.siteId === site.id && draft.taskId === null,
+    ),
+    templates: canStart ? work.templates : [],
+  };
 }
 
 function returnedThenSoonest(a: Assigned, b: Assigned): number {

@@ -6,7 +6,7 @@ import { useSession } from "../../account/session-context";
 import { Button } from "../../ui/button";
 import { EmptyState } from "../../ui/empty-state";
 import { Loaded } from "../../ui/loaded";
-import { hasPulledTemplates } from "./read-work";
+import { hasPulledTemplates } from "./use-work";
 
 export function NoForms(): ReactNode {
   const isDesigner = hasRole(useSession().member, "designer");

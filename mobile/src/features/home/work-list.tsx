@@ -1,5 +1,4 @@
-import { hasRole } from "@fieldwork/core/workflow/roles";
-import { useMemo, useState, type ReactNode } from "react";
+import { useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { useSession } from "../../account/session-context";
 import { Banner } from "../../ui/banner";
 import { Button } from "../../ui/button";
@@ -14,16 +13,20 @@ import { DraftTag } from "./draft-tag";
 import { FormTag } from "./form-tag";
 import { homeRows, searchSections, type HomeRow } from "./home-rows";
 import { homeSections, type Work } from "./home-sections";
-import { BeforeFirstSync, NoForms } from "./no-forms";
 import { ReturnedTag } from "./returned-tag";
-import { TeamGlance } from "./team-glance";
 import { useCorrect } from "./use-correct";
 import { useDiscardDraft } from "./use-discard-draft";
 
-type Props = { work: Work; hasSynced: boolean };
+type Props = {
+  work: Work;
+  /** Forms that are started from this list name this site. */
+  siteId?: string;
+  header: ReactNode;
+  empty?: ReactElement;
+};
 
-export function WorkList({ work, hasSynced }: Props): ReactNode {
-  const { member, sync } = useSession();
+export function WorkList({ work, siteId, header, empty }: Props): ReactNode {
+  const { sync } = useSession();
   const now = useNow();
   const correcting = useCorrect();
   const discarding = useDiscardDraft();
@@ -33,7 +36,6 @@ export function WorkList({ work, hasSynced }: Props): ReactNode {
   const sections = useMemo(() => homeSections(work, now), [work, now]);
   const search = useMemo(() => searchSections(sections), [sections]);
   const count = sections.flatMap(({ entries }) => entries).length;
-  const isOperator = hasRole(member, "operator");
 
   function render(row: HomeRow): ReactNode {
     switch (row.kind) {
@@ -65,11 +67,10 @@ export function WorkList({ work, hasSynced }: Props): ReactNode {
           />
         );
       case "form":
-        return <FormTag template={row.template} />;
+        return <FormTag template={row.template} siteId={siteId} />;
     }
   }
 
-  const nothing = hasSynced ? <NoForms /> : <BeforeFirstSync />;
   return (
     <List
       items={homeRows(search(typed), unfolded)}
@@ -79,13 +80,7 @@ export function WorkList({ work, hasSynced }: Props): ReactNode {
       header={
         <>
           <Banner tone="stop" message={correcting.error ?? discarding.error} />
-          {!isOperator && hasRole(member, "supervisor") && <TeamGlance />}
-          {!isOperator && count > 0 && (
-            <Banner
-              tone="neutral"
-              message="To fill in these forms yourself, you need the operator role."
-            />
-          )}
+          {header}
           {(count > MAX_CHOICES_AT_A_GLANCE || typed !== "") && (
             <TextBox
               label="Search"
@@ -101,7 +96,7 @@ export function WorkList({ work, hasSynced }: Props): ReactNode {
         count > 0 ? (
           <Text muted>Nothing matches. Try fewer letters.</Text>
         ) : (
-          nothing
+          empty
         )
       }
       onRefresh={sync.pull}

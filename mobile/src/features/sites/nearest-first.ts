@@ -2,13 +2,10 @@ import type { Site } from "@fieldwork/core/api/sites";
 import { metresBetween } from "@fieldwork/core/distance";
 import type { Point } from "../../device/place";
 import type { Format } from "../../ui/format";
+import { pointOf } from "./typed-point";
 
 /** `metres` is null while either position is unknown. */
 export type NearbySite = Site & { metres: number | null };
-
-export function pointOf(lat: number | null, lng: number | null): Point | null {
-  return lat === null || lng === null ? null : { lat, lng };
-}
 
 /** Sites at an unknown distance come last, in the order given. */
 export function nearestFirst(sites: Site[], here: Point | null): NearbySite[] {

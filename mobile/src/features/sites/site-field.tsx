@@ -1,11 +1,9 @@
 import { useMemo, type ReactNode } from "react";
-import { listAllSites } from "../../store/sites";
-import { useStored } from "../../store/use-stored";
 import type { Choice } from "../../ui/choice-row";
 import { SelectField } from "../../ui/select-field";
 import { useFormat } from "../../ui/use-format";
-import { distanceText, nearestFirst } from "./nearest-first";
-import { useHere } from "./use-here";
+import { distanceText } from "./nearest-first";
+import { useNearestFirst, useSites } from "./use-sites";
 
 type Props = {
   value: string | undefined;
@@ -25,23 +23,22 @@ export function SiteField({
   noneLabel = "No site",
   withArchived,
 }: Props): ReactNode {
-  const sites = useStored(["sites"], ["all-sites"], listAllSites).data;
-  const here = useHere(sites);
+  const sites = useNearestFirst(useSites().data);
   const format = useFormat();
 
   const choices = useMemo((): Choice<string | undefined>[] => {
-    const offered = (sites ?? []).filter(
+    const offered = sites.filter(
       (site) => !site.archived || withArchived || site.id === value,
     );
     return [
       { value: undefined, label: noneLabel },
-      ...nearestFirst(offered, here).map((site) => ({
+      ...offered.map((site) => ({
         value: site.id,
         label: site.name,
         detail: site.archived ? "Archived" : distanceText(site.metres, format),
       })),
     ];
-  }, [sites, here, format, value, noneLabel, withArchived]);
+  }, [sites, format, value, noneLabel, withArchived]);
 
   if (choices.length === 1) return null;
   return (

@@ -1,4 +1,3 @@
-import type { Site } from "@fieldwork/core/api/sites";
 import { useQuery } from "@tanstack/react-query";
 import type { Location, Point } from "../../device/place";
 import { useDevice } from "../../runtime-context";
@@ -26,13 +25,13 @@ async function firstFix(
   });
 }
 
-/** Where the phone is, for sorting these sites. It never asks for permission. */
-export function useHere(sites: Site[] = []): Point | null {
+/** Where the phone is, if location is allowed already. It never asks. */
+export function useHere(wanted: boolean): Point | null {
   const { location } = useDevice();
   const { data } = useQuery({
     queryKey: ["here"],
     queryFn: ({ signal }) => firstFix(location, signal),
-    enabled: sites.some((site) => site.lat !== null),
+    enabled: wanted,
     staleTime: GOOD_FOR_MS,
   });
   return data ?? null;

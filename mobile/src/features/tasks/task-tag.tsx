@@ -6,6 +6,7 @@ import { useSession } from "../../account/session-context";
 import { Tag } from "../../ui/tag";
 import { useFormat } from "../../ui/use-format";
 import { dueText } from "./due-text";
+import { ReturnComment } from "./return-comment";
 import { stampsOf, TASK_LOOKS } from "./task-look";
 
 type Props = { task: Task; now: Date; withAssignee?: boolean };
@@ -28,6 +29,10 @@ export function TaskTag({ task, now, withAssignee }: Props): ReactNode {
       icon={icon}
       tone={tone}
       onPress={() => router.navigate(`/tasks/${task.id}`)}
-    />
+    >
+      {task.state === "returned" && (
+        <ReturnComment comment={task.review_comment} />
+      )}
+    </Tag>
   );
 }

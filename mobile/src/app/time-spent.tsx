@@ -1,0 +1,1 @@
+export { TimeSpentScreen as default } from "../features/tasks/time-spent-screen";

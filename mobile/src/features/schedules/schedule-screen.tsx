@@ -1,0 +1,119 @@
+import {
+  schedule as scheduleSchema,
+  type Schedule,
+} from "@fieldwork/core/api/schedules";
+import { dateIn } from "@fieldwork/core/calendar";
+import { useLocalSearchParams } from "expo-router";
+import { useState, type ReactNode } from "react";
+import { useSession } from "../../account/session-context";
+import { useRemote } from "../../api/use-remote";
+import { Banner } from "../../ui/banner";
+import { Loaded } from "../../ui/loaded";
+import { goBack, Screen } from "../../ui/screen";
+import { useToast } from "../../ui/toast";
+import { useAskBeforeLeaving } from "../../ui/unsaved";
+import { useAction } from "../../ui/use-action";
+import { AssignmentFields } from "../tasks/assignment-fields";
+import { DueFields, END_OF_WORKING_DAY } from "../tasks/due-fields";
+import { SaveFooter } from "../tasks/save-footer";
+import { tasksChanged } from "../tasks/tasks-changed";
+import { RepeatFields } from "./repeat-fields";
+import { ScheduleControls } from "./schedule-controls";
+import {
+  inputOf,
+  newScheduleInput,
+  scheduleRequestOf,
+  type ScheduleInput,
+} from "./schedule-input";
+import { PROBLEMS, SCHEDULE_ENTITIES } from "./schedule-problems";
+
+export function NewScheduleScreen(): ReactNode {
+  const { device, organization } = useSession();
+  const today = dateIn(device.clock.now(), organization.time_zone);
+  return (
+    <ScheduleEditor
+      initial={newScheduleInput({ date: today, time: END_OF_WORKING_DAY })}
+    />
+  );
+}
+
+export function ScheduleScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const remote = useRemote(
+    SCHEDULE_ENTITIES,
+    `/schedules/${encodeURIComponent(id)}`,
+    scheduleSchema,
+  );
+  if (remote.data)
+    return (
+      <ScheduleEditor schedule={remote.data} initial={inputOf(remote.data)} />
+    );
+  return (
+    <Screen title="Schedule">
+      <Loaded query={remote}>{() => null}</Loaded>
+    </Screen>
+  );
+}
+
+type Props = { schedule?: Schedule; initial: ScheduleInput };
+
+function ScheduleEditor({ schedule, initial }: Props): ReactNode {
+  const session = useSession();
+  const toast = useToast();
+  // Kept apart, so that untouched fields follow a colleague's changes.
+  const [edits, setEdits] = useState<Partial<ScheduleInput>>();
+  const allowLeaving = useAskBeforeLeaving(edits !== undefined);
+  const input = { ...initial, ...edits };
+  const edit = (change: Partial<ScheduleInput>): void =>
+    setEdits({ ...edits, ...change });
+
+  async function leave(message: string): Promise<void> {
+    await tasksChanged(session);
+    toast({ message });
+    allowLeaving();
+    goBack();
+  }
+
+  const saving = useAction(async () => {
+    const request = scheduleRequestOf(input);
+    if (schedule)
+      await session.api.put(
+        `/schedules/${schedule.id}`,
+        request,
+        scheduleSchema,
+      );
+    else await session.api.post("/schedules", request, scheduleSchema);
+    await leave("Schedule saved.");
+  });
+
+  const errors = saving.fieldErrors;
+  return (
+    <Screen
+      title={schedule ? "Schedule" : "New schedule"}
+      footer={<SaveFooter label="Save schedule" action={saving} />}
+    >
+      {schedule?.problem && (
+        <Banner tone="stop" message={PROBLEMS[schedule.problem].advice} />
+      )}
+      {schedule && (
+        <ScheduleControls
+          schedule={schedule}
+          onDeleted={() => leave("Schedule deleted.")}
+        />
+      )}
+      <AssignmentFields value={input} errors={errors} onChange={edit}>
+        <RepeatFields
+          value={input.repeat}
+          errors={errors}
+          onChange={(repeat) => edit({ repeat })}
+        />
+        <DueFields
+          dateLabel="Starts on"
+          value={input.start}
+          error={errors.starts_on}
+          onChange={(start) => edit({ start })}
+        />
+      </AssignmentFields>
+    </Screen>
+  );
+}

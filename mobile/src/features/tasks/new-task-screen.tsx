@@ -1,0 +1,69 @@
+import { task, taskRequest } from "@fieldwork/core/api/tasks";
+import {
+  addDays,
+  dateIn,
+  instantAt,
+  type WallClock,
+} from "@fieldwork/core/calendar";
+import { useLocalSearchParams } from "expo-router";
+import { useState, type ReactNode } from "react";
+import { useSession } from "../../account/session-context";
+import { goBack, Screen } from "../../ui/screen";
+import { useToast } from "../../ui/toast";
+import { useAskBeforeLeaving } from "../../ui/unsaved";
+import { useAction } from "../../ui/use-action";
+import { requestOf, type Assignment } from "./assignment";
+import { AssignmentFields } from "./assignment-fields";
+import { DueFields, END_OF_WORKING_DAY } from "./due-fields";
+import { SaveFooter } from "./save-footer";
+import { tasksChanged } from "./tasks-changed";
+
+export function NewTaskScreen(): ReactNode {
+  const { site } = useLocalSearchParams<{ site?: string }>();
+  const session = useSession();
+  const toast = useToast();
+  const zone = session.organization.time_zone;
+  const [initial] = useState((): Assignment & { due: WallClock } => {
+    const tomorrow = addDays(dateIn(session.device.clock.now(), zone), 1);
+    return {
+      site_id: site,
+      site_label: "",
+      coordinates: "",
+      due: { date: tomorrow, time: END_OF_WORKING_DAY },
+    };
+  });
+  const [input, setInput] = useState(initial);
+  const allowLeaving = useAskBeforeLeaving(input !== initial);
+
+  const assigning = useAction(async () => {
+    const request = taskRequest.parse({
+      ...requestOf(input),
+      due_at: instantAt(input.due, zone),
+    });
+    const { assignee_name } = await session.api.post("/tasks", request, task);
+    await tasksChanged(session);
+    toast({ message: `Assigned to ${assignee_name}.` });
+    allowLeaving();
+    goBack();
+  });
+
+  return (
+    <Screen
+      title="New task"
+      footer={<SaveFooter label="Assign task" action={assigning} />}
+    >
+      <AssignmentFields
+        value={input}
+        errors={assigning.fieldErrors}
+        onChange={(change) => setInput({ ...input, ...change })}
+      >
+        <DueFields
+          dateLabel="Due date"
+          value={input.due}
+          error={assigning.fieldErrors.due_at}
+          onChange={(due) => setInput({ ...input, due })}
+        />
+      </AssignmentFields>
+    </Screen>
+  );
+}

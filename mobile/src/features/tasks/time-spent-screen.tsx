@@ -1,0 +1,110 @@
+import { timeSpent, type TimeShare } from "@fieldwork/core/api/tasks";
+import { addDays, dateIn } from "@fieldwork/core/calendar";
+import { counted, durationText } from "@fieldwork/core/wording";
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSession } from "../../account/session-context";
+import { withQuery } from "../../api/api";
+import { useRemote } from "../../api/use-remote";
+import { DateField } from "../../ui/date-field";
+import { EmptyState } from "../../ui/empty-state";
+import { Loaded } from "../../ui/loaded";
+import { Heading, Panel } from "../../ui/panel";
+import { ProgressBar } from "../../ui/progress-bar";
+import { Screen } from "../../ui/screen";
+import { Text } from "../../ui/text";
+import { space } from "../../ui/tokens";
+
+const DEFAULT_RANGE_DAYS = 30;
+
+export function TimeSpentScreen(): ReactNode {
+  const { device, organization } = useSession();
+  const [{ from, to }, setRange] = useState(() => {
+    const today = dateIn(device.clock.now(), organization.time_zone);
+    return { from: addDays(today, 1 - DEFAULT_RANGE_DAYS), to: today };
+  });
+  const remote = useRemote(
+    ["submission"],
+    withQuery("/time-spent", { from, to }),
+    timeSpent,
+  );
+
+  // Moving one end past the other takes the other with it.
+  const setFrom = (date: string): void =>
+    setRange({ from: date, to: date > to ? date : to });
+  const setTo = (date: string): void =>
+    setRange({ from: date < from ? date : from, to: date });
+
+  return (
+    <Screen
+      title="Time spent"
+      subtitle="With a form open"
+      onRefresh={remote.refetch}
+    >
+      <View style={styles.row}>
+        <View style={styles.grow}>
+          <DateField label="From" value={from} onChange={setFrom} />
+        </View>
+        <View style={styles.grow}>
+          <DateField label="To" value={to} onChange={setTo} />
+        </View>
+      </View>
+      <Loaded query={remote}>
+        {({ by_member, by_template }) =>
+          by_member.length === 0 ? (
+            <EmptyState
+              icon="timer-outline"
+              title="Nothing was submitted on these days"
+              message="Choose a longer range."
+            />
+          ) : (
+            <>
+              <Shares title="By member" shares={by_member} />
+              <Shares title="By template" shares={by_template} />
+            </>
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}
+
+function Shares({
+  title,
+  shares,
+}: {
+  title: string;
+  shares: TimeShare[];
+}): ReactNode {
+  const totalSeconds = shares.reduce((sum, share) => sum + share.duration_s, 0);
+  return (
+    <>
+      <Heading>{title}</Heading>
+      <Panel>
+        {shares.map(({ id, name, submissions, duration_s }) => (
+          <View key={id} style={styles.share}>
+            <View accessible style={styles.row}>
+              <Text variant="strong" style={styles.grow}>
+                {name}
+              </Text>
+              <Text variant="strong">{durationText(duration_s)}</Text>
+            </View>
+            <ProgressBar
+              label="Share of all the time"
+              fraction={duration_s / Math.max(totalSeconds, 1)}
+            />
+            <Text variant="detail" muted>
+              {`${counted(submissions, "submission")} · ${durationText(duration_s / submissions)} on average`}
+            </Text>
+          </View>
+        ))}
+      </Panel>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", gap: space.s },
+  grow: { flex: 1 },
+  share: { gap: space.xs },
+});
