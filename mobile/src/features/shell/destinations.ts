@@ -73,6 +73,19 @@ const ALWAYS_UNDER_MORE: Destination[] = [
     role: "admin",
   },
   {
+    path: "/schedules",
+    label: "Schedules",
+    detail: "Tasks that repeat",
+    icon: "calendar-sync",
+    role: "supervisor",
+  },
+  {
+    path: "/sites",
+    label: "Sites",
+    detail: "The places where you work",
+    icon: "map-marker-multiple",
+  },
+  {
     path: "/outbox",
     label: "Outbox",
     detail: "What is waiting to be sent",
