@@ -8,6 +8,7 @@ export default defineConfig({
     projects: [
       { extends: true, test: { name: "core", dir: "core" } },
       { extends: true, test: { name: "server", dir: "server" } },
+      { extends: true, test: { name: "dev", dir: "dev" } },
       {
         extends: true,
         test: {

@@ -20,7 +20,8 @@ await runCommand(async () => {
     },
     metro: {
       workspace: "mobile",
-      flags: ["--dev-client", "--lan", "--port", String(metroPort)],
+      port: metroPort,
+      flags: ["--dev-client", "--lan"],
       env: { APP_VARIANT: "development", REACT_NATIVE_PACKAGER_HOSTNAME: host },
     },
     greeting: `On a phone on the same network, open the development build and enter http://${host}:${metroPort}`,

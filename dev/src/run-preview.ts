@@ -19,7 +19,8 @@ await runCommand(async () => {
     },
     metro: {
       workspace: "dev",
-      flags: ["--localhost", "--port", String(previewPort)],
+      port: previewPort,
+      flags: ["--localhost"],
     },
     greeting: `Open the preview at ${previewUrl} (the first screen takes up to a minute to bundle).`,
   });

@@ -1,4 +1,9 @@
-import { addDays, dateIn, DAY_MS, instantAt } from "@fieldwork/core/calendar";
+import {
+  addDays,
+  dateIn,
+  daysBetween,
+  instantAt,
+} from "@fieldwork/core/calendar";
 import { ORGANIZATION } from "./people";
 
 const MINUTE_MS = 60_000;
@@ -18,6 +23,7 @@ export function minutesAfter(moment: Date, minutes: number): Date {
   return new Date(moment.getTime() + minutes * MINUTE_MS);
 }
 
+/** In whole days, so that the demo comes out the same at any hour. */
 export function daysSince(moment: Date): number {
-  return (Date.now() - moment.getTime()) / DAY_MS;
+  return daysBetween(dateIn(moment, ORGANIZATION.time_zone), dateOfDay(0));
 }

@@ -7,13 +7,21 @@
   color-scheme: light dark;
 }
 
-.bundling {
+.waiting {
   margin: auto;
   padding: 40px;
   font:
     16px/24px system-ui,
     sans-serif;
   text-align: center;
+  /* A short wait needs no words. */
+  animation: hidden-at-first 0.5s step-end;
+}
+
+@keyframes hidden-at-first {
+  from {
+    opacity: 0;
+  }
 }
 
 .system-dialog {

@@ -39,8 +39,22 @@
   line-height: 28px;
 }
 
+.workbench h2 {
+  margin: 20px 0 4px;
+  font-size: 15px;
+}
+
+.workbench table {
+  width: 100%;
+  border-spacing: 0;
+}
+
+.workbench code {
+  user-select: all;
+}
+
 .workbench p {
-  margin: 4px 0 12px;
+  margin: 4px 0;
   color: var(--muted);
 }
 
@@ -50,6 +64,10 @@
   align-items: center;
   gap: 2px;
   margin-top: 6px;
+}
+
+.workbench .buttons {
+  margin-top: 20px;
 }
 
 .workbench .switch span {
