@@ -30,9 +30,5 @@ export async function fieldTeam(server) {
           ...details,
         }),
       ),
-    secondOperator: () =>
-      server.colleague(supervisor, ["operator"], {
-        display_name: "Pete Second",
-      }),
   };
 }

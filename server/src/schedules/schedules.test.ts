@@ -1,4 +1,5 @@
 import { expect, test } from "vitest";
+import { submit } from "../../../core/test/submissions";
 import { fieldTeam } from "../../../core/test/tasks";
 import { ok, refusalOf, serverForFile } from "../../test/harness";
 import { planSchedulesJob } from "./plan-job";
@@ -238,6 +239,20 @@ test("days after the last one: no second task comes while the first is undone", 
   await plan();
 
   expect(await schedule.dueTimes()).toEqual(["2028-03-20T16:00"]);
+});
+
+test("days after the last one: one next task counts from the day it was done", async () => {
+  const schedule = await scheduled({
+    repeat: { kind: "after_done", every: 2 },
+    starts_on: "2028-03-25",
+  });
+  const [first] = await schedule.tasks();
+  const doneEarly = { task_id: first.id, submitted_at: "2028-03-20T09:00:00Z" };
+  await submit(schedule.operator, schedule.version, {}, doneEarly);
+
+  await Promise.all([plan(), plan()]);
+
+  expect(await schedule.dueTimes()).toEqual(["2028-03-22T16:00"]);
 });
 
 test("only its own organization's supervisors reach a schedule", async () => {
