@@ -1,31 +1,31 @@
-import type { Answer, Values } from "./answer";
+import type { AuditChange } from "../api/submissions";
 import type { Form } from "./compile";
 import type { Path } from "./path";
-import { answerRows } from "./read-submission";
+import { answerRows, type StoredAnswers } from "./read-submission";
 import { same } from "./same";
 
-/** `before` or `after` is absent where the field was unanswered. */
-export type ChangedAnswer = {
-  path: Path;
-  label: string;
-  before?: Answer;
-  after?: Answer;
-};
-
-/** The answers that differ between two revisions: changed and added ones, then removed ones. */
+/** The fields whose answer or remark differs between two revisions: changed and added ones, then removed ones. */
 export function changedAnswers(
   form: Form,
-  before: Values,
-  after: Values,
-): ChangedAnswer[] {
-  const changes = new Map<Path, ChangedAnswer>();
-  for (const { path, label, answer } of answerRows(form, { values: after })) {
-    changes.set(path, { path, label, after: answer });
+  before: StoredAnswers,
+  after: StoredAnswers,
+): AuditChange[] {
+  const changes = new Map<Path, AuditChange>();
+  for (const { path, label, answer, remark } of answerRows(form, after)) {
+    changes.set(path, { path, label, after: answer, remark_after: remark });
   }
-  for (const { path, label, answer } of answerRows(form, { values: before })) {
-    changes.set(path, { path, label, ...changes.get(path), before: answer });
+  for (const { path, label, answer, remark } of answerRows(form, before)) {
+    changes.set(path, {
+      path,
+      label,
+      ...changes.get(path),
+      before: answer,
+      remark_before: remark,
+    });
   }
   return [...changes.values()].filter(
-    (change) => !same(change.before, change.after),
+    (change) =>
+      !same(change.before, change.after) ||
+      !same(change.remark_before, change.remark_after),
   );
 }

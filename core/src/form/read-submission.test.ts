@@ -92,7 +92,7 @@ test("two revisions differ in their changed, added and removed answers", () => {
   const before = { site: "Dock", kits: [{ tag: "A" }] };
   const after = { kits: [{ tag: "B" }, { tag: "C" }] };
 
-  expect(changedAnswers(form, before, after)).toEqual([
+  expect(changedAnswers(form, { values: before }, { values: after })).toEqual([
     { path: "kits[0].tag", label: "tag", before: "A", after: "B" },
     { path: "kits[1].tag", label: "tag", after: "C" },
     { path: "site", label: "site", before: "Dock" },
@@ -103,5 +103,7 @@ test("an answer whose keys were stored in another order has not changed", () => 
   const before = { place: { lat: 1, lng: 2, source: "manual" } };
   const after = { place: { source: "manual", lng: 2, lat: 1 } };
 
-  expect(changedAnswers(form, before, after)).toEqual([]);
+  expect(changedAnswers(form, { values: before }, { values: after })).toEqual(
+    [],
+  );
 });

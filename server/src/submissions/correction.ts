@@ -65,9 +65,7 @@ export function storeCorrection(org: Org, arrival: Arrival): Promise<void> {
         at: after.received_at,
         revision: after.revision,
         action: "resubmitted",
-        changes: JSON.stringify(
-          changedAnswers(form, before.values, after.values),
-        ),
+        changes: JSON.stringify(changedAnswers(form, before, after)),
       })
       .execute();
     await followUp(org, after, task);

@@ -1,0 +1,38 @@
+import type { AuditChange, AuditEvent } from "@fieldwork/core/api/submissions";
+import { counted } from "@fieldwork/core/wording";
+
+const ACTION_NAMES: Record<AuditEvent["action"], string> = {
+  submitted: "Submitted",
+  resubmitted: "Corrected",
+  approved: "Approved",
+  returned: "Returned",
+};
+
+export type AuditRow =
+  | { kind: "event"; key: string; event: AuditEvent }
+  | { kind: "change"; key: string; change: AuditChange };
+
+/** The latest event first, each followed by what it changed. */
+export function auditRows(audit: AuditEvent[]): AuditRow[] {
+  return audit.toReversed().flatMap((event): AuditRow[] => [
+    { kind: "event", key: event.id, event },
+    ...event.changes.map((change): AuditRow => ({
+      kind: "change",
+      key: `${event.id} ${change.path}`,
+      change,
+    })),
+  ]);
+}
+
+/** Such as "Approved by Ana" and "Corrected by Sam · 2 changes". */
+export function eventText({ action, actor_name, changes }: AuditEvent): string {
+  const text = `${ACTION_NAMES[action]} by ${actor_name}`;
+  return action === "resubmitted"
+    ? `${text} · ${counted(changes.length, "change")}`
+    : text;
+}
+
+export function latestEventText(audit: AuditEvent[]): string | undefined {
+  const latest = audit.at(-1);
+  return latest && eventText(latest);
+}

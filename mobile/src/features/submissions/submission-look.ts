@@ -1,0 +1,48 @@
+import type { SubmissionSummary } from "@fieldwork/core/api/submissions";
+import { scoreText } from "@fieldwork/core/form/scoring";
+import { counted } from "@fieldwork/core/wording";
+import {
+  SUBMISSION_STATE_NAMES,
+  type SubmissionState,
+} from "@fieldwork/core/workflow/submission";
+import type { IconName } from "../../ui/icon";
+import type { StampProps } from "../../ui/stamp";
+import type { Tone } from "../../ui/tokens";
+
+export const STATE_LOOKS: Record<
+  SubmissionState,
+  { icon: IconName; tone: Tone }
+> = {
+  synced: { icon: "inbox-arrow-down", tone: "info" },
+  approved: { icon: "check-bold", tone: "go" },
+  returned: { icon: "arrow-u-left-top", tone: "stop" },
+};
+
+/** Its state, then its findings and score where it has them. */
+export function resultStamps({
+  state,
+  findings_count,
+  score,
+}: SubmissionSummary): StampProps[] {
+  const stamps: StampProps[] = [
+    { label: SUBMISSION_STATE_NAMES[state], tone: STATE_LOOKS[state].tone },
+  ];
+  if (findings_count > 0)
+    stamps.push({ label: counted(findings_count, "finding"), tone: "stop" });
+  if (score) stamps.push({ label: scoreText(score), tone: "neutral" });
+  return stamps;
+}
+
+export function warningStamps({
+  flags,
+  media_received,
+  media_declared,
+}: SubmissionSummary): StampProps[] {
+  const stamps: StampProps[] = [];
+  if (media_received < media_declared) {
+    const label = `${media_received} of ${counted(media_declared, "file")}`;
+    stamps.push({ label, tone: "caution" });
+  }
+  if (flags.length > 0) stamps.push({ label: "Flagged", tone: "caution" });
+  return stamps;
+}
