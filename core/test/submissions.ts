@@ -88,3 +88,8 @@ export function sendBack(
 export function read(member, { id }) {
   return ok(member.get(`/submissions/${id}`));
 }
+
+/** The bytes behind a signed link. */
+export async function download(server, url) {
+  return Buffer.from(await (await server.fetch(url)).arrayBuffer());
+}

@@ -78,13 +78,19 @@ async function receivePart(
 ): Promise<MediaRow> {
   const { org, store, media } = upload;
   const folder = partsFolder(media);
-  const reached = await storePart(store, folder, start, body);
+  const from = media.received_bytes;
+  const reached = await storePart(
+    store,
+    folder,
+    from,
+    skipping(from - start, body),
+  );
 
   const latest =
     reached === media.bytes
       ? await finish(upload, joinParts(store, folder))
       : await setReceivedBytes(org, media.id, reached, {
-          from: start,
+          from,
           below: reached,
         });
   if (isUploaded(latest)) await store.remove(folder);
@@ -113,6 +119,18 @@ async function finish(
   );
   announceFileArrived(org, media);
   return uploaded;
+}
+
+/** Keeps a client that starts over again and again from filling the store. */
+async function* skipping(
+  bytes: number,
+  content: Content,
+): AsyncIterable<Uint8Array> {
+  let left = bytes;
+  for await (const chunk of content) {
+    if (chunk.length > left) yield chunk.subarray(left);
+    left = Math.max(0, left - chunk.length);
+  }
 }
 
 /** Throws after the last chunk if the hash is wrong, so that the store keeps nothing. */

@@ -15,14 +15,17 @@ const MAX_JSON_DEPTH = 16;
 
 const withSortedKeys = configure({ maximumDepth: MAX_JSON_DEPTH });
 
+export function canonicalJson(sent: object): string {
+  return withSortedKeys(sent) ?? "";
+}
+
 /** The same for the same content, in any order of keys and with or without its empty parts. */
 export function fingerprintOf(request: SubmissionRequest): string {
-  const content = {
+  const json = canonicalJson({
     ...request,
     task_id: request.task_id ?? null,
     site_id: request.site_id ?? null,
     remarks: request.remarks ?? {},
-  };
-  const json = withSortedKeys(content) ?? "";
+  });
   return createHash("sha256").update(json).digest("base64url");
 }

@@ -2,6 +2,7 @@ import type { DeclaredMedia } from "@fieldwork/core/api/media";
 import type { SubmissionRequest } from "@fieldwork/core/api/submissions";
 import type { UsedMedia } from "@fieldwork/core/form/check-submission";
 import type { Path } from "@fieldwork/core/form/path";
+import { canonicalJson } from "./arrival";
 
 type Match =
   | { ok: true; files: DeclaredMedia[] }
@@ -48,7 +49,7 @@ function neverMentioned(
 ): DeclaredMedia[] {
   if (files.length === 0) return [];
   // Hidden answers are never checked, and so can have any shape.
-  const sent = JSON.stringify([values, remarks]).toLowerCase();
+  const sent = canonicalJson([values, remarks]).toLowerCase();
   const mentioned = new Set(sent.match(ANY_ID));
   return files.filter(({ id }) => !mentioned.has(id));
 }
