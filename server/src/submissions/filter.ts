@@ -1,5 +1,6 @@
 import type { SubmissionFilter } from "@fieldwork/core/api/submissions";
-import { sql, type RawBuilder, type SelectQueryBuilder } from "kysely";
+import { addDays, instantAt } from "@fieldwork/core/calendar";
+import type { SelectQueryBuilder } from "kysely";
 import type { Org } from "../db/org";
 import type { Tables } from "../db/tables";
 
@@ -10,6 +11,10 @@ export type SubmissionsQuery = SelectQueryBuilder<
 >;
 
 const EXACT_FILTERS = ["template_id", "author_id", "site_id", "state"] as const;
+
+// Nothing is filed outside these, and a zone's offset cannot push them off the calendar.
+const EARLIEST_DAY = "1970-01-01";
+const LATEST_DAY = "9999-01-01";
 
 /** The submissions that a filter lets through. The caller chooses what to select of them. */
 export function filteredSubmissions(
@@ -36,6 +41,12 @@ export function filteredSubmissions(
   return query;
 }
 
-function startOfDay(org: Org, date: string, daysLater = 0): RawBuilder<string> {
-  return sql`(${date}::date + ${daysLater}::integer)::timestamp at time zone ${org.time_zone}`;
+function startOfDay(org: Org, date: string, daysLater = 0): string {
+  const day = addDays(withinReach(date), daysLater);
+  return instantAt({ date: day, time: "00:00" }, org.time_zone);
+}
+
+function withinReach(date: string): string {
+  if (date < EARLIEST_DAY) return EARLIEST_DAY;
+  return date > LATEST_DAY ? LATEST_DAY : date;
 }

@@ -1,3 +1,4 @@
+import { DAY_MS } from "@fieldwork/core/calendar";
 import { CompiledQuery } from "kysely";
 import type { Pool } from "pg";
 import type { Org } from "../db/org";
@@ -10,7 +11,6 @@ import { followUp, needsFollowUp } from "./follow-up";
 import type { SubmissionRow } from "./tables";
 import { forTask, lockTask } from "./task-rules";
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const MAX_CLOCK_AHEAD_MS = DAY_MS;
 const MAX_TIME_OFFLINE_MS = 365 * DAY_MS;
 
