@@ -61,15 +61,16 @@ export function dateAfterDone(
   now: Date,
   timeZone: string,
 ): string | undefined {
-  const earliest = [
-    timing.starts_on,
-    addDays(lastDatePassed(timing, now, timeZone), 1),
-  ];
-  if (last) {
-    if (!last.submitted_at && last.state !== "cancelled") return undefined;
-    // Cancelling skips one round, so the next counts from when that one was due.
-    const endedOn = dateIn(last.submitted_at ?? last.due_at, timeZone);
-    earliest.push(addDays(endedOn, timing.repeat.every));
-  }
-  return earliest.sort().at(-1);
+  if (last && !last.submitted_at && last.state !== "cancelled")
+    return undefined;
+
+  // Cancelling skips one round, so the next counts from when that one was due.
+  const date = last
+    ? addDays(
+        dateIn(last.submitted_at ?? last.due_at, timeZone),
+        timing.repeat.every,
+      )
+    : timing.starts_on;
+  const passed = lastDatePassed(timing, now, timeZone);
+  return date > passed ? date : addDays(passed, 1);
 }
