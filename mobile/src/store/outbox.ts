@@ -108,6 +108,17 @@ export async function listQueued(
   return rows.map((row) => row.ref_id);
 }
 
+/** For each owner: how many files wait, and how many other items were refused. */
+export function listUnsentByOwner(
+  sql: Sql,
+): Promise<{ ownerId: string; files: number; refused: number }[]> {
+  return sql.all(
+    `select owner_id as ownerId, sum(kind = 'media') as files,
+       sum(kind <> 'media' and refusal is not null) as refused
+     from outbox group by owner_id`,
+  );
+}
+
 export type OutboxCounts = { pending: number; failed: number };
 
 export async function countOutbox(sql: Sql): Promise<OutboxCounts> {

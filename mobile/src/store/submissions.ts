@@ -7,6 +7,7 @@ import {
 import type { Values } from "@fieldwork/core/form/answer";
 import type { Sql } from "../device/storage";
 import { enqueue, type OutboxKind } from "./outbox";
+import { keepTaskEvent } from "./tasks";
 
 /** One of the member's own submissions, as this phone knows it. */
 export type OwnSubmissionSummary = {
@@ -51,9 +52,13 @@ export const submissionKind: OutboxKind<Outgoing, Receipt> = {
         (answer) => answer.id === id && answer.revision === request.revision,
       ),
     ),
-  keepReceipt: (sql, receipt) =>
-    saveReview(sql, { ...receipt, review_comment: null }),
-  tables: ["submissions"],
+  async keepReceipt(sql, receipt) {
+    await saveReview(sql, { ...receipt, review_comment: null });
+    const taskId = (await getOwnSubmission(sql, receipt.id))?.taskId;
+    if (taskId && receipt.state === "synced")
+      await keepTaskEvent(sql, taskId, "submit");
+  },
+  tables: ["submissions", "tasks"],
 };
 
 export function listOwnSubmissions(sql: Sql): Promise<OwnSubmissionSummary[]> {

@@ -30,7 +30,7 @@ export type Sync = {
   pull: () => Promise<void>;
   /** Sends what is due, and pulls the mirrors of these entities. */
   catchUp: (changed?: readonly Entity[]) => Promise<void>;
-  /** As `run`, for failed items too. */
+  /** Starts a `run` that takes in failed items too. */
   retry: () => Promise<void>;
   sendAsNew: (failed: OutboxItem) => Promise<void>;
   stop: () => Promise<void>;
@@ -134,7 +134,7 @@ export function createSync(parts: SyncParts): Sync {
     },
     async retry() {
       await store.write(["outbox"], reviveFailed);
-      await run();
+      void run();
     },
     async sendAsNew(failed) {
       const media = await store.read((sql) => listMedia(sql, failed.ownerId));

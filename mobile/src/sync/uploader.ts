@@ -95,6 +95,7 @@ export function createUploader(
     const offset = Math.min(await findOffset(file), file.bytes - 1);
     const length = Math.min(size.bytes, file.bytes - offset);
     const bytes = await device.files.readBytes(file.path, offset, length);
+    atoms.set(uploadAtom, { mediaId, sentBytes: offset });
     try {
       return await put(file, offset, bytes);
     } catch (error) {

@@ -1,12 +1,12 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Pressable, StyleSheet } from "react-native";
-import { countOutbox, type OutboxCounts } from "../../store/outbox";
-import { useStored } from "../../store/use-stored";
+import type { OutboxCounts } from "../../store/outbox";
 import { Icon, type IconName } from "../../ui/icon";
 import { Text } from "../../ui/text";
 import { useColors } from "../../ui/theme";
 import { opacity, radius, size, space, type Tone } from "../../ui/tokens";
+import { useOutboxCounts } from "./use-outbox-counts";
 
 type Look = { label: string; icon: IconName; tone?: Tone };
 
@@ -25,7 +25,7 @@ function lookOf({ pending, failed }: OutboxCounts): Look {
 /** For the top bar: how much is still to be sent. It opens the Outbox. */
 export function SyncBadge(): ReactNode {
   const colors = useColors();
-  const counts = useStored(["outbox"], ["outbox-counts"], countOutbox).data;
+  const counts = useOutboxCounts();
   if (!counts) return null;
 
   const { label, icon, tone } = lookOf(counts);

@@ -1,0 +1,1 @@
+export { SentDetailScreen as default } from "../../features/sent/sent-detail-screen";

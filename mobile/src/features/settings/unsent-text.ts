@@ -1,0 +1,15 @@
+import { counted } from "@fieldwork/core/wording";
+import type { Sql } from "../../device/storage";
+import { listDrafts } from "../../store/drafts";
+import { countOutbox } from "../../store/outbox";
+
+/** Such as "Not sent yet: 1 draft and 3 Outbox items." Null with nothing unsent. */
+export async function unsentText(sql: Sql): Promise<string | null> {
+  const drafts = (await listDrafts(sql)).length;
+  const { pending, failed } = await countOutbox(sql);
+  const unsent = [
+    drafts > 0 && counted(drafts, "draft"),
+    pending + failed > 0 && counted(pending + failed, "Outbox item"),
+  ].filter(Boolean);
+  return unsent.length > 0 ? `Not sent yet: ${unsent.join(" and ")}.` : null;
+}
