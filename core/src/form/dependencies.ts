@@ -1,4 +1,5 @@
 import type { Field } from "./compile";
+import { optionsWithPlaceholders } from "./options";
 import { placeholderKeys } from "./placeholders";
 
 /** Enters a field as a dependant or a watcher of each field that it reads. */
@@ -18,7 +19,10 @@ export function linkField(field: Field, byKey: Map<string, Field>): void {
       link(key, onlyJudges ? "watchers" : "dependants");
   }
   const { label, hint, constraint } = field.def;
-  const wording = `${label} ${hint ?? ""} ${constraint?.message ?? ""}`;
+  const optionLabels = optionsWithPlaceholders(field.def).map(
+    (option) => option.label,
+  );
+  const wording = [label, hint, constraint?.message, ...optionLabels].join(" ");
   for (const key of placeholderKeys(wording)) link(key, "watchers");
 }
 

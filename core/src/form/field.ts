@@ -54,6 +54,7 @@ export const fieldDef = z.object({
   type: z.enum(FIELD_TYPES),
   hint: text.optional(),
   required: z.union([z.boolean(), byFormula]).optional(),
+  required_message: text.optional(),
   show_if: condition.optional(),
   constraint: z.object({ formula: text, message: text.optional() }).optional(),
   default: byFormula.optional(),

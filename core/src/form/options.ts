@@ -2,6 +2,19 @@ import type { FieldDef, Option } from "./field";
 
 const indexes = new WeakMap<Option[], Map<string, Option>>();
 
+const naming = new WeakMap<Option[], Option[]>();
+
+/** The options whose label shows an answer, as `${key}`. */
+export function optionsWithPlaceholders({ options }: FieldDef): Option[] {
+  if (!options) return [];
+  let found = naming.get(options);
+  if (!found) {
+    found = options.filter(({ label }) => label.includes("${"));
+    naming.set(options, found);
+  }
+  return found;
+}
+
 /** Finds an option by its value, at the same cost in a list of any length. */
 export function optionOf(
   { options }: FieldDef,

@@ -1,7 +1,7 @@
 import { entriesOf, isBlank, own, type Answer, type Values } from "./answer";
 import { answersText, answerText } from "./answer-text";
 import type { Field, Form, Page } from "./compile";
-import { isRepeat, type FieldDef } from "./field";
+import { hasOptions, isRepeat, type FieldDef } from "./field";
 import { pathOf, splitPath, type EntryPlace, type Path } from "./path";
 import { fillPlaceholders } from "./placeholders";
 import type { Remark, Remarks } from "./remarks";
@@ -61,13 +61,13 @@ function answersSeenFrom(
   );
 }
 
-function labelOf(
+function withAnswers(
   form: Form,
   values: Values,
-  def: FieldDef,
+  text: string,
   place?: EntryPlace,
 ): string {
-  return fillPlaceholders(def.label, (key) => {
+  return fillPlaceholders(text, (key) => {
     const field = form.byKey.get(key);
     return (
       field && answersText(field.def, answersSeenFrom(values, field, place))
@@ -87,12 +87,13 @@ function readRows(
     const answer = answerIn(values, def.key, place);
     const remark = own(remarks, path);
     if (isBlank(answer) && !remark) continue;
+    const text = answerText(def, answer);
     rows.push({
       path,
       field: def,
-      label: labelOf(form, values, def, place) || def.key,
+      label: withAnswers(form, values, def.label, place) || def.key,
       answer,
-      text: answerText(def, answer),
+      text: hasOptions(def) ? withAnswers(form, values, text, place) : text,
       finding: isFinding(def, answer),
       remark,
     });
@@ -127,7 +128,7 @@ function readSection(
   }));
   return {
     key: def?.key,
-    title: def ? labelOf(form, stored.values, def) : "",
+    title: def ? withAnswers(form, stored.values, def.label) : "",
     repeats,
     entries,
     score: totalScore(entries.flatMap(({ rows }) => rows)),

@@ -11,6 +11,7 @@ import {
 import {
   sizeOf,
   toBoolean,
+  toChosen,
   toNodes,
   toNumber,
   toText,
@@ -111,14 +112,61 @@ function evaluateCall({ name, args }: Call, scope: Scope): Value {
         : "";
     }
     case "jr:choice-name":
-      return scope.optionLabel(
-        keyNamedBy(second) ?? "",
-        toText(evaluate(first, scope)),
-      );
-    default: {
-      const known = FUNCTIONS.get(name);
-      if (!known) throw new Error(`${name}() got past the parser.`);
-      return known.run(scope, ...args.map((arg) => evaluate(arg, scope)));
+      return optionLabel(second, first, scope);
+    case "choice-label":
+      return optionLabel(first, second, scope);
+    case "choice-column": {
+      const key = keyNamedBy(first) ?? "";
+      const column = toText(evaluate(second, scope));
+      return toChosen(evaluate(first, scope))
+        .map((value) => scope.optionColumn(key, value, column))
+        .join(" ");
     }
+    case "count-if":
+    case "sum-if":
+    case "min-if":
+    case "max-if":
+      return run(
+        name.replace("-if", ""),
+        [passing(first, second, scope)],
+        scope,
+      );
+    case "join-if":
+      return run(
+        "join",
+        [evaluate(first, scope), passing(second, third, scope)],
+        scope,
+      );
+    default:
+      return run(
+        name,
+        args.map((arg) => evaluate(arg, scope)),
+        scope,
+      );
   }
+}
+
+function run(name: string, values: Value[], scope: Scope): Value {
+  const known = FUNCTIONS.get(name);
+  if (!known) throw new Error(`${name}() got past the parser.`);
+  return known.run(scope, ...values);
+}
+
+function optionLabel(
+  field: Expression,
+  value: Expression,
+  scope: Scope,
+): string {
+  return scope.optionColumn(
+    keyNamedBy(field) ?? "",
+    toText(evaluate(value, scope)),
+    "label",
+  );
+}
+
+/** Those of a repeat's entries or answers for which a test holds in their own entry. */
+function passing(all: Expression, test: Expression, scope: Scope): FormNode[] {
+  return toNodes(evaluate(all, scope)).filter((node) =>
+    toBoolean(evaluate(test, { ...scope, current: node, focus: node })),
+  );
 }

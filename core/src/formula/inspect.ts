@@ -21,7 +21,7 @@ export type FormulaUse =
 /** `at` is a place in the formula's text, from 0. */
 export type FormulaProblem = { at: number; message: string };
 
-type Mention = { key: string; at: number };
+export type Mention = { key: string; at: number };
 
 export type Formula = {
   expression: Expression;
@@ -29,6 +29,8 @@ export type Formula = {
   reads: Mention[];
   /** The fields whose option labels it reads. */
   optionLists: Mention[];
+  /** Its bare words: columns in a choice filter, and mistakes anywhere else. */
+  words: Mention[];
   /** The names of the functions that it calls. */
   calls: string[];
   /** The patterns written in it. They are compiled only when needed. */
@@ -55,6 +57,7 @@ export function inspect(expression: Expression, use: FormulaUse): Inspection {
     expression,
     reads: [],
     optionLists: [],
+    words: [],
     calls: [],
     patterns: [],
   };
@@ -97,6 +100,7 @@ function visitOwnAnswer(at: number, { use, problems }: Inspection): void {
 
 function visitName({ name, at }: Name, focus: Focus, into: Inspection): void {
   if (focus === "entry") into.formula.reads.push({ key: name, at });
+  else into.formula.words.push({ key: name, at });
   if (focus === "field") {
     into.problems.push({
       at,

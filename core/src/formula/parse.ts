@@ -4,6 +4,7 @@ import {
   type Formula,
   type FormulaProblem,
   type FormulaUse,
+  type Mention,
 } from "./inspect";
 import { parse, SyntaxError as ParserError } from "./parser.generated";
 import { patternOf } from "./pattern";
@@ -57,6 +58,17 @@ export function parseFormula(text: string, use: FormulaUse): ParsedFormula {
   } catch (error) {
     if (!(error instanceof ParserError)) throw error;
     return { ok: false, problem: syntaxProblem(text, error) };
+  }
+}
+
+/** The words that stand without quotes or `${}`. None if the syntax is wrong. */
+export function bareWords(text: string): Mention[] {
+  if (text.length > MAX_LABEL_CHARACTERS) return [];
+  try {
+    return inspect(parse(text), "formula").formula.words;
+  } catch (error) {
+    if (!(error instanceof ParserError)) throw error;
+    return [];
   }
 }
 

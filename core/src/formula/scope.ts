@@ -17,7 +17,8 @@ export type Scope = {
   focus: FormNode;
   context: FormContext;
   budget: Budget;
-  optionLabel: (key: string, value: string) => string;
+  /** The label, or another column, of one of a field's options. */
+  optionColumn: (key: string, value: string, column: string) => string;
 };
 
 export function newBudget(): Budget {

@@ -1,6 +1,7 @@
 import { FormulaLimit } from "../../formula/scope";
 import type { Answer } from "../answer";
 import type { FieldDef, Option } from "../field";
+import { optionsWithPlaceholders } from "../options";
 import type { Path } from "../path";
 import type { Remark } from "../remarks";
 import { pathOfCell, type Cell, type Sheet } from "../sheet/cells";
@@ -50,6 +51,15 @@ function offeredOptions(sheet: Sheet, cell: Cell): Option[] {
   }
 }
 
+function shownOptions(sheet: Sheet, cell: Cell): Option[] {
+  const offered = offeredOptions(sheet, cell);
+  if (optionsWithPlaceholders(cell.field.def).length === 0) return offered;
+  return offered.map((option) => ({
+    ...option,
+    label: fillIn(sheet, cell.entry, option.label).trim() || option.value,
+  }));
+}
+
 export function fieldStateOf(sheet: Sheet, cell: Cell): FieldState {
   const { def, formulas } = cell.field;
   const verdict = judge(sheet, cell);
@@ -65,7 +75,7 @@ export function fieldStateOf(sheet: Sheet, cell: Cell): FieldState {
     unreadText: cell.unreadText,
     error: verdict.problem?.message,
     errorKind: verdict.problem?.kind,
-    options: offeredOptions(sheet, cell),
+    options: shownOptions(sheet, cell),
     finding: verdict.finding,
     remark: cell.remark,
   };

@@ -6,7 +6,7 @@ import { remark } from "../remarks";
 import { isFinding, scoreOf, type Score } from "../scoring";
 import { entryLimits, type Cell, type Sheet } from "./cells";
 import { fillIn } from "./fill-in";
-import { run } from "./run-formula";
+import { offersNothing, run } from "./run-formula";
 
 export type Problem = {
   /** Nothing is entered yet; what is entered is wrong; or the remark falls short. */
@@ -38,8 +38,17 @@ function invalid(message: string): Problem {
 function isRequired(sheet: Sheet, cell: Cell): boolean {
   const { def, formulas } = cell.field;
   if (!isQuestion(def) && !isRepeat(def)) return false;
-  if (!formulas.required) return def.required === true;
-  return toBoolean(run(sheet, cell, formulas.required, cell.answer));
+  const isWanted = formulas.required
+    ? toBoolean(run(sheet, cell, formulas.required, cell.answer))
+    : def.required === true;
+  if (!isWanted || cell.answer !== undefined) return isWanted;
+  // Nobody could ever submit a form that demands a choice from no options.
+  return !offersNothing(sheet, cell);
+}
+
+function unanswered({ field }: Cell): Problem {
+  const message = field.def.required_message?.trim();
+  return message ? { kind: "missing", message } : UNANSWERED;
 }
 
 function constraintProblem(sheet: Sheet, cell: Cell): Problem | undefined {
@@ -75,7 +84,7 @@ function answerProblem(
   const error = cell.formulaError ?? cell.givenError;
   if (error) return invalid(error);
   if (isRepeat(cell.field.def)) return entriesProblem(sheet, cell, required);
-  if (cell.answer === undefined) return required ? UNANSWERED : undefined;
+  if (cell.answer === undefined) return required ? unanswered(cell) : undefined;
   return constraintProblem(sheet, cell);
 }
 

@@ -73,9 +73,10 @@ function scopeOf(
     focus: current,
     context: sheet.context,
     budget: sheet.budget,
-    optionLabel: (key, value) => {
+    optionColumn: (key, value, column) => {
       const field = sheet.form.byKey.get(key);
-      return (field && optionOf(field.def, value)?.label) ?? "";
+      const option = field && optionOf(field.def, value);
+      return option ? columnOf(option, column) : "";
     },
   };
 }
@@ -97,16 +98,13 @@ function columnOf(option: Option, name: string): string {
   return name === "label" ? option.label : "";
 }
 
-/** Those of the options that the cell's choice filter lets through. */
-export function offeredAmong(
+function filterTest(
   sheet: Sheet,
   cell: Cell,
-  options: Option[],
-): Option[] {
-  const filter = cell.field.formulas.choice_filter;
-  if (!filter) return options;
+  filter: Formula,
+): (option: Option) => boolean {
   const scope = scopeOf(sheet, cell, undefined);
-  return options.filter((option) => {
+  return (option) => {
     const group: Group = {
       position: scope.current.group.position,
       owns: () => false,
@@ -114,5 +112,22 @@ export function offeredAmong(
     };
     scope.focus = { value: option.value, group };
     return toBoolean(evaluate(filter.expression, scope));
-  });
+  };
+}
+
+/** Those of the options that the cell's choice filter lets through. */
+export function offeredAmong(
+  sheet: Sheet,
+  cell: Cell,
+  options: Option[],
+): Option[] {
+  const filter = cell.field.formulas.choice_filter;
+  return filter ? options.filter(filterTest(sheet, cell, filter)) : options;
+}
+
+/** Whether the cell's choice filter lets no option through. */
+export function offersNothing(sheet: Sheet, cell: Cell): boolean {
+  const { def, formulas } = cell.field;
+  if (!formulas.choice_filter) return false;
+  return !def.options?.some(filterTest(sheet, cell, formulas.choice_filter));
 }

@@ -40,6 +40,7 @@ export const answerFunctions: FormulaFunctions = {
     takes: [1, 1],
     run: (_, value) => ["true", "1"].includes(toText(value)),
   },
+  empty: { takes: [1, 1], run: (_, value) => toText(value) === "" },
   coalesce: {
     takes: [2, Infinity],
     run: (_, ...values) => values.find((value) => toText(value) !== "") ?? "",

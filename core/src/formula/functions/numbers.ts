@@ -1,4 +1,10 @@
-import { toNumber, toScalars, withoutNoise, type Value } from "../value";
+import {
+  toNumber,
+  toScalars,
+  withoutNoise,
+  type Scalar,
+  type Value,
+} from "../value";
 import type { FormulaFunction, FormulaFunctions } from "./definition";
 
 function ofOne(compute: (x: number) => number): FormulaFunction {
@@ -40,7 +46,11 @@ function isWithin(total: number, least: Value, most: Value): boolean {
   return (min < 0 || total >= min) && (max < 0 || total <= max);
 }
 
-/** Takes answers and weights in turn, and adds the weights of those above 0. */
+function isTicked(answer: Scalar = ""): boolean {
+  return answer === "yes" || toNumber(answer) > 0;
+}
+
+/** Takes answers and weights in turn, and adds the weights of the ticked ones. */
 function tickedWeight(pairs: Value[]): number {
   const answers = pairs
     .filter((_, index) => index % 2 === 0)
@@ -49,7 +59,7 @@ function tickedWeight(pairs: Value[]): number {
     .filter((_, index) => index % 2 === 1)
     .flatMap(toScalars);
   return weights
-    .filter((_, index) => toNumber(answers[index] ?? "") > 0)
+    .filter((_, index) => isTicked(answers[index]))
     .reduce<number>((total, weight) => total + toNumber(weight), 0);
 }
 
@@ -84,9 +94,7 @@ export const numberFunctions: FormulaFunctions = {
   checklist: {
     takes: [2, Infinity],
     run: (_, least, most, ...answers) => {
-      const ticked = answers
-        .flatMap(toScalars)
-        .filter((answer) => toNumber(answer) > 0);
+      const ticked = answers.flatMap(toScalars).filter(isTicked);
       return isWithin(ticked.length, least, most);
     },
   },

@@ -46,6 +46,10 @@ function join(separator: string, values: Value[]): string {
   return texts.join(separator);
 }
 
+function split(list: string, separator: string): string[] {
+  return list === "" ? [] : list.split(separator);
+}
+
 function slice(text: Value, start: number, end: number): string {
   if (Number.isNaN(start)) return "";
   return [...toText(text)].slice(start, end).join("");
@@ -119,6 +123,21 @@ export const textFunctions: FormulaFunctions = {
     run: (_, text, from, to) =>
       translate(toText(text), toText(from), toText(to)),
   },
+  linebreak: { takes: [0, 0], run: () => "\n" },
+  "count-items": ofTwo((separator, list) => split(list, separator).length),
+  "item-at": {
+    takes: [3, 3],
+    run: (_, separator, list, index) =>
+      split(toText(list), toText(separator))[toNumber(index)] ?? "",
+  },
+  "item-present": {
+    takes: [3, 3],
+    run: (_, separator, list, item) =>
+      split(toText(list), toText(separator)).includes(toText(item)),
+  },
+  "de-duplicate": ofTwo((separator, list) =>
+    [...new Set(split(list, separator))].join(separator),
+  ),
   regex: { takes: [2, 2], run: regex },
   uuid: { takes: [0, 1], run: uuid },
 };

@@ -1,0 +1,173 @@
+import {
+  cellAt,
+  type Cell,
+  type Formatting,
+  type Row,
+} from "../workbook/sheet";
+import { isAnswerWord, isOptionLabel, labelsIn } from "./options";
+import { identifies, isPeriod, roleOf } from "./vocabulary";
+import { isAsked, shareOf, wordCount, wordsOf } from "./words";
+
+const ROWS_SEARCHED = 40;
+const MAX_SHORT_WORDS = 4;
+
+function isShort({ text }: Cell): boolean {
+  return wordCount(text) <= MAX_SHORT_WORDS;
+}
+
+function isKnown({ text }: Cell): boolean {
+  return (
+    roleOf(text) !== undefined ||
+    isOptionLabel(text) ||
+    labelsIn(text) !== undefined
+  );
+}
+
+/** Such as `Date:` or `Site ______`, which belong to a title block. */
+function isBlankToFill({ text }: Cell): boolean {
+  return /:|__/.test(text.replace(/\([^()]*\)/g, ""));
+}
+
+/** The cells that could head a column: not blanks to fill, nor what the rows below say too. */
+function headingsIn(row: Row, below: Row[]): Cell[] {
+  return row.cells.filter((cell) => {
+    if (isBlankToFill(cell)) return false;
+    const under = below.flatMap((other) => cellAt(other, cell.column) ?? []);
+    const repeats = under.filter(({ text }) => text === cell.text).length;
+    const isNumbering =
+      /^[\d.]+$/.test(cell.text) && cell === row.cells[0] && under.length > 0;
+    return repeats <= below.length / 2 && !isNumbering;
+  });
+}
+
+/** How sure it is that a row is the header. 0 if it is not. */
+function scoreOf(row: Row, below: Row[]): number {
+  const headings = headingsIn(row, below);
+  const known = headings.filter(isKnown);
+  const answerWords = known.filter(({ text }) => isOptionLabel(text));
+  // One answer beside an item is a filled-in row, not a pair of tick columns.
+  const isFilledIn =
+    answerWords.length === 1 &&
+    known.length === 2 &&
+    roleOf(row.cells[0]?.text ?? "") !== "number" &&
+    !row.cells.every(({ text }) => wordCount(text) === 1);
+  const namesContent = known.some(({ text }) => roleOf(text) !== "remark");
+  if (known.length >= 2 && namesContent && !isFilledIn) return known.length;
+
+  const [first] = headings;
+  const isGrid =
+    headings.length >= 4 &&
+    first !== undefined &&
+    headings
+      .slice(0, 2)
+      .some(
+        (cell) =>
+          isShort(cell) && identifies(cell.text) && !/\d/.test(cell.text),
+      );
+  return isGrid ? 2 : 0;
+}
+
+/** In a language that we do not know: a row of headings over columns that are left blank, or a bold row. */
+function looksLikeHeader(
+  row: Row,
+  below: Row[],
+  formatting: Formatting,
+): boolean {
+  const headings = headingsIn(row, below);
+  if (
+    headings.length < 2 ||
+    headings.length < row.cells.length ||
+    !row.cells.slice(0, 2).every(isShort)
+  )
+    return false;
+  const blank = headings.filter(
+    ({ column }) =>
+      shareOf(below, (other) => cellAt(other, column) !== undefined) < 0.2,
+  );
+  return (
+    blank.length >= 2 ||
+    row.cells.every(({ column }) => formatting.isBold(row.number, column))
+  );
+}
+
+function isLoneHeading({ cells }: Row): boolean {
+  const [cell] = cells;
+  if (
+    !cell ||
+    cells.length > 2 ||
+    !cells.every(isShort) ||
+    cells.some(({ text }) => isAsked(text))
+  )
+    return false;
+  const name = wordsOf(cell.text).replace(
+    /^(checklist|inspection|check|audit) (?=item|question|point)/,
+    "",
+  );
+  return (
+    wordCount(name) === 1 &&
+    ["item", "description"].includes(roleOf(name) ?? "")
+  );
+}
+
+/** Whether `lower` divides headings of `upper` into ticks, days or checks. */
+function subdivides(upper: Row, lower: Row): boolean {
+  if (upper.cells.some(isBlankToFill) || lower.cells.length < 2) return false;
+  const [first] = lower.cells;
+  const startsFurtherRight =
+    first !== undefined &&
+    upper.cells.some(({ column }) => column < first.column);
+  if (!startsFurtherRight || upper.cells.length < 2) return false;
+  const parts = lower.cells.filter(
+    ({ text }) => isOptionLabel(text) || isPeriod(text),
+  );
+  const isUnderMerge = upper.cells.some(
+    ({ column, span }) => span > 1 && column === first.column,
+  );
+  return parts.length >= lower.cells.length / 2 && parts.includes(first)
+    ? true
+    : isUnderMerge && lower.cells.every(isShort);
+}
+
+function mainRow(rows: Row[], formatting: Formatting): Row | undefined {
+  const top = rows.slice(0, ROWS_SEARCHED);
+  const below = (place: number): Row[] =>
+    rows.slice(place + 1, place + 1 + ROWS_SEARCHED);
+  const scores = top.map((row, place) => scoreOf(row, below(place)));
+  // A title block may name a heading or two, and a later table may name more than the first.
+  const enough = Math.min(Math.max(...scores, 1), 3);
+  return (
+    top[scores.findIndex((score) => score >= enough)] ??
+    top.find(
+      (row, place) =>
+        place <= rows.length / 2 &&
+        looksLikeHeader(row, below(place), formatting),
+    ) ??
+    top.slice(0, 5).findLast(isLoneHeading)
+  );
+}
+
+/** The rows that head the table: none, one, or two. */
+export function findHeader(rows: Row[], formatting: Formatting): Row[] {
+  const main = mainRow(rows, formatting);
+  if (!main) return [];
+  const place = rows.indexOf(main);
+  const above = rows[place - 1];
+  const under = rows[place + 1];
+  if (under && subdivides(main, under)) return [main, under];
+  return above && subdivides(above, main) ? [above, main] : [main];
+}
+
+/** Whether a later row says again what the header says, as at the top of each page or section. */
+export function repeatsHeader(row: Row, header: Row[]): boolean {
+  const same = row.cells.filter(({ column, text }) =>
+    header.some(
+      (heading) =>
+        cellAt(heading, column)?.text.toLowerCase() === text.toLowerCase(),
+    ),
+  );
+  return (
+    same.length >= 2 ||
+    (same.length === row.cells.length &&
+      !same.some(({ text }) => isAnswerWord(text)))
+  );
+}

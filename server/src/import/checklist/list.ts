@@ -1,0 +1,273 @@
+// A checklist with one item on each row.
+
+import { capitalized } from "@fieldwork/core/wording";
+import { cellAt, textAt, type Row } from "../workbook/sheet";
+import { checkField } from "./check";
+import { hintColumns, sectionColumn } from "./columns";
+import type { Draft } from "./draft";
+import { repeatsHeader } from "./header";
+import { isInstruction, isTotalRow } from "./margins";
+import { isOptionLabel, labelsIn, splitAtBoxes } from "./options";
+import { findSections, type Line } from "./sections";
+import { isWording, type Column, type Table } from "./table";
+import { roleOf } from "./vocabulary";
+import { isAsked } from "./words";
+
+/** A table whose columns have each been given their use. */
+type List = {
+  table: Table;
+  items: Column;
+  sections: Column | undefined;
+  hints: Column[];
+  answers: Column[];
+};
+
+const NUMBER =
+  /^\(?([A-Za-z]{0,4}[-.]?\d+([.,-]\d+)*[a-z]?|[A-Za-z]|[IVX]+)[.)]?$/;
+const LEADING_NUMBER =
+  /^(?:\(?(\d+(?:\.\d+)*|[A-Za-z]|[IVX]+)[.)]\s+|(\d+(?:\.\d+)+)\s+(?=\p{Lu}\p{L}))/u;
+const BULLET = /^(?:[•·▪●☐□❏]\s*|[-–*]\s+|\[ ?\]\s*)/;
+const OPEN_QUESTION =
+  /^(what|which|who|why|how|(when|where) (is|are|was|were|do|does|did|will))\b[^?]*\?/i;
+const CLOSED_QUESTION = /^(is|are|was|were|do|does|did|has|have|can|will)\b/i;
+
+function lineOf(row: Row, list: List): Line | undefined {
+  const { items, sections } = list;
+  const own = cellAt(row, items.number);
+  const cell =
+    own ??
+    row.cells.find(
+      ({ column, text }) => column < items.number && isWording(text),
+    );
+  if (!cell || !/[\p{L}\p{N}]/u.test(cell.text)) return undefined;
+
+  const numberCell = row.cells.find(
+    ({ column, text }) => column < cell.column && NUMBER.test(text),
+  );
+  const text = cell.text.replace(BULLET, "");
+  const [prefix = "", marked, dotted] = LEADING_NUMBER.exec(text) ?? [];
+  const others = row.cells.filter(
+    (other) =>
+      other !== cell &&
+      other !== numberCell &&
+      other.column !== sections?.number,
+  );
+  return {
+    row,
+    cell,
+    wording: text.slice(prefix.length),
+    number:
+      NUMBER.exec(numberCell?.text ?? "")?.[1]?.replace(",", ".") ??
+      marked ??
+      dotted ??
+      "",
+    isAlone: others.length === 0,
+    isOutdented: !own,
+    hasAnswerPlace: others.some(
+      (other) => other.column > cell.column && !isWording(other.text),
+    ),
+  };
+}
+
+/** The options of one item: from its own row if that has any, else from the header. */
+function optionLabels(
+  { row, cell }: Line,
+  { table, answers }: List,
+): string[] | undefined {
+  const ticks = table.columns.filter(({ role }) => role === "tick");
+  if (ticks.length > 0) return ticks.map(({ heading }) => heading);
+
+  const beside = answers.map(({ number }) => textAt(row, number));
+  const toCircle = row.cells
+    .filter(({ column, text }) => column > cell.column && isOptionLabel(text))
+    .map(({ text }) => text);
+  const sources = [
+    ...beside.map(labelsIn),
+    table.header.length === 0 && new Set(toCircle).size > 1
+      ? toCircle
+      : undefined,
+    ...answers.map(({ number }) =>
+      table.formatting.dropDown(row.number, number),
+    ),
+    ...answers.map(({ heading }) => labelsIn(heading)),
+  ];
+  return sources.find((labels) => labels !== undefined);
+}
+
+/** `start_of_day` is `Start of day`. */
+function readable(name: string): string {
+  return /^[a-z_]+$/.test(name) ? capitalized(name.replaceAll("_", " ")) : name;
+}
+
+function hintOf({ row, cell }: Line, { hints }: List): string {
+  const texts = hints.flatMap(({ number, heading }) => {
+    const text = number === cell.column ? "" : textAt(row, number);
+    if (text === "") return [];
+    return hints.length > 1 && heading ? `${readable(heading)}: ${text}` : text;
+  });
+  return [...texts, ...row.cells.flatMap(({ comment }) => comment ?? [])].join(
+    "\n",
+  );
+}
+
+/** A sheet that asks for information under “Answers” wants words, not a verdict. */
+function isQuestionnaire({ items, answers }: List): boolean {
+  return (
+    /information/i.test(items.heading) &&
+    answers.some(({ heading }) => /^(answer|response)s?$/i.test(heading))
+  );
+}
+
+function takeItem(line: Line, list: List, draft: Draft): void {
+  const { wording, labels = optionLabels(line, list) } = splitAtBoxes(
+    line.wording,
+  );
+  const hint = hintOf(line, list);
+  const isOpen =
+    OPEN_QUESTION.test(wording) ||
+    (isQuestionnaire(list) && !CLOSED_QUESTION.test(wording));
+  if (wording.includes("___") || (isOpen && !labels)) {
+    const label = wording.replace(/(?<=[^\s_:]):?\s*_{3,}$/, "");
+    draft.take(
+      line.row,
+      [{ label, type: "text", hint }],
+      "It asks for a written answer, so it is text instead of a check.",
+    );
+  } else {
+    draft.take(line.row, [{ ...checkField(wording, labels), hint }]);
+  }
+}
+
+/** A header such as `Housekeeping | Yes | No` names a section where the others say “Item”. */
+function sectionInHeader(row: Row, { items }: List): string | undefined {
+  const text = textAt(row, items.number);
+  return isWording(text) && text !== items.heading
+    ? text.replace(LEADING_NUMBER, "")
+    : undefined;
+}
+
+function takeHeader(list: List, draft: Draft): void {
+  const { table, items } = list;
+  const namesSections = table.body.some(
+    (row) => repeatsHeader(row, table.header) && sectionInHeader(row, list),
+  );
+  for (const row of table.header) {
+    const text = textAt(row, items.number);
+    if (
+      namesSections &&
+      text !== "" &&
+      roleOf(text.split(" ", 1)[0] ?? "") !== "item" &&
+      roleOf(text) !== "description"
+    )
+      draft.take(row, [
+        { label: text.replace(LEADING_NUMBER, ""), type: "section" },
+      ]);
+    else draft.skip(row, "Column headings.");
+  }
+}
+
+function columnNotes({ table, items, sections, hints }: List): string[] {
+  const headings = (columns: Column[]): string =>
+    [...new Set(columns.map(({ heading }) => `“${heading}”`))].join(", ");
+  const ticks = table.columns.filter(({ role }) => role === "tick");
+  const periods = table.columns.filter(({ role }) => role === "period");
+  const unused = table.columns.filter(
+    (column) =>
+      column.heading !== "" &&
+      ![items, sections, ...hints].includes(column) &&
+      [undefined, "remark"].includes(column.role),
+  );
+
+  const notes: string[] = [];
+  if (ticks.length > 0)
+    notes.push(`The columns ${headings(ticks)} became each check's options.`);
+  if (periods.length > 1)
+    notes.push(
+      `Fill the form in once for each of the columns from “${periods[0]?.heading}” to “${periods.at(-1)?.heading}”.`,
+    );
+  if (unused.length > 0)
+    notes.push(
+      `Columns left out: ${headings(unused)}. Any answer can take a note, photos and an action.`,
+    );
+  return notes;
+}
+
+function listOf(table: Table, items: Column): List {
+  const sections = sectionColumn(table, items);
+  const after = table.columns.filter(({ number }) => number > items.number);
+  const named = after.filter(
+    ({ role }) => role === "answer" || role === "period",
+  );
+  // Under any other heading, a drop-down list may be a priority or an owner.
+  const answers =
+    named.length > 0
+      ? named
+      : after.filter(({ role }) => role !== "remark").slice(0, 1);
+  return {
+    table,
+    items,
+    sections,
+    answers,
+    hints: hintColumns(table, [items, sections]),
+  };
+}
+
+export function takeList(table: Table, items: Column, draft: Draft): void {
+  const rows = table.body;
+  const list = listOf(table, items);
+  const isAside = (row: Row): boolean =>
+    repeatsHeader(row, table.header) || isInstruction(row) || isTotalRow(row);
+  const lines = new Map(
+    rows.filter((row) => !isAside(row)).map((row) => [row, lineOf(row, list)]),
+  );
+  const worded = [...lines.values()].filter((line) => line !== undefined);
+  const sections = list.sections
+    ? new Set(worded.filter(({ isOutdented }) => isOutdented))
+    : findSections(worded, table.formatting);
+  let sectionName = "";
+
+  function takeLine(line: Line): void {
+    const { row, wording } = line;
+    const named = textAt(row, list.sections?.number);
+    const opensSection =
+      named !== "" && named.toLowerCase() !== sectionName.toLowerCase();
+    if (opensSection) sectionName = named;
+
+    if (sections.has(line))
+      return draft.take(row, [
+        {
+          label: wording.replace(/:$/, ""),
+          type: "section",
+          hint: hintOf(line, list),
+        },
+      ]);
+    if (opensSection) draft.add({ label: readable(named), type: "section" });
+    if (line.isOutdented && !isAsked(wording))
+      draft.take(row, [{ label: wording, type: "note" }]);
+    else takeItem(line, list, draft);
+  }
+
+  function takeAside(row: Row, next: Line | undefined): void {
+    const label =
+      next && !sections.has(next) ? sectionInHeader(row, list) : undefined;
+    if (isTotalRow(row))
+      draft.skip(row, "Scores are added up as the form is filled in.");
+    else if (isInstruction(row))
+      draft.take(row, [
+        { label: row.cells.map(({ text }) => text).join(" "), type: "note" },
+      ]);
+    else if (label) draft.take(row, [{ label, type: "section" }]);
+    else draft.skip(row, "Column headings.");
+  }
+
+  takeHeader(list, draft);
+  rows.forEach((row, place) => {
+    const line = lines.get(row);
+    const next = rows[place + 1];
+    if (line) takeLine(line);
+    else if (lines.has(row))
+      draft.skip(row, "It has no wording in the column of items.");
+    else takeAside(row, next && lines.get(next));
+  });
+  draft.notes.push(...columnNotes(list));
+}

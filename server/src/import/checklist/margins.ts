@@ -1,0 +1,197 @@
+// What stands around a checklist's table: its title, instructions, and blanks
+// such as “Inspector: ______” above it and a signature below.
+
+import { rowText, type Row } from "../workbook/sheet";
+import type { Draft, Unkeyed } from "./draft";
+import { optionsFrom, splitAtBoxes } from "./options";
+import {
+  asksForDate,
+  asksForDetail,
+  asksForSignature,
+  isTotal,
+} from "./vocabulary";
+import { isAsked, oneOf, wordCount } from "./words";
+
+const MAX_LABEL_WORDS = 7;
+const BLANK = /[_…]{2,}[_…/\s:]*|\.{4,}/;
+const INSTRUCTION =
+  /^(notes?|instructions?|directions|important|warning|caution|key|legend|nb|nota|instrucciones|hinweis)\s*[:!–-]\s*[^\s_.]/i;
+const TITLE_WORD =
+  /check ?(list|sheet)|inspection$|audit$|form$|report$|log$|lista de/i;
+
+const isSignOff = oneOf(
+  "signature,signed,date,name,comments,remarks,notes,inspector,supervisor,initials,firma,fecha,observaciones,unterschrift,datum",
+  "additional comments,general comments,inspected by,checked by,completed by,reviewed by,approved by",
+  "inspector signature,inspector's signature,supervisor signature,operator signature,operator initials",
+);
+
+function typeOf(label: string): Unkeyed["type"] {
+  if (asksForDate(label) || /^data$/i.test(label))
+    return /signature/i.test(label) ? "signature" : "date";
+  if (asksForSignature(label)) return "signature";
+  return /^(\w+ )?(time|hora|heure|uhrzeit)$/i.test(label) ? "time" : "text";
+}
+
+function namesDetail(text: string): boolean {
+  const isKnown =
+    asksForDetail(text) || asksForDate(text) || asksForSignature(text);
+  return (
+    isKnown &&
+    wordCount(text) <= MAX_LABEL_WORDS &&
+    !/\d/.test(text) &&
+    !TITLE_WORD.test(text)
+  );
+}
+
+/** The blanks in one cell. Where blanks are `expected`, any short text is the label of one. */
+function blanksIn(text: string, expected: boolean): Unkeyed[] {
+  const { wording, labels } = splitAtBoxes(text);
+  if (labels) {
+    const options = optionsFrom(labels).map(({ value, label }) => ({
+      value,
+      label,
+    }));
+    return [
+      { label: wording.replace(/(?<=.):$/, ""), type: "choice", options },
+    ];
+  }
+  const isShort = wordCount(text) <= MAX_LABEL_WORDS;
+  const isOpen =
+    BLANK.test(text) || (isShort && (text.endsWith(":") || expected));
+  // What follows the colon is the answer of whoever last used the sheet.
+  const parts = isOpen
+    ? text.split(BLANK)
+    : text.split(":", 1).filter(namesDetail);
+  return parts
+    .map((part) => part.trim().replace(/\s*:$/, ""))
+    .filter((label) => /\p{L}/u.test(label))
+    .map((label) => ({ label, type: typeOf(label) }));
+}
+
+function blanksOf({ cells }: Row, expected = false): Unkeyed[] {
+  return cells.flatMap(({ text, column }, place) => {
+    const before = cells[place - 1];
+    const isAnswer =
+      before?.text.endsWith(":") &&
+      before.column + before.span === column &&
+      !/:|__/.test(text);
+    return isAnswer ? [] : blanksIn(text, expected && place === 0);
+  });
+}
+
+export function isInstruction(row: Row): boolean {
+  return INSTRUCTION.test(rowText(row));
+}
+
+export function isTotalRow({ cells }: Row): boolean {
+  const [first] = cells;
+  return (
+    first !== undefined &&
+    isTotal(first.text) &&
+    wordCount(first.text) <= 3 &&
+    !isAsked(first.text)
+  );
+}
+
+function isFooter(row: Row): boolean {
+  const text = row.cells[0]?.text ?? "";
+  const [label = ""] = text.split(/:|__/);
+  const isBlank =
+    label !== text &&
+    blanksOf(row).length > 0 &&
+    /^[^:]*:?[\s_.]*$|__/.test(text);
+  return (
+    (isBlank && !isAsked(text) && !/^\d/.test(text)) ||
+    isSignOff(label) ||
+    isInstruction(row) ||
+    isTotalRow(row)
+  );
+}
+
+/** A line of small print, such as a form's number or `Page 1 of 2`. */
+function isSmallPrint({ cells }: Row): boolean {
+  return /^(page \d|form \S*\d|rev(ision|\.)? ?\d|version \d|©|copyright|\*\S|source:|generated|exported|printed on)/i.test(
+    cells[0]?.text ?? "",
+  );
+}
+
+/** Parts the rows under the header into the table's own, and the sign-off below it. */
+export function splitFooter(rows: Row[]): { body: Row[]; footer: Row[] } {
+  const end =
+    rows.findLastIndex((row) => !isFooter(row) && !isSmallPrint(row)) + 1;
+  return { body: rows.slice(0, end), footer: rows.slice(end) };
+}
+
+/** In a sheet without a header, how many rows at the top are its title block. */
+export function titleBlockLength(rows: Row[]): number {
+  const [first, second] = rows;
+  if (!first || !second) return 0;
+  const text = rowText(first);
+  const standsApart =
+    second.number > first.number + 1 && rows[2]?.number === second.number + 1;
+  const hasTitle =
+    first.cells.length === 1 &&
+    !isAsked(text) &&
+    (TITLE_WORD.test(text) || standsApart || isFooter(second));
+  const isBlanks = (row: Row): boolean =>
+    isFooter(row) &&
+    (BLANK.test(rowText(row)) ||
+      blanksOf(row).some(({ label }) => namesDetail(label)));
+  const length = rows.findIndex(
+    (row, place) =>
+      !(place === 0 && hasTitle) && !isBlanks(row) && !isSmallPrint(row),
+  );
+  return Math.max(length, 0);
+}
+
+function takeMarginRow(row: Row, blanks: Unkeyed[], draft: Draft): void {
+  const text = row.cells.map((cell) => cell.text).join(" ");
+  const isProse =
+    blanks.length === 0 &&
+    wordCount(text) > MAX_LABEL_WORDS &&
+    !isSmallPrint(row);
+  if (isTotalRow(row))
+    draft.skip(row, "Scores are added up as the form is filled in.");
+  else if (isInstruction(row) || isProse)
+    draft.take(row, [{ label: text, type: "note" }]);
+  else if (blanks.length > 0 && !isSmallPrint(row)) draft.take(row, blanks);
+  else draft.skip(row, "It stands outside the table, and asks nothing.");
+}
+
+/** Takes the rows above the table, and gives the title if one of them is that. */
+export function takeTitleBlock(rows: Row[], draft: Draft): string | undefined {
+  const couldBeTitle = (row: Row): boolean =>
+    !/:$|__/.test(row.cells[0]?.text ?? "") &&
+    !isInstruction(row) &&
+    !isSmallPrint(row);
+  const candidates = rows.slice(0, 3).filter(couldBeTitle);
+  const titleRow =
+    candidates.find(
+      ({ cells }) =>
+        TITLE_WORD.test(cells[0]?.text ?? "") && !cells[0]?.text.endsWith("."),
+    ) ??
+    candidates.find(
+      (row) =>
+        row === rows[0] && !isSignOff(row.cells[0]?.text.split(":")[0] ?? ""),
+    );
+
+  // Between two blanks, a short text is a blank too.
+  const withBlanks = rows
+    .filter((row) => row !== titleRow && blanksOf(row).length > 0)
+    .map(({ number }) => number);
+  for (const row of rows) {
+    const isAmongBlanks =
+      row.number > Math.min(...withBlanks) &&
+      row.number < Math.max(...withBlanks);
+    if (row === titleRow) draft.take(row, []);
+    else takeMarginRow(row, blanksOf(row, isAmongBlanks), draft);
+  }
+  return titleRow?.cells[0]?.text;
+}
+
+export function takeFooter(rows: Row[], draft: Draft): void {
+  const asks = rows.some((row) => !isTotalRow(row) && !isSmallPrint(row));
+  if (asks && draft.fields.some(({ type }) => type === "section"))
+    draft.add({ label: "Sign-off", type: "section" });
+  for (const row of rows) takeMarginRow(row, blanksOf(row, true), draft);
+}

@@ -1,0 +1,126 @@
+import type { Option } from "@fieldwork/core/form/field";
+import { optionValueFromLabel } from "@fieldwork/core/form/keys";
+import { oneOf, wordCount } from "./words";
+
+type Meaning = Pick<Option, "score" | "finding">;
+
+const MAX_OPTION_WORDS = 4;
+const BOX = /[☐☑☒□▢◻○◯❏]|\[ ?\]|\( \)/;
+
+/** What ticking a word means. */
+const MEANINGS: [Meaning, (word: string) => boolean][] = [
+  [
+    { score: 1 },
+    oneOf(
+      "yes,y,pass,passed,p,ok,okay,good,very good,excellent,satisfactory,sat,s,safe,compliant,complies,c,conform",
+      "acceptable,adequate,serviceable,done,met,always,true,✓,✔,si,sim,oui,ja,ya,tak,да,是,合格",
+      "cumple,conforme,bien,bueno,bom,bon,i.O.,io,in ordnung,gut",
+    ),
+  ],
+  [
+    { score: 0, finding: true },
+    oneOf(
+      "no,n,fail,failed,f,not ok,nok,ng,bad,poor,very poor,unsatisfactory,not satisfactory,unsat,u,unsafe,at risk,nc,n/c",
+      "non compliant,noncompliant,not compliant,major,major nc,unacceptable,not acceptable,inadequate,unserviceable,never",
+      "defect,defective,deficient,faulty,damaged,missing,repair,replace,needs repair,not done,not met,false,✗,✘",
+      "nao,non,nein,nee,nie,tidak,нет,否,不合格,no cumple,no conforme,nao conforme,non conforme,mal,malo,ruim,mauvais",
+      "n.i.O.,nio,nicht i.O.,nicht in ordnung,mangel",
+    ),
+  ],
+  [
+    { score: 0.5, finding: true },
+    oneOf(
+      "partial,partly,partially,partially compliant,partially met,minor,minor nc,marginal,sometimes",
+      "attention,needs attention,requires attention,needs improvement,needs work,parcial,partiel,teilweise",
+    ),
+  ],
+  [{ score: 0.5 }, oneOf("fair,average,regular,moyen")],
+  [
+    {},
+    oneOf(
+      "n/a,na,not applicable,not checked,not inspected,not observed,not seen,n/o,unknown,unsure,don't know",
+      "no aplica,nao se aplica,non applicable,non applicabile,sans objet,s/o,entfallt,nicht zutreffend,n.v.t.,nvt,不适用",
+    ),
+  ],
+];
+
+function meaningOf(label: string): Meaning | undefined {
+  const word = label.replace(/\([^()]*\)/g, "");
+  return MEANINGS.find(([, fits]) => fits(word))?.[0];
+}
+
+/** The number in a step of a rating scale, such as `3` or `1 - Poor`. */
+function pointsOf(label: string): number | undefined {
+  const [, before, after] =
+    /^(\d\d?)(?:$|\s*[-–=:(\n]\s*\p{L})|^[\p{L} ]+\((\d\d?)\)$/u.exec(label) ??
+    [];
+  const points = before ?? after;
+  return points === undefined ? undefined : Number(points);
+}
+
+export function isAnswerWord(text: string): boolean {
+  return meaningOf(text) !== undefined;
+}
+
+export function isOptionLabel(text: string): boolean {
+  return (
+    isAnswerWord(text) ||
+    (pointsOf(text) !== undefined && wordCount(text) <= MAX_OPTION_WORDS)
+  );
+}
+
+export function optionsFrom(labels: string[]): Option[] {
+  const isScale =
+    labels.filter((label) => pointsOf(label) !== undefined).length > 1;
+  const taken = new Set<string>();
+  return [...new Set(labels)].map((label) => {
+    const value = optionValueFromLabel(label.replace(/^n\/a$/i, "na"), taken);
+    taken.add(value);
+    const points = pointsOf(label);
+    return {
+      value,
+      label,
+      ...(isScale && points !== undefined
+        ? { score: points }
+        : meaningOf(label)),
+    };
+  });
+}
+
+/** The options that one cell spells out, as in `☐ Yes ☐ No` or `Result (Pass/Fail/N/A)`. */
+export function labelsIn(text: string): string[] | undefined {
+  const boxed = text.split(BOX).map((part) => part.trim());
+  if (boxed.length > 2) {
+    const labels = boxed.filter(Boolean);
+    return labels.length > 1 ? labels : undefined;
+  }
+  const list =
+    /\(([^()]+)\)/.exec(text)?.[1] ?? text.split(/[?:]/).at(-1) ?? "";
+  const labels = (list.match(/\s*\bn\/a\b|[^/,|\n]+/gi) ?? [])
+    .flatMap((part) => part.split(" or "))
+    .map((part) => part.trim())
+    .filter(Boolean);
+  return labels.length > 1 && labels.every(isAnswerWord)
+    ? labels
+    : scaleIn(text);
+}
+
+/** The steps of a heading such as `Rating (1-5)`. */
+function scaleIn(text: string): string[] | undefined {
+  const [, first, last] =
+    /^(?:rating|score)\W*([01]) ?(?:-|–|to) ?([2-9]|10)\)?$/i.exec(text) ?? [];
+  if (!first) return undefined;
+  return Array.from({ length: Number(last) - Number(first) + 1 }, (_, step) =>
+    String(Number(first) + step),
+  );
+}
+
+/** Parts `Guards fitted? ☐ Yes ☐ No` into its wording and its boxes. */
+export function splitAtBoxes(text: string): {
+  wording: string;
+  labels: string[] | undefined;
+} {
+  const at = text.search(BOX);
+  const labels = at > 0 ? labelsIn(text.slice(at)) : undefined;
+  return { wording: labels ? text.slice(0, at).trim() : text, labels };
+}

@@ -1,0 +1,141 @@
+import type { Formatting, Row, Sheet } from "../workbook/sheet";
+import { findHeader, repeatsHeader } from "./header";
+import { splitFooter, titleBlockLength } from "./margins";
+import { isAnswerWord, isOptionLabel, labelsIn } from "./options";
+import { isPeriod, roleOf, type Role } from "./vocabulary";
+import { shareOf } from "./words";
+
+export type Column = {
+  number: number;
+  /** Empty if it has none. */
+  heading: string;
+  /** In a header of two rows, the heading that it shares with its neighbours. */
+  parent: string | undefined;
+  role: Role | "tick" | undefined;
+  /** Its cells below the header. */
+  texts: string[];
+};
+
+/** A sheet parted into its title block, its header, its own rows and its sign-off. */
+export type Table = {
+  sheet: Sheet;
+  formatting: Formatting;
+  above: Row[];
+  header: Row[];
+  body: Row[];
+  footer: Row[];
+  columns: Column[];
+};
+
+/** More numbered columns than this are the days of a month, not a rating scale. */
+const MAX_SCALE_STEPS = 11;
+
+/** Whether a cell is words for people, as opposed to a number, a code, a tick or an answer. */
+export function isWording(text: string): boolean {
+  const isCode = /^[\w./-]+$/.test(text) && /[\d_]|[a-z][A-Z]/.test(text);
+  return (
+    /\p{L}[\p{L}\p{M}]/u.test(text) &&
+    !isCode &&
+    !isAnswerWord(text) &&
+    !isOptionList(text)
+  );
+}
+
+function isOptionList(text: string): boolean {
+  const [first] = labelsIn(text) ?? [];
+  return (
+    first !== undefined && isOptionLabel(first) && text.indexOf(first) <= 4
+  );
+}
+
+export function holdsWording({ texts }: Column): boolean {
+  return shareOf(texts, isWording) > 0.5;
+}
+
+function readColumns(sheet: Sheet, header: Row[], body: Row[]): Column[] {
+  const columns = new Map<number, Column>();
+  function columnAt(number: number): Column {
+    const column = columns.get(number) ?? {
+      number,
+      heading: "",
+      parent: undefined,
+      role: undefined,
+      texts: [],
+    };
+    columns.set(number, column);
+    return column;
+  }
+
+  const [upper, lower] = header;
+  for (const { column, text } of header.flatMap(({ cells }) => cells))
+    Object.assign(columnAt(column), {
+      heading: text.replace(/\s+/g, " "),
+      role: roleOf(text),
+    });
+  for (const { column } of lower?.cells ?? [])
+    columnAt(column).parent = upper?.cells.findLast(
+      (cell) => cell.column <= column,
+    )?.text;
+  for (const row of body.filter((row) => !repeatsHeader(row, header))) {
+    for (const { column, text } of row.cells) columnAt(column).texts.push(text);
+  }
+  return [...columns.values()]
+    .filter(({ number }) => !sheet.hiddenColumns.has(number))
+    .sort((one, other) => one.number - other.number);
+}
+
+/** Neighbouring columns that are headed, hold no wording, and have no other known use. */
+function tickableRuns(columns: Column[]): Column[][] {
+  const runs: Column[][] = [[]];
+  const firstWording = columns.find(holdsWording)?.number ?? 1;
+  for (const column of columns.filter(
+    ({ heading, number }) => heading !== "" && number > firstWording,
+  )) {
+    const isFree =
+      isOptionLabel(column.heading) ||
+      column.role === undefined ||
+      column.role === "period";
+    if (isFree && !holdsWording(column)) runs.at(-1)?.push(column);
+    else runs.push([]);
+  }
+  return runs.filter((run) => run.length > 1);
+}
+
+function markTicks(run: Column[]): void {
+  const known = run.filter(({ heading }) => isOptionLabel(heading));
+  // S, F and Sat are days among days, and verdicts among verdicts.
+  const isCalendar =
+    run.filter(({ heading }) => isPeriod(heading)).length > 2 ||
+    new Set(known.map(({ heading }) => heading)).size > MAX_SCALE_STEPS;
+  const stems = new Set(run.map(({ heading }) => heading.replace(/\d+$/, "")));
+  const isSeries = stems.size === 1 && !stems.has("");
+
+  if (isCalendar || isSeries) {
+    for (const column of run) column.role = "period";
+  } else if (known.length > 1) {
+    const [first = 0, last = 0] = [known[0]?.number, known.at(-1)?.number];
+    for (const column of run.filter(
+      ({ number }) => number >= first && number <= last,
+    ))
+      column.role = "tick";
+  } else if (known[0] === run[0] && run.length <= 3) {
+    for (const column of run) column.role = "tick";
+  }
+}
+
+export function readTable(sheet: Sheet): Table {
+  const formatting = sheet.readFormatting();
+  const header = findHeader(sheet.rows, formatting);
+  const start = header[0]
+    ? sheet.rows.indexOf(header[0])
+    : titleBlockLength(sheet.rows);
+  const above = sheet.rows.slice(0, start);
+  const { body, footer } = splitFooter(sheet.rows.slice(start + header.length));
+  const columns = readColumns(sheet, header, body);
+  tickableRuns(columns).forEach(markTicks);
+  for (const column of columns) {
+    if (labelsIn(column.heading) && !holdsWording(column))
+      column.role = "answer";
+  }
+  return { sheet, formatting, above, header, body, footer, columns };
+}

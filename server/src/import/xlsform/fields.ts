@@ -1,0 +1,298 @@
+// Decides which fields a row becomes. Their logic and wording are settled later,
+// once it is known what became of the rows that they refer to.
+
+import {
+  isMediaKind,
+  isQuestion,
+  type FieldDef,
+} from "@fieldwork/core/form/field";
+import { explain, loseLogic } from "../account";
+import type { Conversion } from "./conversion";
+import { defaultFormula } from "./defaults";
+import { ancestorsOf, isBlock, nameOf, repeats, type Item } from "./item";
+import { plainText } from "./plain-text";
+import { BACKGROUND_TYPE, METADATA_FORMULAS, NEAREST_FIELD } from "./row-type";
+import { selectFields } from "./select";
+import { flagOf } from "./table";
+
+const DEFAULT_RANGE = { start: 1, end: 10, step: 1 };
+
+/** A row's type also converts the result of its calculation. */
+const CONVERSIONS = new Map([
+  ["integer", "int"],
+  ["date", "date"],
+]);
+
+function appears({ cells }: Item, ...styles: string[]): boolean {
+  const words = (cells.get("appearance") ?? "").toLowerCase().split(/\s+/);
+  return styles.some((style) => words.includes(style));
+}
+
+function leaveOut(item: Item, reason: string): FieldDef[] {
+  explain(item.account, reason);
+  item.readKey = undefined;
+  item.logic.clear();
+  return [];
+}
+
+function blockFields(item: Item, base: FieldDef): FieldDef[] {
+  const section: FieldDef = { ...base, type: "section" };
+  if (repeats(item) && !ancestorsOf(item).some(repeats)) {
+    const count = item.cells.get("repeat_count");
+    if (count) item.logic.set("count", count);
+    return [{ ...section, repeat: {} }];
+  }
+  if (repeats(item))
+    loseLogic(
+      item.account,
+      "A repeat inside a repeat is not supported, so its questions are asked once for each outer entry.",
+    );
+  item.readKey = undefined;
+  return [section];
+}
+
+function calculatedFields(
+  item: Item,
+  base: FieldDef,
+  formula: string,
+): FieldDef[] {
+  const { cells, type, logic, account } = item;
+  const isShown =
+    !["calculate", "hidden"].includes(type.name) &&
+    !METADATA_FORMULAS.has(type.name) &&
+    !appears(item, "hidden");
+  const conversion = CONVERSIONS.get(type.name);
+  logic.set("formula", conversion ? `${conversion}(${formula})` : formula);
+
+  const triggers = cells.get("trigger")?.match(/\$\{[^{}]+\}/g);
+  if (triggers) {
+    const answered = triggers.map((trigger) => `${trigger} != ''`).join(" or ");
+    const result = formula.includes("${") ? formula : `once(${formula})`;
+    logic.set("formula", `if(${answered}, ${result}, '')`);
+    explain(
+      account,
+      "It is calculated once its trigger is answered, instead of at each change of it.",
+    );
+  }
+  const constraint = cells.get("constraint");
+  if (constraint && isShown && base.label) logic.set("constraint", constraint);
+  else if (constraint)
+    loseLogic(
+      account,
+      "Its constraint is left out, since nobody sees this row.",
+    );
+  return [
+    isShown
+      ? { ...base, type: "calculated" }
+      : { key: base.key, label: "", type: "calculated" },
+  ];
+}
+
+function noteFields(item: Item, base: FieldDef): FieldDef[] {
+  const { cells, account } = item;
+  if (flagOf(cells.get("required")) && cells.has("relevant"))
+    loseLogic(
+      account,
+      "As a required note it stopped the form. Now it only warns.",
+    );
+  if (item.type.name !== "note")
+    explain(account, "It is read-only and has no value, so it became a note.");
+  if (base.label) return [{ ...base, type: "note" }];
+  if (base.hint) return [{ key: base.key, label: base.hint, type: "note" }];
+  return leaveOut(item, "It has no text to show.");
+}
+
+function rangeRules({ cells }: Item): Partial<FieldDef> {
+  function parameter(name: keyof typeof DEFAULT_RANGE): number {
+    const written = new RegExp(`\\b${name}\\s*=\\s*(-?[\\d.]+)`, "i").exec(
+      cells.get("parameters") ?? "",
+    );
+    return Number.isFinite(Number(written?.[1]))
+      ? Number(written?.[1])
+      : DEFAULT_RANGE[name];
+  }
+  const ends = [parameter("start"), parameter("end")];
+  return {
+    min: Math.min(...ends),
+    max: Math.max(...ends),
+    integer: [...ends, parameter("step")].every(Number.isInteger),
+  };
+}
+
+function dateTimeFields(
+  item: Item,
+  base: FieldDef,
+  form: Conversion,
+): FieldDef[] {
+  explain(item.account, "It became a date and a time of day.");
+  const time = form.names.newKey(`${item.key} time`);
+  const fields: FieldDef[] = [
+    { ...base, type: "date" },
+    { key: time, label: `${base.label} (time)`, type: "time" },
+  ];
+  if (!form.isReadByFormula(item) && !item.cells.has("constraint"))
+    return fields;
+
+  item.readKey = form.names.newKey(`${item.key} moment`);
+  const formula = `date-time(\${${item.key}} + coalesce(\${${time}}, 0))`;
+  return [
+    ...fields,
+    { key: item.readKey, label: "", type: "calculated", formula },
+  ];
+}
+
+function nearestField(item: Item, base: FieldDef): FieldDef {
+  const { name } = item.type;
+  if (name === "image" && appears(item, "signature", "draw"))
+    return { ...base, type: "signature" };
+
+  const { type, change, misleads } = NEAREST_FIELD.get(name) ?? {
+    type: "text",
+    change: `There is no type “${item.cells.get("type")}” here, so it became text.`,
+    misleads: true,
+  };
+  if (change) explain(item.account, change);
+  if (misleads) item.readKey = undefined;
+  if (name === "range") return { ...base, type, ...rangeRules(item) };
+  if (name === "integer") return { ...base, type, integer: true };
+  return isMediaKind(type)
+    ? { ...base, type, max_items: 1 }
+    : { ...base, type };
+}
+
+function questionFields(
+  item: Item,
+  unlabelled: FieldDef,
+  form: Conversion,
+): FieldDef[] {
+  const { cells, logic, account, type } = item;
+  const base = {
+    ...unlabelled,
+    label: unlabelled.label || unlabelled.hint || nameOf(item) || item.key,
+  };
+  if (!unlabelled.label) {
+    explain(
+      account,
+      `It has no label, so its ${base.hint ? "hint" : "name"} is shown.`,
+    );
+    delete base.hint;
+  }
+  const required = cells.get("required");
+  if (required && flagOf(required) === undefined)
+    logic.set("required", required);
+  const constraint = cells.get("constraint");
+  if (constraint) logic.set("constraint", constraint);
+
+  if (["select_one", "select_multiple", "rank"].includes(type.name))
+    return selectFields(item, base, form);
+  if (type.name === "datetime") return dateTimeFields(item, base, form);
+  if (type.name === "acknowledge")
+    return [
+      { ...base, type: "choice", options: [{ value: "OK", label: "OK" }] },
+    ];
+  return [nearestField(item, base)];
+}
+
+/** Gives a question its first answer. `suggestion` is a calculation whose result may be typed over. */
+function setDefault(
+  item: Item,
+  field: FieldDef,
+  suggestion: string | undefined,
+): void {
+  const written = item.cells.get("default");
+  if (suggestion && (suggestion.includes("${") || item.cells.has("trigger")))
+    loseLogic(
+      item.account,
+      "Its answer is no longer suggested from other answers.",
+    );
+  else if (suggestion) item.logic.set("default", suggestion);
+  if (!written || item.logic.has("default")) return;
+
+  const formula = defaultFormula(written, field);
+  if (formula) item.logic.set("default", formula);
+  else
+    explain(
+      item.account,
+      `Its default, “${written}”, is not an answer that it can have, and is left out.`,
+    );
+}
+
+function fieldsOf(item: Item, base: FieldDef, form: Conversion): FieldDef[] {
+  const { cells, type } = item;
+  if (isBlock(item)) return blockFields(item, base);
+
+  const metadata = METADATA_FORMULAS.get(type.name);
+  if (metadata) {
+    const isUsed = form.isReadByFormula(item) || form.isShownInText(item);
+    return isUsed
+      ? calculatedFields(item, base, metadata)
+      : leaveOut(item, "Every submission records its own date and times.");
+  }
+  if (BACKGROUND_TYPE.test(type.name))
+    return leaveOut(
+      item,
+      `It asks nothing: “${cells.get("type")}” is collected in the background by other tools.`,
+    );
+
+  const calculation = cells.get("calculation");
+  const isUnseen =
+    ["calculate", "hidden"].includes(type.name) || appears(item, "hidden");
+  const isFixed =
+    isUnseen || type.name === "note" || flagOf(cells.get("read_only")) === true;
+  // Anywhere else, a calculation overwrites whatever is typed.
+  const canTypeOver =
+    !isFixed &&
+    base.label !== "" &&
+    (cells.has("trigger") || /^once\s*\(/.test(calculation ?? ""));
+  if (calculation && !canTypeOver)
+    return calculatedFields(item, base, calculation);
+  if (!isFixed) return questionFields(item, base, form);
+
+  const constant = cells.get("default");
+  const formula =
+    constant && defaultFormula(constant, { ...base, type: "calculated" });
+  if (formula)
+    return calculatedFields(
+      item,
+      base,
+      formula.includes("now(") ? `once(${formula})` : formula,
+    );
+  return isUnseen
+    ? leaveOut(item, "It is hidden, and nothing in the form gives it a value.")
+    : noteFields(item, base);
+}
+
+export function makeFields(item: Item, form: Conversion): void {
+  const { cells, account, key } = item;
+  const base: FieldDef = {
+    key,
+    label: plainText(cells.get("label")),
+    type: "text",
+  };
+  const hint = [cells.get("hint"), cells.get("guidance_hint")]
+    .map(plainText)
+    .filter(Boolean)
+    .join("\n");
+  if (hint) base.hint = hint;
+  const condition = cells.get("relevant");
+  if (condition) item.logic.set("show_if", condition);
+  item.readKey = key;
+
+  item.fields = fieldsOf(item, base, form);
+  const [field] = item.fields;
+  if (["image", "audio", "video"].some((column) => cells.has(column)))
+    explain(
+      account,
+      "The picture or recording that goes with it is not in the workbook.",
+    );
+  if (!field || !isQuestion(field)) return;
+
+  setDefault(item, field, cells.get("calculation"));
+  if (cells.has("read_only") && flagOf(cells.get("read_only")) === undefined)
+    loseLogic(
+      account,
+      "Its condition for being read-only is left out, so it can always be changed.",
+    );
+  if (cells.has("save_to"))
+    explain(account, "Its answer is not saved to an entity list.");
+}
