@@ -2,7 +2,7 @@
 export type Point = { lat: number; lng: number };
 
 /** The equatorial radius, which ODK uses too. */
-const EARTH_RADIUS_METRES = 6_378_100;
+export const EARTH_RADIUS_METRES = 6_378_100;
 
 const radians = (degrees: number): number => (degrees * Math.PI) / 180;
 

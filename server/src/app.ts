@@ -10,6 +10,7 @@ import { answerNotModified } from "./http/not-modified";
 import { describe, openApiDocument } from "./http/openapi";
 import { answerError, notFound } from "./http/problem";
 import { logRequest } from "./http/request-log";
+import { importRoutes } from "./import/routes";
 import { liveRoutes } from "./live/routes";
 import { mediaUploadRoutes } from "./media/upload-routes";
 import { mediaViewRoutes } from "./media/view-routes";
@@ -50,6 +51,7 @@ export function createApp(parts: Parts): Hono<PublicEnv> {
   app.use(answerNotModified);
   app.route("/", standingRoutes);
   app.route("/", teamRoutes);
+  app.route("/", importRoutes);
   app.route("/", templateRoutes);
   app.route("/", siteRoutes);
   app.route("/", taskRoutes);

@@ -48,8 +48,6 @@ function runChild<Output>(
       serialization: "advanced",
       // A library may print what it reads, and logs hold no user's content.
       stdio: ["ignore", "ignore", "ignore", "ipc"],
-      // The work has no use for the server's secrets.
-      env: { PATH: process.env.PATH, TMPDIR: process.env.TMPDIR },
       timeout: maxSeconds * 1000,
       killSignal: "SIGKILL",
     });

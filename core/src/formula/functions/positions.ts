@@ -1,13 +1,15 @@
-import { metresBetween, type Point } from "../../distance";
+import { EARTH_RADIUS_METRES, metresBetween, type Point } from "../../distance";
 import { toNumber, toScalars, toText, type Value } from "../value";
 import type { FormulaFunction, FormulaFunctions } from "./definition";
+
+const RADIANS_A_DEGREE = Math.PI / 180;
 
 function readPoint(text: string): Point {
   const [lat = NaN, lng = NaN] = text.trim().split(/\s+/, 2).map(toNumber);
   return { lat, lng };
 }
 
-function readPoints(values: Value[]): Radians[] {
+function readPoints(values: Value[]): Point[] {
   return values
     .flatMap(toScalars)
     .flatMap((value) => toText(value).split(";"))
@@ -26,7 +28,11 @@ const distance: FormulaFunction = {
 };
 
 /** The square metres inside a ring of positions, summed strip by strip. */
-function area(ring: Radians[]): number {
+function area(points: Point[]): number {
+  const ring = points.map(({ lat, lng }) => ({
+    lat: lat * RADIANS_A_DEGREE,
+    lng: lng * RADIANS_A_DEGREE,
+  }));
   const strips = ring.reduce((sum, from, index) => {
     const to = ring[(index + 1) % ring.length] ?? from;
     return sum + (to.lng - from.lng) * (Math.sin(from.lat) + Math.sin(to.lat));

@@ -7,7 +7,7 @@ import { textAt, type Row } from "../workbook/sheet";
 import { checkField } from "./check";
 import type { Draft, Unkeyed } from "./draft";
 import { repeatsHeader } from "./header";
-import { isAnswerWord, labelsIn } from "./options";
+import { isBlankOrMark, labelsIn } from "./options";
 import { holdsWording, type Column, type Table } from "./table";
 import {
   asksForDate,
@@ -24,17 +24,9 @@ const statesCondition = mentions(
   "ok,intact,present,attached,legible,visible,clear,current,valid,correct,secure,checked,stocked,signed,in date,in place",
 );
 
-function isMark(text: string): boolean {
-  return (
-    isAnswerWord(text) ||
-    /^[^\p{L}\p{N}]+$|^x$/iu.test(text) ||
-    labelsIn(text) !== undefined
-  );
-}
-
 function isCheck({ heading, role, texts }: Column): boolean {
   if (heading === "" || role === "tick" || role === "period") return false;
-  if (texts.length > 1 && shareOf(texts, isMark) < 0.5) return false;
+  if (texts.length > 1 && shareOf(texts, isBlankOrMark) < 0.5) return false;
   if (
     isAsked(heading) ||
     statesCondition(heading) ||

@@ -1,10 +1,16 @@
 import {
   cellAt,
+  textAt,
   type Cell,
   type Formatting,
   type Row,
 } from "../workbook/sheet";
-import { isAnswerWord, isOptionLabel, labelsIn } from "./options";
+import {
+  isAnswerWord,
+  isBlankOrMark,
+  isOptionLabel,
+  labelsIn,
+} from "./options";
 import { identifies, isPeriod, roleOf } from "./vocabulary";
 import { isAsked, shareOf, wordCount, wordsOf } from "./words";
 
@@ -28,15 +34,27 @@ function isBlankToFill({ text }: Cell): boolean {
   return /:|__/.test(text.replace(/\([^()]*\)/g, ""));
 }
 
-/** The cells that could head a column: not blanks to fill, nor what the rows below say too. */
-function headingsIn(row: Row, below: Row[]): Cell[] {
-  return row.cells.filter((cell) => {
-    if (isBlankToFill(cell)) return false;
-    const under = below.flatMap((other) => cellAt(other, cell.column) ?? []);
-    const repeats = under.filter(({ text }) => text === cell.text).length;
+/** Whether two cells of a column are alike in the way of rows, not of a heading and its row. */
+function areAlike({ text }: Cell, other: Cell | undefined): boolean {
+  const isAnswer = (word: string): boolean =>
+    /\p{L}/u.test(word) && isAnswerWord(word);
+  return (
+    other !== undefined &&
+    (other.text === text || (isAnswer(text) && isAnswer(other.text)))
+  );
+}
+
+/** The cells that could head a column: not blanks to fill, an item's number, or what the `others` say too. */
+function headingsIn(row: Row, others: Row[]): Cell[] {
+  return row.cells.filter((cell, place) => {
+    const alike = shareOf(others, (other) =>
+      areAlike(cell, cellAt(other, cell.column)),
+    );
     const isNumbering =
-      /^[\d.]+$/.test(cell.text) && cell === row.cells[0] && under.length > 0;
-    return repeats <= below.length / 2 && !isNumbering;
+      place === 0 &&
+      /^[\d.]+$/.test(cell.text) &&
+      others.some((other) => cellAt(other, cell.column));
+    return !isBlankToFill(cell) && !isNumbering && alike < 0.5;
   });
 }
 
@@ -52,7 +70,8 @@ function scoreOf(row: Row, below: Row[]): number {
     roleOf(row.cells[0]?.text ?? "") !== "number" &&
     !row.cells.every(({ text }) => wordCount(text) === 1);
   const namesContent = known.some(({ text }) => roleOf(text) !== "remark");
-  if (known.length >= 2 && namesContent && !isFilledIn) return known.length;
+  const different = new Set(known.map(({ text }) => text)).size;
+  if (different >= 2 && namesContent && !isFilledIn) return different;
 
   const [first] = headings;
   const isGrid =
@@ -82,7 +101,7 @@ function looksLikeHeader(
     return false;
   const blank = headings.filter(
     ({ column }) =>
-      shareOf(below, (other) => cellAt(other, column) !== undefined) < 0.2,
+      shareOf(below, (other) => !isBlankOrMark(textAt(other, column))) < 0.2,
   );
   return (
     blank.length >= 2 ||
@@ -123,15 +142,18 @@ function subdivides(upper: Row, lower: Row): boolean {
   const isUnderMerge = upper.cells.some(
     ({ column, span }) => span > 1 && column === first.column,
   );
-  return parts.length >= lower.cells.length / 2 && parts.includes(first)
-    ? true
-    : isUnderMerge && lower.cells.every(isShort);
+  const isMostlyParts =
+    parts.length >= lower.cells.length / 2 && parts.includes(first);
+  return isMostlyParts || (isUnderMerge && lower.cells.every(isShort));
 }
 
 function mainRow(rows: Row[], formatting: Formatting): Row | undefined {
   const top = rows.slice(0, ROWS_SEARCHED);
+  // The last row has nothing below it, so it is held against the one above.
   const below = (place: number): Row[] =>
-    rows.slice(place + 1, place + 1 + ROWS_SEARCHED);
+    place === rows.length - 1
+      ? rows.slice(-2, -1)
+      : rows.slice(place + 1, place + 1 + ROWS_SEARCHED);
   const scores = top.map((row, place) => scoreOf(row, below(place)));
   // A title block may name a heading or two, and a later table may name more than the first.
   const enough = Math.min(Math.max(...scores, 1), 3);
@@ -165,9 +187,10 @@ export function repeatsHeader(row: Row, header: Row[]): boolean {
         cellAt(heading, column)?.text.toLowerCase() === text.toLowerCase(),
     ),
   );
-  return (
-    same.length >= 2 ||
-    (same.length === row.cells.length &&
-      !same.some(({ text }) => isAnswerWord(text)))
-  );
+  if (same.length === 1)
+    return (
+      row.cells.length === 1 && !same.some(({ text }) => isAnswerWord(text))
+    );
+  // A section's number and name may stand in place of two headings.
+  return same.length > 1 && same.length >= row.cells.length - 2;
 }

@@ -26,7 +26,7 @@ const NUMBER =
   /^\(?([A-Za-z]{0,4}[-.]?\d+([.,-]\d+)*[a-z]?|[A-Za-z]|[IVX]+)[.)]?$/;
 const LEADING_NUMBER =
   /^(?:\(?(\d+(?:\.\d+)*|[A-Za-z]|[IVX]+)[.)]\s+|(\d+(?:\.\d+)+)\s+(?=\p{Lu}\p{L}))/u;
-const BULLET = /^(?:[•·▪●☐□❏]\s*|[-–*]\s+|\[ ?\]\s*)/;
+const BULLET = /^(?:[•·▪●☐□❏]\s*|[-–*]\s+|_{2,}\s*|\[ ?\]\s*)/;
 const OPEN_QUESTION =
   /^(what|which|who|why|how|(when|where) (is|are|was|were|do|does|did|will))\b[^?]*\?/i;
 const CLOSED_QUESTION = /^(is|are|was|were|do|does|did|has|have|can|will)\b/i;
@@ -62,7 +62,7 @@ function lineOf(row: Row, list: List): Line | undefined {
       dotted ??
       "",
     isAlone: others.length === 0,
-    isOutdented: !own,
+    isOutdented: !own || list.table.captions.includes(row),
     hasAnswerPlace: others.some(
       (other) => other.column > cell.column && !isWording(other.text),
     ),
@@ -192,29 +192,50 @@ function columnNotes({ table, items, sections, hints }: List): string[] {
   return notes;
 }
 
+/** Blank, or the same prompt on every row. */
+function isUniform({ texts, role }: Column): boolean {
+  return (
+    texts.length === 0 ||
+    (role !== "guidance" && texts.length > 2 && new Set(texts).size === 1)
+  );
+}
+
 function listOf(table: Table, items: Column): List {
   const sections = sectionColumn(table, items);
   const after = table.columns.filter(({ number }) => number > items.number);
   const named = after.filter(
     ({ role }) => role === "answer" || role === "period",
   );
-  // Under any other heading, a drop-down list may be a priority or an owner.
-  const answers =
-    named.length > 0
-      ? named
-      : after.filter(({ role }) => role !== "remark").slice(0, 1);
+  // Further right, a drop-down list may be a priority or an owner.
+  const beside = after
+    .slice(0, 1)
+    .filter((column) => column.role !== "remark" && isUniform(column));
+  const answers = [...named, ...beside];
   return {
     table,
     items,
     sections,
     answers,
-    hints: hintColumns(table, [items, sections]),
+    hints: hintColumns(table, [items, sections, ...answers]),
   };
 }
 
+/** Where every row names its section, the rows of each are brought together. */
+function inSectionOrder({ table, sections }: List): Row[] {
+  const bySection = new Map<string, Row[]>();
+  for (const row of table.body) {
+    const name = textAt(row, sections?.number).toLowerCase();
+    if (name === "") return table.body;
+    const rows = bySection.get(name) ?? [];
+    rows.push(row);
+    bySection.set(name, rows);
+  }
+  return [...bySection.values()].flat();
+}
+
 export function takeList(table: Table, items: Column, draft: Draft): void {
-  const rows = table.body;
   const list = listOf(table, items);
+  const rows = inSectionOrder(list);
   const isAside = (row: Row): boolean =>
     repeatsHeader(row, table.header) || isInstruction(row) || isTotalRow(row);
   const lines = new Map(

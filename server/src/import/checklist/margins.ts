@@ -13,6 +13,7 @@ import {
 import { isAsked, oneOf, wordCount } from "./words";
 
 const MAX_LABEL_WORDS = 7;
+const MAX_FOOTER_ROWS = 12;
 const BLANK = /[_…]{2,}[_…/\s:]*|\.{4,}/;
 const INSTRUCTION =
   /^(notes?|instructions?|directions|important|warning|caution|key|legend|nb|nota|instrucciones|hinweis)\s*[:!–-]\s*[^\s_.]/i;
@@ -85,12 +86,7 @@ export function isInstruction(row: Row): boolean {
 
 export function isTotalRow({ cells }: Row): boolean {
   const [first] = cells;
-  return (
-    first !== undefined &&
-    isTotal(first.text) &&
-    wordCount(first.text) <= 3 &&
-    !isAsked(first.text)
-  );
+  return first !== undefined && isTotal(first.text);
 }
 
 function isFooter(row: Row): boolean {
@@ -98,6 +94,8 @@ function isFooter(row: Row): boolean {
   const [label = ""] = text.split(/:|__/);
   const isBlank =
     label !== text &&
+    label !== "" &&
+    !splitAtBoxes(text).labels &&
     blanksOf(row).length > 0 &&
     /^[^:]*:?[\s_.]*$|__/.test(text);
   return (
@@ -117,8 +115,10 @@ function isSmallPrint({ cells }: Row): boolean {
 
 /** Parts the rows under the header into the table's own, and the sign-off below it. */
 export function splitFooter(rows: Row[]): { body: Row[]; footer: Row[] } {
-  const end =
+  const start =
     rows.findLastIndex((row) => !isFooter(row) && !isSmallPrint(row)) + 1;
+  // So many blanks are the form itself.
+  const end = rows.length - start > MAX_FOOTER_ROWS ? rows.length : start;
   return { body: rows.slice(0, end), footer: rows.slice(end) };
 }
 

@@ -5,6 +5,10 @@ import { oneOf, wordCount } from "./words";
 type Meaning = Pick<Option, "score" | "finding">;
 
 const MAX_OPTION_WORDS = 4;
+/** The first entry of some drop-down lists, which is no answer. */
+const PROMPT = /^[\W\d]*(please )?(select|choose)( one|ion required)?\W*$/i;
+const WRITTEN_BOXES =
+  /(?<=[\p{L}?.:)] {1,9})(Yes)[ _/☐□]+(No)(?:[ _/☐□]+(N\/A))?[ _☐□]*$/iu;
 const BOX = /[☐☑☒□▢◻○◯❏]|\[ ?\]|\( \)/;
 
 /** What ticking a word means. */
@@ -62,6 +66,15 @@ export function isAnswerWord(text: string): boolean {
   return meaningOf(text) !== undefined;
 }
 
+/** What a cell holds when it is there to be ticked. */
+export function isBlankOrMark(text: string): boolean {
+  return (
+    /^[^\p{L}\p{N}]*$|^x$/iu.test(text) ||
+    isAnswerWord(text) ||
+    labelsIn(text) !== undefined
+  );
+}
+
 export function isOptionLabel(text: string): boolean {
   return (
     isAnswerWord(text) ||
@@ -73,18 +86,20 @@ export function optionsFrom(labels: string[]): Option[] {
   const isScale =
     labels.filter((label) => pointsOf(label) !== undefined).length > 1;
   const taken = new Set<string>();
-  return [...new Set(labels)].map((label) => {
-    const value = optionValueFromLabel(label.replace(/^n\/a$/i, "na"), taken);
-    taken.add(value);
-    const points = pointsOf(label);
-    return {
-      value,
-      label,
-      ...(isScale && points !== undefined
-        ? { score: points }
-        : meaningOf(label)),
-    };
-  });
+  return [...new Set(labels)]
+    .filter((label) => !PROMPT.test(label))
+    .map((label) => {
+      const value = optionValueFromLabel(label.replace(/^n\/a$/i, "na"), taken);
+      taken.add(value);
+      const points = pointsOf(label);
+      return {
+        value,
+        label,
+        ...(isScale && points !== undefined
+          ? { score: points }
+          : meaningOf(label)),
+      };
+    });
 }
 
 /** The options that one cell spells out, as in `☐ Yes ☐ No` or `Result (Pass/Fail/N/A)`. */
@@ -120,6 +135,12 @@ export function splitAtBoxes(text: string): {
   wording: string;
   labels: string[] | undefined;
 } {
+  const written = WRITTEN_BOXES.exec(text);
+  if (written)
+    return {
+      wording: text.slice(0, written.index).trim(),
+      labels: written.slice(1).filter(Boolean),
+    };
   const at = text.search(BOX);
   const labels = at > 0 ? labelsIn(text.slice(at)) : undefined;
   return { wording: labels ? text.slice(0, at).trim() : text, labels };

@@ -13,7 +13,7 @@ export type Line = {
   number: string;
   /** Whether it says nothing but its wording and its number. */
   isAlone: boolean;
-  /** Whether its wording stands outside the column of items. */
+  /** Whether its wording stands outside the column of items, or above a header. */
   isOutdented: boolean;
   /** Whether a box, a drop-down list or an answer stands beside it. */
   hasAnswerPlace: boolean;
@@ -70,6 +70,8 @@ function byLayout(lines: Line[]): Line[] {
 }
 
 function byFormatting(lines: Line[], formatting: Formatting): Line[] {
+  const isBold = ({ row, cell }: Line): boolean =>
+    formatting.isBold(row.number, cell.column);
   const spans = lines
     .map(({ cell }) => cell.span)
     .sort((one, other) => one - other);
@@ -81,13 +83,18 @@ function byFormatting(lines: Line[], formatting: Formatting): Line[] {
   const isRareFill = (fill: string | undefined): boolean =>
     fill !== undefined && (fills.get(fill) ?? 0) < lines.length * 0.4;
 
-  return [
-    ...lines.filter(({ cell }) => cell.span > usualSpan),
-    ...exceptions(lines, ({ row, cell }) =>
-      formatting.isBold(row.number, cell.column),
-    ),
-    ...lines.filter(({ cell, isAlone }) => isAlone && isRareFill(cell.fill)),
-  ];
+  const banded = lines.filter(
+    ({ cell, isAlone }) =>
+      cell.span > usualSpan || (isAlone && isRareFill(cell.fill)),
+  );
+  if (banded.length === 0) return exceptions(lines, isBold);
+  // Under such bands, bold picks out items. It heads only the plain lines that open a band.
+  const bands = new Set<Line | undefined>(banded);
+  const isSubheading = (line: Line, place: number): boolean =>
+    bands.has(lines[place - 1]) &&
+    isBold(line) &&
+    !lines.slice(place + 1, place + 3).some(isBold);
+  return [...banded, ...lines.filter(isSubheading)];
 }
 
 /** Weaker signs, for a sheet without formatting. The first that finds anything decides. */

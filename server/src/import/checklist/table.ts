@@ -24,6 +24,8 @@ export type Table = {
   header: Row[];
   body: Row[];
   footer: Row[];
+  /** Where each section has a header of its own, the rows of the body that name them. */
+  captions: Row[];
   columns: Column[];
 };
 
@@ -88,13 +90,11 @@ function readColumns(sheet: Sheet, header: Row[], body: Row[]): Column[] {
 function tickableRuns(columns: Column[]): Column[][] {
   const runs: Column[][] = [[]];
   const firstWording = columns.find(holdsWording)?.number ?? 1;
-  for (const column of columns.filter(
-    ({ heading, number }) => heading !== "" && number > firstWording,
-  )) {
+  for (const column of columns.filter(({ heading }) => heading !== "")) {
+    const { heading, role, number } = column;
     const isFree =
-      isOptionLabel(column.heading) ||
-      column.role === undefined ||
-      column.role === "period";
+      isOptionLabel(heading) ||
+      (number > firstWording && (role === undefined || role === "period"));
     if (isFree && !holdsWording(column)) runs.at(-1)?.push(column);
     else runs.push([]);
   }
@@ -123,6 +123,19 @@ function markTicks(run: Column[]): void {
   }
 }
 
+function captionsOf(first: Row | undefined, header: Row[], body: Row[]): Row[] {
+  const isHeader = (row: Row | undefined): boolean =>
+    row !== undefined && repeatsHeader(row, header);
+  const later = body.filter(
+    (row, place) => !isHeader(row) && isHeader(body[place + 1]),
+  );
+  if (!first || later.length === 0) return [];
+  const captions = [first, ...later];
+  const isName = ({ cells }: Row): boolean =>
+    cells.length === 1 && cells.every(({ text }) => !/[?_]/.test(text));
+  return captions.every(isName) ? captions : [];
+}
+
 export function readTable(sheet: Sheet): Table {
   const formatting = sheet.readFormatting();
   const header = findHeader(sheet.rows, formatting);
@@ -131,11 +144,13 @@ export function readTable(sheet: Sheet): Table {
     : titleBlockLength(sheet.rows);
   const above = sheet.rows.slice(0, start);
   const { body, footer } = splitFooter(sheet.rows.slice(start + header.length));
+  const captions = captionsOf(above.at(-1), header, body);
+  if (captions.length > 0) body.unshift(...above.splice(-1));
   const columns = readColumns(sheet, header, body);
   tickableRuns(columns).forEach(markTicks);
   for (const column of columns) {
     if (labelsIn(column.heading) && !holdsWording(column))
       column.role = "answer";
   }
-  return { sheet, formatting, above, header, body, footer, columns };
+  return { sheet, formatting, above, header, body, footer, captions, columns };
 }

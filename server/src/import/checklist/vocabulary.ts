@@ -129,8 +129,9 @@ export const asksForDetail = mentions(
   "nombre,lugar,obra,empresa,observacion,nome,local,nom,lieu,luogo,ort,prufer,bemerkungen",
 );
 
-export const isTotal = mentions(
-  "total,subtotal,overall score,final score,percentage,totale,summe,gesamt",
+export const isTotal = oneOf(
+  "total,totals,subtotal,sub total,grand total,section total,total score,total points,total possible,total yes,total no",
+  "score,section score,overall score,final score,percentage,percent,totale,puntaje total,summe,gesamt",
 );
 
 export const isSideSheet = mentions(

@@ -7,6 +7,15 @@ import { cleanText, NO_FORMATTING, type Sheet } from "./sheet";
 const SEPARATORS = ["\t", ";", "|", ","];
 const SAMPLE_ROWS = 200;
 
+/** In a plain list of lines, a comma has a space after it, and lines differ in how many they have. */
+function isPunctuation(split: string[][], all: string[][]): boolean {
+  const isRagged = new Set(all.map((row) => row.length)).size > 1;
+  return (
+    isRagged &&
+    split.every((row) => row.slice(1).every((cell) => /^ +\S/.test(cell)))
+  );
+}
+
 /**
  * The separator that splits the most rows. Papa's own guess wants rows of equal
  * length, which a title or a section row spoils.
@@ -16,8 +25,10 @@ function separatorOf(text: string): string {
     const { data } = Papa.parse<string[]>(text, {
       delimiter,
       preview: SAMPLE_ROWS,
+      skipEmptyLines: true,
     });
-    return data.filter((row) => row.length > 1).length;
+    const split = data.filter((row) => row.length > 1);
+    return isPunctuation(split, data) ? 0 : split.length;
   });
   return SEPARATORS[splits.indexOf(Math.max(...splits))] ?? ",";
 }

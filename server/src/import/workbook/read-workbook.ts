@@ -8,7 +8,7 @@ import { readExcel } from "./read-excel";
 import type { Sheet } from "./sheet";
 
 const ZIP_SIGNATURE = "504b0304";
-const XLS_SIGNATURE = "d0cf11e0";
+const XLS_SIGNATURE = "d0cf11e0a1b11ae1";
 const TEXT_EXTENSIONS = [".csv", ".tsv", ".txt", ""];
 
 /** Adds up the sizes that the archive declares. One that lies meets the memory cap. */
@@ -48,9 +48,9 @@ export function readWorkbook(bytes: Uint8Array, filename: string): Sheet[] {
     throw new Refused("not_a_form", "This file is empty.");
 
   // SheetJS would take anything at all for a workbook of one sheet.
-  const signature = Buffer.from(bytes.subarray(0, 4)).toString("hex");
-  if (signature === ZIP_SIGNATURE || signature === XLS_SIGNATURE)
-    return readBinary(bytes, signature === ZIP_SIGNATURE);
+  const signature = Buffer.from(bytes.subarray(0, 8)).toString("hex");
+  const isZip = signature.startsWith(ZIP_SIGNATURE);
+  if (isZip || signature === XLS_SIGNATURE) return readBinary(bytes, isZip);
   if (TEXT_EXTENSIONS.includes(extname(filename).toLowerCase()))
     return [readCsv(bytes)];
   throw new Refused(

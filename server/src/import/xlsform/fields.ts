@@ -89,12 +89,7 @@ function calculatedFields(
 }
 
 function noteFields(item: Item, base: FieldDef): FieldDef[] {
-  const { cells, account } = item;
-  if (flagOf(cells.get("required")) && cells.has("relevant"))
-    loseLogic(
-      account,
-      "As a required note it stopped the form. Now it only warns.",
-    );
+  const { account } = item;
   if (item.type.name !== "note")
     explain(account, "It is read-only and has no value, so it became a note.");
   if (base.label) return [{ ...base, type: "note" }];

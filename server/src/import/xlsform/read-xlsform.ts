@@ -12,6 +12,7 @@ import { breakCircles, settleLogic } from "./logic";
 import { readOutline } from "./outline";
 import { isKnownType, rowTypeOf } from "./row-type";
 import { expandShorthand } from "./shorthand";
+import { keepStops } from "./stops";
 import { readTable, sheetsNamed, type Table } from "./table";
 
 /** The share of a sheet's types that are XLSForm's. A checklist may have a Type column too. */
@@ -90,6 +91,7 @@ export function readXlsForm(found: Table, sheets: Sheet[]): Reading {
   settleLogic(items, form);
   // A circle shows only once groups have handed their conditions down.
   breakCircles(items, layOut(outline.items, form.names));
+  keepStops(items);
   const fields = layOut(outline.items, form.names);
   closeAccounts(items, fields);
 

@@ -116,7 +116,12 @@ export function translate(
   // From the end, so that mending one word does not move the others.
   for (const { key: word, at } of strays.reverse()) {
     let mended: string;
-    if (texts.has(word)) mended = formulaLiteral(word);
+    const isConstant =
+      use === "formula" &&
+      word === written &&
+      flagOf(word) === undefined &&
+      !form.names.find(word, item);
+    if (texts.has(word) || isConstant) mended = formulaLiteral(word);
     else if (/^(true|false)$/i.test(word)) mended = `${word.toLowerCase()}()`;
     else if (/^(null|nan)$/i.test(word)) mended = "''";
     else if (use === "choice_filter")
