@@ -7,7 +7,7 @@ import { hintColumns, sectionColumn } from "./columns";
 import type { Draft } from "./draft";
 import { repeatsHeader } from "./header";
 import { isInstruction, isTotalRow } from "./margins";
-import { isOptionLabel, labelsIn, splitAtBoxes } from "./options";
+import { isOptionLabel, isOptionList, labelsIn, splitAtBoxes } from "./options";
 import { findSections, type Line } from "./sections";
 import { isWording, type Column, type Table } from "./table";
 import { roleOf } from "./vocabulary";
@@ -77,12 +77,12 @@ function optionLabels(
   const ticks = table.columns.filter(({ role }) => role === "tick");
   if (ticks.length > 0) return ticks.map(({ heading }) => heading);
 
-  const beside = answers.map(({ number }) => textAt(row, number));
-  const toCircle = row.cells
-    .filter(({ column, text }) => column > cell.column && isOptionLabel(text))
+  const beside = row.cells
+    .filter(({ column }) => column > cell.column)
     .map(({ text }) => text);
+  const toCircle = beside.filter(isOptionLabel);
   const sources = [
-    ...beside.map(labelsIn),
+    ...beside.filter(isOptionList).map(labelsIn),
     table.header.length === 0 && new Set(toCircle).size > 1
       ? toCircle
       : undefined,

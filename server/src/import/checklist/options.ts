@@ -120,6 +120,14 @@ export function labelsIn(text: string): string[] | undefined {
     : scaleIn(text);
 }
 
+/** Whether a cell spells out options and says nothing before them. */
+export function isOptionList(text: string): boolean {
+  const [first] = labelsIn(text) ?? [];
+  return (
+    first !== undefined && !/\p{L}/u.test(text.slice(0, text.indexOf(first)))
+  );
+}
+
 /** The steps of a heading such as `Rating (1-5)`. */
 function scaleIn(text: string): string[] | undefined {
   const [, first, last] =

@@ -1,7 +1,7 @@
 import type { Formatting, Row, Sheet } from "../workbook/sheet";
 import { findHeader, repeatsHeader } from "./header";
 import { splitFooter, titleBlockLength } from "./margins";
-import { isAnswerWord, isOptionLabel, labelsIn } from "./options";
+import { isAnswerWord, isOptionLabel, isOptionList, labelsIn } from "./options";
 import { isPeriod, roleOf, type Role } from "./vocabulary";
 import { shareOf } from "./words";
 
@@ -40,13 +40,6 @@ export function isWording(text: string): boolean {
     !isCode &&
     !isAnswerWord(text) &&
     !isOptionList(text)
-  );
-}
-
-function isOptionList(text: string): boolean {
-  const [first] = labelsIn(text) ?? [];
-  return (
-    first !== undefined && isOptionLabel(first) && text.indexOf(first) <= 4
   );
 }
 
