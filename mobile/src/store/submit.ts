@@ -16,7 +16,10 @@ import { queueSubmission, type CheckedRequest } from "./submissions";
 import { releaseMediaOf, writeAndSweep } from "./sweep";
 
 /** What this draft's formulas know of the world at this moment. */
-export function formContextOf(device: Device, draft: Draft): FormContext {
+export function formContextOf(
+  device: Device,
+  draft: Pick<Draft, "firstSubmittedAt" | "durationMs">,
+): FormContext {
   const now = localInstant(device);
   return {
     today: draft.firstSubmittedOn ?? now.slice(0, 10),

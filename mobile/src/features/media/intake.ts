@@ -7,16 +7,14 @@ import {
 import { counted } from "@fieldwork/core/wording";
 import type { CapturedClip, CapturedPhoto, Size } from "../../device/capture";
 import type { Device } from "../../device/device";
-
-/** A file in the cache that is fit to be kept. */
-export type CapturedFile = { kind: MediaKind; uri: string; mime: string };
+import type { Captured } from "../../store/media";
 
 /** Where captured files of one kind go: a form's field, say. */
 export type Intake = {
   kind: MediaKind;
   count: number;
   maxItems: number;
-  add: (file: CapturedFile) => Promise<void>;
+  add: (file: Captured) => Promise<void>;
 };
 
 function withinPhotoLimit({ width, height }: Size): Size {

@@ -10,6 +10,7 @@ import { useState, type ReactNode } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import type { Recording } from "../../device/capture";
 import { useDevice } from "../../runtime-context";
+import type { Captured } from "../../store/media";
 import { Banner } from "../../ui/banner";
 import { Button } from "../../ui/button";
 import { Row } from "../../ui/row";
@@ -18,11 +19,12 @@ import { space } from "../../ui/tokens";
 import { useAction } from "../../ui/use-action";
 import { CameraScreen } from "./camera-screen";
 import { DeniedBanner } from "./denied-banner";
-import { takeFromGallery, takeIn, type CapturedFile } from "./intake";
+import { takeFromGallery, takeIn } from "./intake";
 import { MediaGrid } from "./media-grid";
 import type { MediaItem } from "./media-item";
-import { deniedSensor, type Sensor } from "./permissions";
+import { deniedSensor, type Sensor, type WhileAway } from "./permissions";
 import { RecorderSheet } from "./recorder-sheet";
+import { useAskToRemove } from "./use-ask-to-remove";
 
 const SOURCES = {
   photo: { name: "Camera", icon: "camera-outline", length: "" },
@@ -45,11 +47,10 @@ type Props = {
   items: MediaItem[];
   maxItems?: number;
   /** Moves the file out of the cache and lists it in `items`. What it throws is shown. */
-  onAdd: (file: CapturedFile) => Promise<void>;
+  onAdd: (file: Captured) => Promise<void>;
   /** Called once the user has confirmed. */
   onRemove: (id: string) => void;
-  /** Runs around each visit to the gallery or a permission dialog, where Android may end the app. */
-  whileAway?: <Result>(visit: () => Promise<Result>) => Promise<Result>;
+  whileAway?: WhileAway;
 };
 
 /** Captures, lists and removes photos, videos or recordings. Its parent decides where they are kept. */
@@ -63,6 +64,7 @@ export function MediaCapture({
   whileAway = (visit) => visit(),
 }: Props): ReactNode {
   const device = useDevice();
+  const askToRemove = useAskToRemove();
   const [denied, setDenied] = useState<Sensor>();
   const [cameraOpen, setCameraOpen] = useState(false);
   const [recording, setRecording] = useState<Recording>();
@@ -88,22 +90,12 @@ export function MediaCapture({
     await takeIn(device, intake, clip);
   }
 
-  async function askToRemove(id: string): Promise<void> {
-    const confirmed = await device.dialogs.confirm({
-      title: `Remove this ${MEDIA_NOUNS[kind]}?`,
-      message: "This cannot be undone.",
-      confirmLabel: "Remove",
-      destructive: true,
-    });
-    if (confirmed) onRemove(id);
-  }
-
   return (
     <View style={styles.capture}>
       <MediaGrid
         label={label}
         items={items}
-        onRemove={(id) => void askToRemove(id)}
+        onRemove={(id) => askToRemove(MEDIA_NOUNS[kind], () => onRemove(id))}
       />
       {denied && <DeniedBanner denied={denied} />}
       <Banner tone="stop" message={capture.error ?? pick.error} />

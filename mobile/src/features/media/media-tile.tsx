@@ -8,7 +8,7 @@ import { border, opacity, radius, size, space } from "../../ui/tokens";
 import type { MediaItem } from "./media-item";
 
 /** Three fit across a panel on a small phone. */
-const TILE_SIZE = 92;
+const TILE_SIZE = 84;
 
 type Props = {
   /** Such as "photo 2". */
@@ -22,7 +22,7 @@ export function MediaTile({ name, item, onOpen, onRemove }: Props): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   return (
-    <View>
+    <View style={onRemove && styles.overhung}>
       {item.uri ? (
         <Pressable
           role="button"
@@ -98,6 +98,8 @@ const useStyles = themedStyles((colors) => ({
   },
   centred: { textAlign: "center" },
   pressed: { opacity: opacity.pressed },
+  // The cross overhangs the corner, so that its target stays clear of the middle.
+  overhung: { paddingTop: space.s, paddingRight: space.s },
   remove: {
     position: "absolute",
     top: 0,
@@ -105,7 +107,6 @@ const useStyles = themedStyles((colors) => ({
     width: size.target,
     height: size.target,
     alignItems: "flex-end",
-    padding: space.xs,
   },
   cross: {
     padding: space.xs,

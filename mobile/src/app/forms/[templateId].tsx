@@ -1,0 +1,1 @@
+export { StartFormScreen as default } from "../../features/fill/form-screens";

@@ -1,0 +1,94 @@
+import { useFocusEffect } from "expo-router";
+import { useAtomValue } from "jotai";
+import { useState, type ReactNode } from "react";
+import { useSession } from "../../account/session-context";
+import { useRuntime } from "../../runtime-context";
+import type { LinkRowProps } from "../../ui/link-row";
+import { Menu } from "../../ui/menu";
+import { goBack } from "../../ui/screen";
+import { useToast } from "../../ui/toast";
+import { useAskBeforeLeaving } from "../../ui/unsaved";
+import { useAction } from "../../ui/use-action";
+import { DraftNotices } from "./draft-notices";
+import { FormFill } from "./form-fill";
+import type { OpenForm } from "./sitting/opening";
+import { openSitting } from "./sitting/sitting";
+
+/** A form that is filled in for real: it saves itself, and is submitted to the outbox. */
+export function DraftForm({ form }: { form: OpenForm }): ReactNode {
+  const { draft, version } = form;
+  const session = useSession();
+  const { atoms } = useRuntime();
+  const toast = useToast();
+  const [sitting] = useState(() => openSitting(session, atoms, form));
+  const [closed, setClosed] = useState(false);
+  const saveFailure = useAtomValue(sitting.saveFailure);
+  const allowLeaving = useAskBeforeLeaving(saveFailure !== undefined);
+  useFocusEffect(sitting.enter);
+
+  function close(message: string): void {
+    setClosed(true);
+    toast({ message });
+    allowLeaving();
+    goBack();
+  }
+
+  const submit = useAction(async () => {
+    await sitting.submit();
+    const offline = (await session.device.network.state()) === "offline";
+    close(
+      offline
+        ? "Submitted. It will be sent when you are back online."
+        : "Submitted.",
+    );
+  });
+  const save = useAction(async () => {
+    if (await sitting.save()) close("Draft saved.");
+  });
+  const discard = useAction(async () => {
+    const confirmed = await session.device.dialogs.confirm({
+      title: "Discard this draft?",
+      message:
+        draft.revision > 1
+          ? "Your corrections are deleted. The submission stays returned."
+          : "Its answers, photos and recordings are deleted.",
+      confirmLabel: "Discard",
+      destructive: true,
+    });
+    if (!confirmed) return;
+    await sitting.discard();
+    close("Draft discarded.");
+  });
+
+  const menuItems: LinkRowProps[] = [
+    {
+      icon: "content-save-outline",
+      label: "Save and close",
+      detail: "Carry on later, from Home.",
+      onPress: save.run,
+    },
+    {
+      icon: "trash-can-outline",
+      label: "Discard",
+      destructive: true,
+      onPress: discard.run,
+    },
+  ];
+
+  return (
+    <FormFill
+      title={draft.templateName}
+      subtitle={`Version ${version.version} · ${saveFailure ? "Not saved" : "Saves as you go"}`}
+      menu={<Menu label="Form menu" onHolder items={menuItems} />}
+      preface={<DraftNotices draft={draft} />}
+      filling={sitting.filling}
+      failure={
+        submit.error ??
+        discard.error ??
+        (saveFailure && `Your latest answers are not saved. ${saveFailure}`)
+      }
+      submitting={submit.busy || closed}
+      onSubmit={submit.run}
+    />
+  );
+}

@@ -1,0 +1,98 @@
+import { useRef, type ReactNode } from "react";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
+import { Banner } from "../../ui/banner";
+import { Screen } from "../../ui/screen";
+import { useKeptMedia } from "../media/use-kept-media";
+import type { Filling } from "./filling";
+import { FillingContext, useFilling, usePages } from "./filling-context";
+import { EntryList } from "./steps/entry-list";
+import { SectionBar } from "./steps/section-bar";
+import { StepFooter } from "./steps/step-footer";
+import { StepQuestions } from "./steps/step-questions";
+import { startOf } from "./steps/steps";
+import { useWalk } from "./steps/use-walk";
+
+type ScreenProps = {
+  title: string;
+  subtitle: string;
+  menu?: ReactNode;
+  /** Stands above the first question. */
+  preface?: ReactNode;
+  /** Stays in view, above the primary action. */
+  failure?: string;
+  submitting?: boolean;
+  onSubmit: () => void;
+};
+
+/** A form on screen, step by step. What becomes of its answers is up to its parent. */
+export function FormFill({
+  filling,
+  ...screen
+}: ScreenProps & { filling: Filling }): ReactNode {
+  // Read here once, so that each step opens with its pictures in place.
+  useKeptMedia(filling.mediaOwnerId);
+  return (
+    <FillingContext value={filling}>
+      <FormScreen {...screen} />
+    </FillingContext>
+  );
+}
+
+function FormScreen({
+  title,
+  subtitle,
+  menu,
+  preface,
+  failure,
+  submitting = false,
+  onSubmit,
+}: ScreenProps): ReactNode {
+  const { session } = useFilling();
+  const walk = useWalk(session);
+  const page = usePages()[walk.step.page];
+  const scroller = useRef<KeyboardAwareScrollViewRef>(null);
+  const listed = walk.step.entry === undefined ? page?.repeat : undefined;
+  const prefaceHere =
+    walk.step.page === session.pages().findIndex(({ visible }) => visible) &&
+    preface;
+
+  return (
+    <Screen
+      title={title}
+      subtitle={subtitle}
+      actions={menu}
+      scroll={!listed}
+      scrollRef={scroller}
+      pinned={
+        <SectionBar
+          page={walk.step.page}
+          onChoose={(index) => walk.goTo(startOf(session, index))}
+        />
+      }
+      footer={
+        <>
+          <Banner tone="stop" message={failure} />
+          <StepFooter walk={walk} submitting={submitting} onSubmit={onSubmit} />
+        </>
+      }
+    >
+      {page && listed && (
+        <EntryList
+          key={page.index}
+          page={page}
+          repeat={listed}
+          walk={walk}
+          preface={prefaceHere}
+        />
+      )}
+      {page && !listed && (
+        <StepQuestions
+          page={page}
+          walk={walk}
+          scroller={scroller}
+          preface={prefaceHere}
+        />
+      )}
+    </Screen>
+  );
+}

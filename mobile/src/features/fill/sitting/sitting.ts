@@ -1,0 +1,129 @@
+import { compileForm } from "@fieldwork/core/form/compile";
+import { openSession } from "@fieldwork/core/form/fill/session";
+import { atom, type Atom } from "jotai/vanilla";
+import type { Session } from "../../../account/session";
+import type { Unsubscribe } from "../../../device/system";
+import type { Runtime } from "../../../runtime";
+import {
+  discardDraft,
+  removeDraftMedia,
+  saveDraft,
+  type Draft,
+} from "../../../store/drafts";
+import { formContextOf, submitDraft } from "../../../store/submit";
+import type { WhileAway } from "../../media/permissions";
+import type { Filling } from "../filling";
+import { createLocators } from "../position/locator";
+import { createAutosave } from "./autosave";
+import type { OpenForm } from "./opening";
+import { createStopwatch } from "./stopwatch";
+
+/** A draft from when it is opened to when it is closed: timed, saved as it changes, and submitted. */
+export type Sitting = {
+  filling: Filling;
+  saveFailure: Atom<string | undefined>;
+  setSite: (siteId: string | null) => void;
+  /** Call it when the form comes on screen, and its result when the form leaves. */
+  enter: () => Unsubscribe;
+  /** Saves now, even if nothing was answered, and says whether that worked. */
+  save: () => Promise<boolean>;
+  submit: () => Promise<void>;
+  discard: () => Promise<void>;
+};
+
+export function openSitting(
+  account: Session,
+  atoms: Runtime["atoms"],
+  { draft, version, isNew }: OpenForm,
+): Sitting {
+  const { device } = account;
+  const session = openSession(
+    compileForm(version.fields),
+    formContextOf(device, draft),
+    isNew ? undefined : draft.content,
+  );
+  const stopwatch = createStopwatch(device, draft.durationMs);
+  const saveFailure = atom<string | undefined>();
+  const autosave = createAutosave(
+    () => saveDraft(account, currentDraft()),
+    (failure) => atoms.set(saveFailure, failure),
+  );
+  let { siteId } = draft;
+  let touched = !isNew;
+
+  function currentDraft(): Draft {
+    return {
+      ...draft,
+      siteId,
+      durationMs: stopwatch.elapsedMs(),
+      content: session.draft(),
+    };
+  }
+
+  function touch(): void {
+    touched = true;
+    autosave.changed();
+  }
+
+  /** Time adds up even while no answer changes. */
+  function noteTime(): void {
+    if (touched) autosave.changed();
+  }
+
+  const whileAway: WhileAway = async (visit) => {
+    noteTime();
+    await autosave.flush();
+    return stopwatch.through(visit);
+  };
+  const locators = createLocators({ device, atoms, session, whileAway });
+  session.subscribeToEdits(touch);
+
+  function enter(): Unsubscribe {
+    const stopTiming = stopwatch.run();
+    const stopListening = device.lifecycle.onChange(() => {
+      noteTime();
+      void autosave.flush();
+    });
+    return () => {
+      stopListening();
+      stopTiming();
+      locators.cancelAll();
+      noteTime();
+      void autosave.stop();
+    };
+  }
+
+  return {
+    filling: {
+      session,
+      locators,
+      whileAway,
+      mediaOwnerId: draft.submissionId,
+      // If this fails, the file goes when the draft is submitted or discarded.
+      dropFile: (id) =>
+        void Promise.allSettled([
+          removeDraftMedia(account, currentDraft(), id),
+        ]),
+    },
+    saveFailure,
+    setSite(id) {
+      siteId = id;
+      touch();
+    },
+    enter,
+    save() {
+      touch();
+      return autosave.flush();
+    },
+    async submit() {
+      const checked = await submitDraft(
+        account,
+        currentDraft(),
+        session.finish,
+      );
+      if (!checked.ok)
+        throw new Error(`Not submitted. ${Object.values(checked.errors)[0]}`);
+    },
+    discard: () => discardDraft(account, draft),
+  };
+}

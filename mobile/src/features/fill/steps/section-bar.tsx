@@ -1,0 +1,92 @@
+import { useState, type ReactNode } from "react";
+import { Keyboard, Pressable, View } from "react-native";
+import { Icon } from "../../../ui/icon";
+import { ProgressBar } from "../../../ui/progress-bar";
+import { Text } from "../../../ui/text";
+import { themedStyles } from "../../../ui/theme";
+import { border, size, space } from "../../../ui/tokens";
+import { usePages, useSummary } from "../filling-context";
+import { SectionsSheet } from "./sections-sheet";
+import { answeredText, resultStamps } from "./wording";
+
+type Props = { page: number; onChoose: (page: number) => void };
+
+/** The whole form's progress and score. It opens the list of sections. */
+export function SectionBar({ page, onChoose }: Props): ReactNode {
+  const styles = useStyles();
+  const summary = useSummary();
+  const pages = usePages().filter(({ visible }) => visible);
+  const [listing, setListing] = useState(false);
+  const hasSections = pages.length > 1;
+
+  return (
+    <>
+      <Pressable
+        role={hasSections ? "button" : undefined}
+        accessibilityHint={hasSections ? "Lists the sections" : undefined}
+        disabled={!hasSections}
+        onPress={() => {
+          Keyboard.dismiss();
+          setListing(true);
+        }}
+        style={({ pressed }) => [styles.bar, pressed && styles.pressed]}
+      >
+        <View style={styles.progress}>
+          <View style={styles.counts}>
+            <Text
+              variant="label"
+              maxFontSizeMultiplier={1.5}
+              style={styles.answered}
+            >
+              {answeredText(summary)}
+            </Text>
+            {resultStamps(summary).map(({ label, tone }) => (
+              <Text
+                key={tone}
+                variant="label"
+                tone={tone}
+                maxFontSizeMultiplier={1.5}
+              >
+                {label}
+              </Text>
+            ))}
+          </View>
+          <ProgressBar
+            label="Answered"
+            fraction={summary.answered / Math.max(1, summary.total)}
+          />
+        </View>
+        {hasSections && <Icon name="format-list-checks" />}
+      </Pressable>
+      {listing && (
+        <SectionsSheet
+          pages={pages}
+          current={page}
+          onChoose={(chosen) => {
+            setListing(false);
+            onChoose(chosen);
+          }}
+          onClose={() => setListing(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: {
+    minHeight: size.target,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.m,
+    paddingHorizontal: space.l,
+    paddingVertical: space.s,
+    backgroundColor: colors.surface,
+    borderBottomColor: colors.line,
+    borderBottomWidth: border.thin,
+  },
+  pressed: { backgroundColor: colors.pressed },
+  progress: { flex: 1, gap: space.xs },
+  counts: { flexDirection: "row", flexWrap: "wrap", columnGap: space.m },
+  answered: { flexGrow: 1 },
+}));
