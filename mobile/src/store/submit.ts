@@ -18,7 +18,7 @@ import { releaseMediaOf, writeAndSweep } from "./sweep";
 /** What this draft's formulas know of the world at this moment. */
 export function formContextOf(
   device: Device,
-  draft: Pick<Draft, "firstSubmittedAt" | "durationMs">,
+  draft: Pick<Draft, "firstSubmittedOn" | "durationMs">,
 ): FormContext {
   const now = localInstant(device);
   return {

@@ -16,7 +16,7 @@ import { createLocators } from "./position/locator";
 
 function openPreview({ device, atoms }: Runtime, fields: FieldDef[]): Filling {
   const context = formContextOf(device, {
-    firstSubmittedAt: null,
+    firstSubmittedOn: null,
     durationMs: 0,
   });
   const session = openSession(compileForm(fields), context);
