@@ -36,7 +36,7 @@ export type Gallery = {
 export type Size = { width: number; height: number };
 
 export type Photos = {
-  /** Writes an upright JPEG. `fit` turns the upright size into the one to write. */
+  /** Replaces a captured photo with an upright JPEG, of the size that `fit` gives. */
   toJpeg: (uri: string, fit: (upright: Size) => Size) => Promise<CapturedPhoto>;
 };
 

@@ -1,4 +1,5 @@
 import { MAX_PHOTO_EDGE_PIXELS } from "@fieldwork/core/limits";
+import { File } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import type { Photos } from "../capture";
 import { namingFullDisk } from "./full-disk";
@@ -16,9 +17,11 @@ export const expoPhotos: Photos = {
     const size = fit({ width: upright.width, height: upright.height });
     const fitted = await context.resize(size).renderAsync();
     try {
-      return await namingFullDisk(() =>
+      const jpeg = await namingFullDisk(() =>
         fitted.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY }),
       );
+      new File(uri).delete();
+      return jpeg;
     } finally {
       // Ten photos in a row would outrun the garbage collector.
       fitted.release();

@@ -9,6 +9,7 @@ import { goBack } from "../../ui/screen";
 import { useToast } from "../../ui/toast";
 import { useAskBeforeLeaving } from "../../ui/unsaved";
 import { useAction } from "../../ui/use-action";
+import { useAddToHomeScreen } from "../shortcuts/use-add-to-home-screen";
 import { DraftNotices } from "./draft-notices";
 import { FormFill } from "./form-fill";
 import type { OpenForm } from "./sitting/opening";
@@ -59,6 +60,10 @@ export function DraftForm({ form }: { form: OpenForm }): ReactNode {
     await sitting.discard();
     close("Draft discarded.");
   });
+  const homeScreen = useAddToHomeScreen({
+    id: draft.templateId,
+    name: draft.templateName,
+  });
 
   const menuItems: LinkRowProps[] = [
     {
@@ -67,6 +72,7 @@ export function DraftForm({ form }: { form: OpenForm }): ReactNode {
       detail: "Carry on later, from Home.",
       onPress: save.run,
     },
+    homeScreen.menuItem,
     {
       icon: "trash-can-outline",
       label: "Discard",
@@ -79,7 +85,12 @@ export function DraftForm({ form }: { form: OpenForm }): ReactNode {
     <FormFill
       title={draft.templateName}
       subtitle={`Version ${version.version} · ${saveFailure ? "Not saved" : "Saves as you go"}`}
-      menu={<Menu label="Form menu" onHolder items={menuItems} />}
+      menu={
+        <>
+          <Menu label="Form menu" onHolder items={menuItems} />
+          {homeScreen.sheet}
+        </>
+      }
       preface={<DraftNotices draft={draft} />}
       filling={sitting.filling}
       failure={
