@@ -15,6 +15,7 @@ export const secrets: Secrets = {
 
 export const clock: Clock = {
   now: () => new Date(),
+  offsetMinutes: () => -new Date().getTimezoneOffset(),
   monotonicMs: () => performance.now(),
 };
 

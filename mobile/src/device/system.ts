@@ -7,6 +7,8 @@ export type Permission = "granted" | "denied";
 export type Clock = {
   /** The wall clock, which the user or the network may set to anything. */
   now: () => Date;
+  /** How far local time is ahead of UTC just now. */
+  offsetMinutes: () => number;
   /** Never jumps. Only differences between readings mean anything. */
   monotonicMs: () => number;
 };

@@ -137,14 +137,19 @@ export function listMediaToDownload(
   );
 }
 
-/** Those of `ids` that were confirmed once, and that this phone could send again. */
+/** Those of `ids` that this phone has, and that the server once confirmed or did not know. */
 export async function listResendable(
   sql: Sql,
   ids: string[],
 ): Promise<string[]> {
   const rows = await sql.all<{ id: string }>(
     `select id from media
-     where uploaded and path is not null and id in (select value from json_each(?))`,
+     where id in (select value from json_each(?)) and path is not null and (
+       uploaded or exists (
+         select 1 from outbox
+         where outbox.kind = 'media' and ref_id = media.id and refusal ->> 'code' = 'not_found'
+       )
+     )`,
     [JSON.stringify(ids)],
   );
   return rows.map((row) => row.id);

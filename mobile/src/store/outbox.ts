@@ -72,8 +72,7 @@ export async function enqueueMedia(
      select 'media', media.id, owner_id, ?, ?, 'null'
      from json_each(?) as wanted cross join media on media.id = wanted.value
      where not uploaded and media.path is not null
-     on conflict do update set after_id = excluded.after_id, refusal = null
-       where refusal is not null`,
+     on conflict do update set refusal = null`,
     [files.title, files.afterId, JSON.stringify(files.mediaIds)],
   );
 }

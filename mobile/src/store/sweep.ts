@@ -8,7 +8,7 @@ import type { Local } from "./store";
 export type Released = { path: string | null }[];
 
 const NOT_SUBMITTED = `
-  not exists (select 1 from outbox where kind = 'media' and ref_id = media.id)
+  not exists (select 1 from outbox where outbox.kind = 'media' and ref_id = media.id)
   and not exists (
     select 1 from submissions, json_each(request, '$.media') as declared
     where submissions.id = media.owner_id and declared.value ->> 'id' = media.id

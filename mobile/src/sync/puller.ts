@@ -11,6 +11,7 @@ import { pullTemplates } from "./pull-templates";
 
 /** While files wait, they get this many times the link time that a pull took. */
 const UPLOAD_SHARE = 10;
+const RETRY_MS = 30_000;
 
 type Pull = { mirror: Mirror; run: (parts: SyncParts) => Promise<void> };
 
@@ -30,7 +31,6 @@ export type Puller = {
   pullNext: () => Promise<boolean>;
   isOwedATurn: () => boolean;
   hasFailures: () => boolean;
-  retryFailures: () => void;
 };
 
 function takeAll(pulls: Set<Pull>): Pull[] {
@@ -44,8 +44,11 @@ export function createPuller(parts: SyncParts): Puller {
   const stale = new Set<Pull>();
   const failed = new Set<Pull>();
   let nextTurnMs = 0;
+  let retryAtMs = 0;
 
   async function pullNext(): Promise<boolean> {
+    if (monotonicMs() >= retryAtMs)
+      takeAll(failed).forEach((pull) => stale.add(pull));
     const [pull] = stale;
     if (!pull) return false;
     stale.delete(pull);
@@ -60,6 +63,7 @@ export function createPuller(parts: SyncParts): Puller {
       const others = takeAll(stale);
       const next = (await isServerUp(parts.api)) ? stale : failed;
       others.forEach((other) => next.add(other));
+      retryAtMs = monotonicMs() + RETRY_MS;
     }
     nextTurnMs = monotonicMs() + (monotonicMs() - startedMs) * UPLOAD_SHARE;
     return true;
@@ -74,6 +78,5 @@ export function createPuller(parts: SyncParts): Puller {
     pullNext,
     isOwedATurn: () => monotonicMs() >= nextTurnMs,
     hasFailures: () => failed.size > 0,
-    retryFailures: () => takeAll(failed).forEach((pull) => stale.add(pull)),
   };
 }

@@ -58,7 +58,6 @@ export function stayCurrent({
 
   const stopWatching = [
     device.network.onChange((state) => {
-      if (state === network) return;
       network = state;
       listenIfWanted();
       if (state !== "offline") comeBack();

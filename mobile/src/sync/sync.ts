@@ -79,7 +79,7 @@ export function createSync(parts: SyncParts): Sync {
 
   async function msUntilNextPass(): Promise<number | null> {
     const earliest = await store.read(earliestTry);
-    if ((await device.network.state()) === "offline") return null;
+    if ((await device.network.state()) === "offline") return LOOK_AGAIN_MS;
     if (earliest === null) return puller.hasFailures() ? LOOK_AGAIN_MS : null;
     const untilDueMs = Math.max(earliest - device.clock.now().getTime(), 0);
     return Math.min(untilDueMs, LOOK_AGAIN_MS);
@@ -101,16 +101,11 @@ export function createSync(parts: SyncParts): Sync {
       if (!isStopped) void downloads.run();
     } finally {
       if (sleepMs !== null && !isStopped)
-        timer = setTimeout(lookAgain, sleepMs);
+        timer = setTimeout(() => void passes.run(), sleepMs);
       endPullWaits();
       uploader.reset();
       atoms.set(isSyncingAtom, false);
     }
-  }
-
-  function lookAgain(): void {
-    puller.retryFailures();
-    void passes.run();
   }
 
   async function run(): Promise<void> {

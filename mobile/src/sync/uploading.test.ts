@@ -99,9 +99,8 @@ test("a link too slow for the first chunk gets smaller ones, without a back-off"
 });
 
 test("a fast link takes 10 MB in five chunks", async () => {
-  const { phone } = await crew({
-    clock: { now: () => new Date(), monotonicMs: () => 0 },
-  });
+  const { phone } = await crew();
+  phone.device.clock.monotonicMs = () => 0;
 
   await fillIn(phone, { videoBytes: 10_000_000 });
   await settle(phone);

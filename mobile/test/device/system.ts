@@ -1,6 +1,12 @@
 import { randomUUID } from "node:crypto";
 import { useEffect, useEffectEvent } from "react";
 
+function offsetMinutesAt(moment, timeZone) {
+  // Swedish writes a moment as "2027-03-28 14:05:00".
+  const wall = new Date(`${moment.toLocaleString("sv", { timeZone })}Z`);
+  return Math.round((wall - moment) / 60_000);
+}
+
 export function testSystem(locale) {
   const listeners = new Set();
   const backHandlers = new Set();
@@ -54,6 +60,8 @@ export function testSystem(locale) {
     newId: () => randomUUID(),
     clock: {
       now: () => new Date(Date.now() + passedMs + wallAheadMs),
+      offsetMinutes: () =>
+        offsetMinutesAt(parts.clock.now(), parts.locale.timeZone),
       monotonicMs: () => process.uptime() * 1000 + passedMs,
     },
     lifecycle: {

@@ -4,6 +4,7 @@ import type { Clock, Dialogs, Lifecycle, Locale, OnBackPress } from "../system";
 
 export const systemClock: Clock = {
   now: () => new Date(),
+  offsetMinutes: () => -new Date().getTimezoneOffset(),
   monotonicMs: () => performance.now(),
 };
 

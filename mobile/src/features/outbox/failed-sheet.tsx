@@ -35,7 +35,9 @@ export function FailedSheet({ item, onClose }: Props): ReactNode {
       confirmLabel: "Discard",
       destructive: true,
     });
-    if (confirmed) await discardFailed(session, item);
+    if (!confirmed) return;
+    await discardFailed(session, item);
+    void session.sync.catchUp(["submission"]);
   });
 
   // Answers that were found wrong would be found wrong under a new id too.
