@@ -8,7 +8,7 @@ export async function fieldTeam(server) {
   });
   const version = await publish(
     supervisor,
-    [{ key: "notes", label: "Notes", type: "text" }],
+    [{ key: "note", label: "Note", type: "text" }],
     { name: "Scaffold check" },
   );
   const assignment = {

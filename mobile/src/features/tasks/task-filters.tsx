@@ -1,19 +1,15 @@
 import type { TaskFilter } from "@fieldwork/core/api/tasks";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { listColleagues } from "../../store/colleagues";
-import { useStored } from "../../store/use-stored";
 import { SelectField } from "../../ui/select-field";
 import { space } from "../../ui/tokens";
 import { SiteField } from "../sites/site-field";
-import { useSites } from "../sites/use-sites";
+import { useFilterChoices } from "../submissions/filter/use-filter-choices";
 
 type Props = { value: TaskFilter; onChange: (change: TaskFilter) => void };
 
 export function TaskFilters({ value, onChange }: Props): ReactNode {
-  const colleagues =
-    useStored(["colleagues"], ["colleagues"], listColleagues).data ?? [];
-  const hasSites = Boolean(useSites().data?.length);
+  const choices = useFilterChoices();
   return (
     <View style={styles.row}>
       <View style={styles.field}>
@@ -21,17 +17,13 @@ export function TaskFilters({ value, onChange }: Props): ReactNode {
           label="Assigned to"
           choices={[
             { value: undefined, label: "Anyone" },
-            ...colleagues.map(({ id, display_name, active }) => ({
-              value: id,
-              label: display_name,
-              detail: active ? undefined : "Deactivated",
-            })),
+            ...choices.author_id,
           ]}
           value={value.assignee_id}
           onChange={(assignee_id) => onChange({ assignee_id })}
         />
       </View>
-      {hasSites && (
+      {choices.site_id.length > 0 && (
         <View style={styles.field}>
           <SiteField
             noneLabel="All sites"

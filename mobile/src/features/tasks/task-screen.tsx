@@ -17,6 +17,7 @@ import { Screen } from "../../ui/screen";
 import { Stamp } from "../../ui/stamp";
 import { Text } from "../../ui/text";
 import { useFormat } from "../../ui/use-format";
+import { SyncBadge } from "../outbox/sync-badge";
 import { WayThere } from "../sites/way-there";
 import { AssigneeButtons } from "./assignee-buttons";
 import { dueText } from "./due-text";
@@ -39,7 +40,12 @@ export function TaskScreen(): ReactNode {
     isToDo(own.data.state) &&
     hasRole(member, "operator") && <AssigneeButtons task={own.data} />;
   return (
-    <Screen title="Task" footer={footer} onRefresh={sync.pull}>
+    <Screen
+      title="Task"
+      actions={<SyncBadge />}
+      footer={footer}
+      onRefresh={sync.pull}
+    >
       <Loaded query={own}>
         {(task) =>
           task ? (

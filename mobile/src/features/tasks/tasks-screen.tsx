@@ -58,6 +58,9 @@ export function TasksScreen(): ReactNode {
           />
         </>
       }
+      pinned={
+        <TaskGroups counts={counts.data} value={group} onChange={setGroup} />
+      }
       footer={
         <Button
           label="New task"
@@ -68,7 +71,6 @@ export function TasksScreen(): ReactNode {
         />
       }
     >
-      <TaskGroups counts={counts.data} value={group} onChange={setGroup} />
       <Loaded query={pages}>
         {(tasks) => (
           <List

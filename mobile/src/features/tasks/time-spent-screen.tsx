@@ -1,3 +1,4 @@
+import type { SubmissionFilter } from "@fieldwork/core/api/submissions";
 import { timeSpent, type TimeShare } from "@fieldwork/core/api/tasks";
 import { addDays, dateIn } from "@fieldwork/core/calendar";
 import { counted, durationText } from "@fieldwork/core/wording";
@@ -6,7 +7,6 @@ import { StyleSheet, View } from "react-native";
 import { useSession } from "../../account/session-context";
 import { withQuery } from "../../api/api";
 import { useRemote } from "../../api/use-remote";
-import { DateField } from "../../ui/date-field";
 import { EmptyState } from "../../ui/empty-state";
 import { Loaded } from "../../ui/loaded";
 import { Heading, Panel } from "../../ui/panel";
@@ -14,48 +14,42 @@ import { ProgressBar } from "../../ui/progress-bar";
 import { Screen } from "../../ui/screen";
 import { Text } from "../../ui/text";
 import { space } from "../../ui/tokens";
+import { FilterBar } from "../submissions/filter/filter-bar";
 
 const DEFAULT_RANGE_DAYS = 30;
 
 export function TimeSpentScreen(): ReactNode {
   const { device, organization } = useSession();
-  const [{ from, to }, setRange] = useState(() => {
+  const [filter, setFilter] = useState((): SubmissionFilter => {
     const today = dateIn(device.clock.now(), organization.time_zone);
     return { from: addDays(today, 1 - DEFAULT_RANGE_DAYS), to: today };
   });
   const remote = useRemote(
     ["submission"],
-    withQuery("/time-spent", { from, to }),
+    withQuery("/time-spent", filter),
     timeSpent,
   );
-
-  // Moving one end past the other takes the other with it.
-  const setFrom = (date: string): void =>
-    setRange({ from: date, to: date > to ? date : to });
-  const setTo = (date: string): void =>
-    setRange({ from: date < from ? date : from, to: date });
 
   return (
     <Screen
       title="Time spent"
       subtitle="With a form open"
+      pinned={
+        <FilterBar
+          filter={filter}
+          onChange={setFilter}
+          parts={["from", "to", "site_id", "template_id", "author_id"]}
+        />
+      }
       onRefresh={remote.refetch}
     >
-      <View style={styles.row}>
-        <View style={styles.grow}>
-          <DateField label="From" value={from} onChange={setFrom} />
-        </View>
-        <View style={styles.grow}>
-          <DateField label="To" value={to} onChange={setTo} />
-        </View>
-      </View>
       <Loaded query={remote}>
         {({ by_member, by_template }) =>
           by_member.length === 0 ? (
             <EmptyState
               icon="timer-outline"
-              title="Nothing was submitted on these days"
-              message="Choose a longer range."
+              title="No time to add up"
+              message="No submission matches. Choose more days, or remove a filter."
             />
           ) : (
             <>

@@ -1,0 +1,171 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { sendBack, submit } from "../../../../core/test/submissions";
+import { fieldTeam } from "../../../../core/test/tasks";
+import { launchAs, see, tap, type } from "../../../test/app";
+import { ok, server } from "../../../test/server";
+
+async function tasksOf(reader) {
+  return (await ok(reader.get("/tasks"))).items;
+}
+
+async function chooseTemplateAndAssignee() {
+  await tap("Template");
+  await tap("Scaffold check", "radio");
+  await tap("Assignee");
+  await tap("Olga Operator", "radio");
+}
+
+test("acceptance 7: a supervisor assigns a task, due on the organization's clocks", async () => {
+  const { supervisor, operator } = await fieldTeam(server);
+  const phone = await launchAs(supervisor, "/tasks", {
+    locale: { timeZone: "America/Bogota" },
+  });
+  phone.system.picks = "2099-03-01";
+
+  await tap("New task");
+  await chooseTemplateAndAssignee();
+  await tap("Due date");
+  await type("Site label", "Gate 4");
+  await type("Coordinates", "-33.4489, -70.6693");
+  await tap("Assign task");
+
+  expect(await see("Olga Operator · Gate 4")).toBeOnTheScreen();
+  expect(await tasksOf(operator)).toMatchObject([
+    { state: "open", due_at: "2099-03-01T16:00:00.000Z", site_lat: -33.4489 },
+  ]);
+});
+
+test("acceptance 7: the operator starts and submits a task, and it reads submitted", async () => {
+  const { supervisor, operator, assign } = await fieldTeam(server);
+  await assign();
+  await launchAs(operator);
+
+  await tap(/North yard/);
+  await tap("Start");
+  await type("Note", "Guard rail loose");
+  await tap("Submit");
+
+  await see("View submission");
+  expect(screen.getByText("Submitted")).toBeOnTheScreen();
+  expect(await tasksOf(supervisor)).toMatchObject([{ state: "submitted" }]);
+});
+
+test("acceptance 7: the supervisor returns a task, and the operator sees returned with the comment", async () => {
+  const { supervisor, operator, version, assign } = await fieldTeam(server);
+  const task = await assign();
+  await submit(operator, version, { note: "Loose" }, { task_id: task.id });
+  await launchAs(supervisor, `/tasks/${task.id}`);
+  await tap("View submission");
+  await tap("Return");
+  await type(/correct|Comment/, "Which rail?");
+  await tap(/^Return to/);
+  await see("Returned");
+
+  await launchAs(operator);
+
+  expect(
+    await screen.findByRole("button", {
+      name: /North yard.*Returned.*Which rail\?/,
+    }),
+  ).toBeOnTheScreen();
+});
+
+test("correcting a returned task moves it back to submitted", async () => {
+  const { supervisor, operator, version, assign } = await fieldTeam(server);
+  const task = await assign();
+  await ok(
+    sendBack(
+      supervisor,
+      await submit(operator, version, { note: "Loose" }, { task_id: task.id }),
+    ),
+  );
+  await launchAs(operator, `/tasks/${task.id}`);
+
+  await tap("Correct answers");
+  await type("Note", "Top rail loose");
+  await tap(/^(Submit|Resubmit)/);
+
+  await waitFor(async () =>
+    expect(await tasksOf(supervisor)).toMatchObject([{ state: "submitted" }]),
+  );
+});
+
+test("a task gives directions without signal", async () => {
+  const { operator, assign } = await fieldTeam(server);
+  await assign({ site_lat: 45.5, site_lng: 9.2 });
+  const phone = await launchAs(operator);
+  await see("North yard");
+  phone.network.become("offline");
+
+  await tap(/North yard/);
+  await tap("Directions");
+
+  expect(phone.system.handedOver).toEqual([
+    { openDirections: { label: "North yard", lat: 45.5, lng: 9.2 } },
+  ]);
+});
+
+test("a supervisor hands their own task to someone else", async () => {
+  const { supervisor, assign } = await fieldTeam(server);
+  await assign({ assignee_id: supervisor.id });
+  await launchAs(supervisor);
+
+  await tap(/North yard/);
+  await tap("Reassign or reschedule");
+  await tap("Assignee");
+  await tap("Olga Operator", "radio");
+  await tap("Save");
+
+  await waitFor(() => expect(screen.queryByText("Start")).toBeNull());
+  expect(await see("Olga Operator")).toBeOnTheScreen();
+});
+
+test("a supervisor adds a site with a tap on the map", async () => {
+  const supervisor = await server.founder();
+  await launchAs(supervisor, "/sites");
+
+  await tap("Add a site");
+  await type("Name", "Dock");
+  await tap("Choose on the map");
+  await fireEvent(screen.getByTestId("map"), "press", {
+    lat: 44.40561234,
+    lng: 8.9,
+  });
+  await tap("Save site");
+
+  expect(await see("Dock")).toBeOnTheScreen();
+  expect((await ok(supervisor.get("/sites"))).items).toMatchObject([
+    { lat: 44.405612, lng: 8.9 },
+  ]);
+});
+
+test("a form that is started at a site is filed under it", async () => {
+  const { supervisor, operator } = await fieldTeam(server);
+  const site = await ok(supervisor.post("/sites", { name: "Dock" }));
+  await launchAs(operator, `/sites/${site.id}`);
+
+  await tap(/Scaffold check/);
+  await type("Note", "All clear");
+  await tap("Submit");
+
+  await waitFor(async () =>
+    expect((await ok(supervisor.get("/submissions"))).items).toMatchObject([
+      { site_name: "Dock" },
+    ]),
+  );
+});
+
+test("a new schedule is listed, and its first task is assigned", async () => {
+  const { supervisor, operator } = await fieldTeam(server);
+  await launchAs(supervisor, "/schedules");
+
+  await tap("New schedule");
+  await chooseTemplateAndAssignee();
+  await tap("Repeats");
+  await tap("After the last one was done");
+  await type("How many days after", "7");
+  await tap("Save schedule");
+
+  expect(await see("7 days after the last one was done")).toBeOnTheScreen();
+  expect(await tasksOf(operator)).toHaveLength(1);
+});
