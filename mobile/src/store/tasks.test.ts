@@ -3,11 +3,11 @@ import { fieldTeam } from "../../../core/test/tasks";
 import { cutOff } from "../../test/device/network";
 import { ok, server } from "../../test/server";
 import {
-  fillIn,
-  fillInOffline,
+  begin,
   outboxOf,
   reconnect,
   stored,
+  submitOn,
   sync,
   syncedPhoneOf,
 } from "../../test/steps/fieldwork";
@@ -89,8 +89,9 @@ test("a task that was reassigned meanwhile leaves the phone, and its Start does 
 
 test("a task whose submission is queued reads submitted", async () => {
   const { phone, task, stateOnPhone } = await phoneWithTask();
+  phone.network.become("offline");
 
-  await fillInOffline(phone, { taskId: task.id });
+  await submitOn(phone, await begin(phone, {}, { taskId: task.id }));
 
   expect(await stateOnPhone()).toBe("submitted");
 });
@@ -99,7 +100,7 @@ test("a task stays submitted when the signal ends right after the receipt", asyn
   const { phone, task, stateOnPhone } = await phoneWithTask();
   phone.network.interceptOnly("GET /tasks", cutOff);
 
-  await fillIn(phone, { taskId: task.id });
+  await submitOn(phone, await begin(phone, {}, { taskId: task.id }));
   await sync(phone);
 
   expect(await outboxOf(phone)).toEqual([]);

@@ -57,8 +57,8 @@ test("acceptance 7: the supervisor returns a task, and the operator sees returne
   await launchAs(supervisor, `/tasks/${task.id}`);
   await tap("View submission");
   await tap("Return");
-  await type(/correct|Comment/, "Which rail?");
-  await tap(/^Return to/);
+  await type("Comment", "Which rail?");
+  await tap("Send back");
   await see("Returned");
 
   await launchAs(operator);
