@@ -55,5 +55,11 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index on tasks (org_id, state, due_at, id);
     create index on tasks (assignee_id, due_at, id);
     create index on tasks (site_id, due_at, id);
+    create index on tasks (schedule_id, created_at);
+    -- Ended tasks pile up, and these two pass over them.
+    create index on tasks (org_id, due_at, id)
+      where state in ('open', 'in_progress', 'returned');
+    create index on tasks (schedule_id, due_at)
+      where state in ('open', 'in_progress');
   `.execute(db);
 }
