@@ -66,7 +66,7 @@ export const templateVersion = versionSummary.extend({
 });
 export type TemplateVersion = z.infer<typeof templateVersion>;
 
-function countOptions(fields: FieldDef[]): number {
+export function countOptions(fields: FieldDef[]): number {
   return fields.reduce((sum, field) => sum + (field.options?.length ?? 0), 0);
 }
 

@@ -1,0 +1,1 @@
+export { PreviewScreen as default } from "../../../features/builder/editor/preview-screen";

@@ -1,0 +1,130 @@
+import { countOptions, type PublishedKey } from "@fieldwork/core/api/templates";
+import { MAX_OPTIONS } from "@fieldwork/core/limits";
+import { router, useLocalSearchParams } from "expo-router";
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Button } from "../../../../ui/button";
+import { FieldFrame } from "../../../../ui/field-frame";
+import { Panel } from "../../../../ui/panel";
+import { TextBox } from "../../../../ui/text-field";
+import { useToast } from "../../../../ui/toast";
+import { space } from "../../../../ui/tokens";
+import { useAskBeforeLeaving } from "../../../../ui/unsaved";
+import { addOptions, newLabels } from "../../edit/options";
+import { pastedLines } from "../../edit/pasted-lines";
+import { PasteSheet } from "../../paste-sheet";
+import type { SettingsProps } from "../settings-props";
+import { OptionRow } from "./option-row";
+import { OptionSheet } from "./option-sheet";
+
+/** A longer list has a screen of its own, which draws only what is in view. */
+const MAX_OPTIONS_SHOWN = 12;
+
+export function OptionsPanel({
+  published,
+  ...settings
+}: SettingsProps & { published: PublishedKey | undefined }): ReactNode {
+  const { field, fields, set } = settings;
+  const { options = [] } = field;
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const toast = useToast();
+  const [typed, setTyped] = useState("");
+  const [pasting, setPasting] = useState(false);
+  const [openValue, setOpenValue] = useState<string>();
+  const hasTyped = typed.trim() !== "";
+  useAskBeforeLeaving(hasTyped);
+
+  function add(labels: string[]): void {
+    set({ options: addOptions(options, labels, published?.values ?? []) });
+  }
+
+  function addTyped(): void {
+    if (!hasTyped) return;
+    const labels = newLabels(
+      options,
+      typed.trim().includes("\n") ? pastedLines(typed) : [typed.trim()],
+    );
+    if (labels.length > 0) add(labels);
+    else toast({ message: "The list has that option already." });
+    setTyped("");
+  }
+
+  function showAll(): void {
+    router.push({
+      pathname: "/templates/[id]/options",
+      params: { id, field: field.key },
+    });
+  }
+
+  return (
+    <Panel>
+      <FieldFrame
+        label="Options"
+        hint="Tap one to score it or make it a finding."
+      >
+        {options.slice(0, MAX_OPTIONS_SHOWN).map((option, index) => (
+          <OptionRow
+            key={index}
+            option={option}
+            onPress={() => setOpenValue(option.value)}
+          />
+        ))}
+        {options.length > MAX_OPTIONS_SHOWN && (
+          <Button
+            kind="secondary"
+            label={`All ${options.length} options`}
+            onPress={showAll}
+          />
+        )}
+        <View style={styles.adding}>
+          <TextBox
+            label="New option"
+            placeholder="New option"
+            // So that a pasted list keeps its lines. Return still adds the option.
+            multiline
+            submitBehavior="submit"
+            returnKeyType="next"
+            value={typed}
+            onChangeText={setTyped}
+            onSubmitEditing={addTyped}
+            style={styles.box}
+          />
+          <Button
+            kind="secondary"
+            label="Add"
+            spokenLabel="Add option"
+            disabled={!hasTyped}
+            onPress={addTyped}
+          />
+        </View>
+        <Button
+          kind="plain"
+          icon="content-paste"
+          label="Paste a list"
+          onPress={() => setPasting(true)}
+        />
+      </FieldFrame>
+      {pasting && (
+        <PasteSheet
+          noun="option"
+          room={MAX_OPTIONS - countOptions(fields)}
+          sift={(labels) => newLabels(options, labels)}
+          onAdd={add}
+          onClose={() => setPasting(false)}
+        />
+      )}
+      {openValue !== undefined && (
+        <OptionSheet
+          {...settings}
+          value={openValue}
+          onClose={() => setOpenValue(undefined)}
+        />
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  adding: { flexDirection: "row", gap: space.s },
+  box: { flex: 1 },
+});
