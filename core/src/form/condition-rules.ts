@@ -28,7 +28,7 @@ export function formulaLiteral(value: Scalar): string {
   return `concat('${value.split("'").join(`', "'", '`)}')`;
 }
 
-function writeRule(rule: Rule, fields: FieldDef[]): string {
+export function writeRule(rule: Rule, fields: FieldDef[]): string {
   const answer = `\${${rule.key}}`;
   if (rule.test === "answered") return `${answer} != ''`;
   const value = formulaLiteral(rule.value);

@@ -1,5 +1,5 @@
-import { FlashList } from "@shopify/flash-list";
-import type { ReactElement, ReactNode } from "react";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { ReactElement, ReactNode, Ref } from "react";
 import { StyleSheet, View } from "react-native";
 import { usePullToRefresh } from "./pull-to-refresh";
 import { space } from "./tokens";
@@ -16,6 +16,8 @@ type Props<Item> = {
   empty?: ReactElement;
   onRefresh?: () => Promise<unknown>;
   onEndReached?: () => void;
+  /** For scrolling to a row. */
+  ref?: Ref<FlashListRef<Item>>;
 };
 
 export function List<Item>({
@@ -28,9 +30,11 @@ export function List<Item>({
   empty,
   onRefresh,
   onEndReached,
+  ref,
 }: Props<Item>): ReactNode {
   return (
     <FlashList
+      ref={ref}
       data={items}
       keyExtractor={keyOf}
       getItemType={kindOf}
