@@ -50,7 +50,10 @@ describe("a new field's key", () => {
   });
 
   test("is followed by a formula that named the field before it had a label", () => {
-    const twice = text("twice", { formula: "${_new_1} * 2" });
+    const twice = text("twice", {
+      type: "calculated",
+      formula: "${_new_1} * 2",
+    });
 
     expect(settleKeys([labelled("Depth"), twice], [])[1].formula).toBe(
       "${depth} * 2",
