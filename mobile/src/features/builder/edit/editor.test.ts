@@ -2,6 +2,7 @@ import { describe, expect, test } from "vitest";
 import { phoneOf } from "../../../../test/phone";
 import { ok, server } from "../../../../test/server";
 import { BLANK_TEMPLATE, openEditor } from "./editor";
+import { newField } from "./field-kinds";
 import { listEdits, startEdit } from "./stored-edits";
 
 const depth = { key: "depth", label: "Depth", type: "number" };
@@ -128,6 +129,15 @@ test("a blank template that was never touched is not listed", async () => {
   expect(await phone.session.store.read(listEdits)).toEqual([]);
 });
 
+test("a question that was added and left untouched is dropped", async () => {
+  const { editor } = await editingSaved();
+  editor.change({ fields: [depth, newField("check", editor.keyMaker()(""))] });
+
+  editor.settleNewFields();
+
+  expect(editor.state().draft.fields).toEqual([depth]);
+});
+
 describe("when another designer saved first", () => {
   test("saving merges, and saving again stores the work of both", async () => {
     const { editor, saveElsewhere, onServer } = await editingSaved();
@@ -166,6 +176,16 @@ describe("trying again after a lost reply", () => {
 
     expect(await editor.save()).toBe("done");
     expect((await ok(designer.get("/templates"))).items).toHaveLength(1);
+  });
+
+  test("does not take the designer's own save for someone else's", async () => {
+    const { editor, phone } = await editingSaved();
+    editor.change({ name: "Pit" });
+    loseNextReplyTo(phone, "/draft");
+    await expect(editor.save()).rejects.toThrow("could not be reached");
+    editor.change({ name: "Deep pit" });
+
+    expect(await editor.save()).toBe("done");
   });
 
   test("publishes no second version", async () => {

@@ -12,10 +12,14 @@ import { same } from "@fieldwork/core/form/same";
 import type { Session } from "../../../account/session";
 import { withQuery } from "../../../api/api";
 import { Refusal } from "../../../api/http";
+import { isAbandoned } from "./field-kinds";
 import { keyMaker, lastingKeys, type KeyMaker } from "./keys";
 import { mergeDrafts } from "./merge";
 import { renameKeys } from "./references";
 import { readEdit, removeEdit, writeEdit, type Edit } from "./stored-edits";
+
+/** A long form on a slow link needs more than the usual time. */
+const SAVE_TIMEOUT_MS = 60_000;
 
 export const BLANK_TEMPLATE: TemplateRequest = {
   name: "",
@@ -43,8 +47,8 @@ export type Editor = {
   change: (changes: Partial<TemplateRequest>) => void;
   changeFields: (edit: (fields: FieldDef[]) => FieldDef[]) => void;
   keyMaker: () => KeyMaker;
-  /** Gives new fields their lasting keys, once their labels are typed. */
-  settleKeys: () => void;
+  /** Gives new fields their lasting keys, and drops those that were left untouched. */
+  settleNewFields: () => void;
   /** What became of a provisional key that a closing screen or an Undo still holds. */
   keyNow: (key: string) => string;
   acknowledgeMerge: () => void;
@@ -94,6 +98,8 @@ function createEditor(
   const settledKeys = new Map<string, string>();
   let state = opened;
   let isWriteWaiting = false;
+  /** Drafts that the server may have taken, though no reply said so. */
+  let unanswered: TemplateRequest[] = [];
 
   const published = (): PublishedKey[] => state.base?.published_keys ?? [];
 
@@ -130,6 +136,7 @@ function createEditor(
   }
 
   function buildOn(base: Template, draft: TemplateRequest): void {
+    unanswered = [];
     keep({ base, draft, unsaved: !same(draft, contentOf(base)) });
     void queries.remoteChanged(["template"]);
   }
@@ -141,8 +148,8 @@ function createEditor(
       mine: state.draft,
       theirs: contentOf(latest),
     };
-    const isNews =
-      !same(sides.theirs, sides.base) && !same(sides.theirs, sides.mine);
+    const known = [sides.base, sides.mine, ...unanswered];
+    const isNews = !known.some((draft) => same(draft, sides.theirs));
     const merged = isNews
       ? mergeDrafts(sides, latest.published_keys)
       : undefined;
@@ -167,13 +174,19 @@ function createEditor(
     if (!state.unsaved) return;
     const draft = templateRequest.parse(state.draft);
     keep({ draft, clashes: undefined });
-    const saved = state.base
-      ? await api.put(
-          `${path}/draft`,
-          { ...draft, updated_at: state.base.updated_at },
-          template,
-        )
-      : await api.post("/templates", { ...draft, id }, template);
+    const { base } = state;
+    const request = base
+      ? {
+          method: "PUT" as const,
+          path: `${path}/draft`,
+          json: { ...draft, updated_at: base.updated_at },
+        }
+      : { method: "POST" as const, path: "/templates", json: { ...draft, id } };
+    unanswered.push(draft);
+    const saved = await api.request(
+      { ...request, timeoutMs: SAVE_TIMEOUT_MS },
+      template,
+    );
     // What was typed while the request was under way stays, as unsaved.
     buildOn(saved, state.draft === draft ? contentOf(saved) : state.draft);
   }
@@ -202,7 +215,10 @@ function createEditor(
       const provisional = [...settledKeys.keys()].map((key) => ({ key }));
       return keyMaker(state.draft.fields, [...published(), ...provisional]);
     },
-    settleKeys() {
+    settleNewFields() {
+      const wanted = state.draft.fields.filter((field) => !isAbandoned(field));
+      if (wanted.length < state.draft.fields.length) change({ fields: wanted });
+
       const newKeys = lastingKeys(state.draft.fields, published());
       newKeys.forEach((lasting, provisional) =>
         settledKeys.set(provisional, lasting),

@@ -5,8 +5,9 @@ import {
   type FieldDef,
   type FieldType,
 } from "@fieldwork/core/form/field";
+import { same } from "@fieldwork/core/form/same";
 import { CHECK_OPTIONS } from "@fieldwork/core/starters/starter";
-import type { KeyMaker } from "./keys";
+import { isProvisional, type KeyMaker } from "./keys";
 
 /** What a designer picks from. A check is stored as a choice. */
 export type FieldKind = FieldType | "check";
@@ -34,6 +35,15 @@ export function newField(kind: FieldKind, key: string, label = ""): FieldDef {
 
 export function newChecks(labels: string[], newKey: KeyMaker): FieldDef[] {
   return labels.map((label) => newField("check", newKey(label), label));
+}
+
+/** A question that was added and then left, with nothing typed or set. */
+export function isAbandoned(field: FieldDef): boolean {
+  return (
+    isProvisional(field.key) &&
+    isQuestion(field) &&
+    same(field, newField(kindOf(field), field.key))
+  );
 }
 
 function propertiesOf(field: FieldDef): (keyof FieldDef)[] {

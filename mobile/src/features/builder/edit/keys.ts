@@ -6,6 +6,10 @@ import { keysNamedBy } from "./references";
 /** Marks the key of a field that waits for its label. No label gives such a key. */
 const PROVISIONAL = "_new_";
 
+export function isProvisional(key: string): boolean {
+  return key.startsWith(PROVISIONAL);
+}
+
 export type KeyMaker = (label: string) => string;
 
 /**
@@ -41,7 +45,7 @@ export function lastingKeys(
 ): Map<string, string> {
   const ready = fields.filter(
     ({ key, label }) =>
-      key.startsWith(PROVISIONAL) &&
+      isProvisional(key) &&
       label.trim() !== "" &&
       !published.some((earlier) => earlier.key === key),
   );

@@ -43,7 +43,7 @@ function OpenEditor({ editor }: { editor: Editor }): ReactNode {
   const problems = useProblems(state);
   const sending = useSending(editor);
   const [addingAt, setAddingAt] = useState<number>();
-  useFocusEffect(editor.settleKeys);
+  useFocusEffect(editor.settleNewFields);
   useAskBeforeLeaving(unsaved && state.storeError !== undefined);
 
   const end = draft.fields.length;

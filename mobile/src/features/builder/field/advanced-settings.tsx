@@ -65,7 +65,7 @@ export function AdvancedSettings({
       <Panel>
         {children}
         {field.type === "text" && <PatternSetting {...props} />}
-        {DEFAULT_EXAMPLES[field.type] && (
+        {(DEFAULT_EXAMPLES[field.type] ?? field.default) && (
           <FormulaField
             {...scope}
             label="Default answer"

@@ -67,10 +67,10 @@ function FieldSettings({
   }
 
   function addAnother(): void {
+    editor.settleNewFields();
     const next = newField(kind, editor.keyMaker()(""));
-    editor.change({ fields: insertAt(fields, index + 1, [next]) });
+    editor.changeFields((now) => insertAt(now, index + 1, [next]));
     router.setParams({ field: next.key });
-    editor.settleKeys();
   }
 
   function splitIntoChecks(): void {
@@ -88,6 +88,7 @@ function FieldSettings({
           grow
           kind="secondary"
           label="Add another"
+          disabled={field.label === ""}
           onPress={addAnother}
         />
       )}
