@@ -64,6 +64,13 @@ export function AdvancedSettings({
       <Heading>Advanced</Heading>
       <Panel>
         {children}
+        {field.required && (
+          <WordingField
+            label="Message when it is left unanswered"
+            value={field.required_message}
+            onChange={(required_message) => set({ required_message })}
+          />
+        )}
         {field.type === "text" && <PatternSetting {...props} />}
         {(DEFAULT_EXAMPLES[field.type] ?? field.default) && (
           <FormulaField

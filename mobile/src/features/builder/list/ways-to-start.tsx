@@ -19,6 +19,12 @@ export function WaysToStart({ onBlank, onLeave }: Props): ReactNode {
       detail: "Scaffolds, forklifts, incidents and more, to adapt",
       onPress: () => router.push("/templates/starters"),
     },
+    {
+      icon: "file-import-outline",
+      label: "Import a spreadsheet",
+      detail: "An XLSForm, or a checklist in Excel or CSV",
+      onPress: () => router.push("/templates/import"),
+    },
   ];
   return ways.map((way) => (
     <LinkRow
