@@ -2,17 +2,22 @@ import { Readable } from "node:stream";
 import { buffer } from "node:stream/consumers";
 import { storageFull } from "../src/media/media-store";
 
-/** A `MediaStore` that keeps its files in memory. Set `full` to take its room away. */
+/** A `MediaStore` that keeps its files in memory. Lower `capacityBytes` to make it run full. */
 export function memoryStore() {
   const files = new Map();
   const keysIn = (folder) =>
     [...files.keys()].filter((key) => key.startsWith(`${folder}/`));
 
   const store = {
-    full: false,
+    capacityBytes: Infinity,
     async write(key, content) {
-      if (store.full) throw storageFull();
-      files.set(key, await buffer(content));
+      const file = await buffer(content);
+      const bytes = [...files.values(), file].reduce(
+        (sum, { length }) => sum + length,
+        0,
+      );
+      if (bytes > store.capacityBytes) throw storageFull();
+      files.set(key, file);
     },
     async read(key, { start = 0, end = Infinity } = {}) {
       return files.has(key)

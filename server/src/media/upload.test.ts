@@ -195,16 +195,34 @@ test("more stalled uploads than there are database connections hold nothing up",
   await Promise.all(stalled.map((upload) => once(upload.end(), "close")));
 });
 
-test("full storage is named, and the upload works once there is room", async () => {
-  const file = await declared();
-  const { mediaStore } = server.parts;
-  onTestFinished(() => void Object.assign(server.parts, { mediaStore }));
-  server.parts.mediaStore = Object.assign(memoryStore(), { full: true });
+describe("storage that runs full", () => {
+  function storeWithRoomFor(capacityBytes) {
+    const { mediaStore } = server.parts;
+    onTestFinished(() => void Object.assign(server.parts, { mediaStore }));
+    server.parts.mediaStore = Object.assign(memoryStore(), { capacityBytes });
+    return server.parts.mediaStore;
+  }
 
-  expect(refusalOf(await upload(sam, file))).toBe("507 storage_full");
+  test("is named", async () => {
+    storeWithRoomFor(1_000);
 
-  server.parts.mediaStore.full = false;
-  expect((await upload(sam, file)).body.upload_state).toBe("uploaded");
+    expect(refusalOf(await upload(sam, await declared()))).toBe(
+      "507 storage_full",
+    );
+  });
+
+  test("keeps the parts that it cannot join, until there is room", async () => {
+    const store = storeWithRoomFor(3_000);
+    const file = await declared();
+    await ok(sendPart(file, 0, 800));
+    await sendPart(file, 800, 2_000);
+    expect(await receivedBytes(file)).toBe(1_999);
+
+    store.capacityBytes = Infinity;
+    await ok(sendPart(file, 1_999, 2_000));
+
+    expect(await download(server, file.url)).toEqual(file.content);
+  });
 });
 
 test("only its uploader can send a file, though a supervisor sees its progress", async () => {

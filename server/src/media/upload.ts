@@ -86,13 +86,14 @@ async function receivePart(
     skipping(from - start, body),
   );
 
-  const latest =
-    reached === media.bytes
-      ? await finish(upload, joinParts(store, folder))
-      : await setReceivedBytes(org, media.id, reached, {
-          from,
-          below: reached,
-        });
+  // The last byte counts only with the receipt. If joining fails, it alone is sent again.
+  const safe = Math.min(reached, media.bytes - 1);
+  let latest = await setReceivedBytes(org, media.id, safe, {
+    from,
+    below: safe,
+  });
+  if (reached === media.bytes && !isUploaded(latest))
+    latest = await finish(upload, joinParts(store, folder));
   if (isUploaded(latest)) await store.remove(folder);
   return latest;
 }

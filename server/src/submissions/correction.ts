@@ -39,7 +39,7 @@ export function storeCorrection(org: Org, arrival: Arrival): Promise<void> {
     const changed = {
       ...content,
       flags: [...flags],
-      site_id: task?.site_id ?? arrival.site_id ?? before.site_id,
+      site_id: task?.site_id ?? arrival.site_id ?? null,
     };
     const after = { ...before, ...changed };
 

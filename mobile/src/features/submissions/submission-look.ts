@@ -1,5 +1,4 @@
 import type { SubmissionSummary } from "@fieldwork/core/api/submissions";
-import { scoreText } from "@fieldwork/core/form/scoring";
 import { counted } from "@fieldwork/core/wording";
 import {
   SUBMISSION_STATE_NAMES,
@@ -18,18 +17,16 @@ export const STATE_LOOKS: Record<
   returned: { icon: "arrow-u-left-top", tone: "stop" },
 };
 
-/** Its state, then its findings and score where it has them. */
+/** Its state, then its findings if it has any. */
 export function resultStamps({
   state,
   findings_count,
-  score,
 }: SubmissionSummary): StampProps[] {
   const stamps: StampProps[] = [
     { label: SUBMISSION_STATE_NAMES[state], tone: STATE_LOOKS[state].tone },
   ];
   if (findings_count > 0)
     stamps.push({ label: counted(findings_count, "finding"), tone: "stop" });
-  if (score) stamps.push({ label: scoreText(score), tone: "neutral" });
   return stamps;
 }
 

@@ -3,6 +3,7 @@ import {
   type SubmissionFilter,
   type SubmissionSummary,
 } from "@fieldwork/core/api/submissions";
+import { scoreText } from "@fieldwork/core/form/scoring";
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { ActivityIndicator } from "react-native";
@@ -71,20 +72,35 @@ function SubmissionTag({
   submission: SubmissionSummary;
 }): ReactNode {
   const format = useFormat();
-  const { id, template_name, author_name, site_name, filed_at } = submission;
+  const {
+    id,
+    template_name,
+    author_name,
+    site_name,
+    filed_at,
+    score,
+    revision,
+  } = submission;
   return (
     <Tag
       title={template_name}
       details={[
-        site_name ? `${author_name} · ${site_name}` : author_name,
-        format.moment(filed_at) +
-          (submission.revision > 1 ? " · corrected" : ""),
+        lineOf(author_name, site_name),
+        lineOf(
+          format.moment(filed_at),
+          score && scoreText(score),
+          revision > 1 ? "corrected" : null,
+        ),
       ]}
       stamps={[...resultStamps(submission), ...warningStamps(submission)]}
       {...STATE_LOOKS[submission.state]}
       onPress={() => router.navigate(`/submissions/${id}`)}
     />
   );
+}
+
+function lineOf(...parts: (string | null)[]): string {
+  return parts.filter(Boolean).join(" · ");
 }
 
 function NoneYet(): ReactNode {

@@ -1,7 +1,9 @@
-import type { Remark } from "@fieldwork/core/form/remarks";
+import type { RaisedAction, Remark } from "@fieldwork/core/form/remarks";
 import { capitalized } from "@fieldwork/core/wording";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { listColleagues } from "../../../store/colleagues";
+import { useStored } from "../../../store/use-stored";
 import { Text } from "../../../ui/text";
 import { themedStyles } from "../../../ui/theme";
 import { border, space } from "../../../ui/tokens";
@@ -13,20 +15,27 @@ type Props = { label: string; remark: Remark };
 /** The note, photos and corrective action that were added to an answer. */
 export function RemarkValue({ label, remark }: Props): ReactNode {
   const styles = useStyles();
-  const format = useFormat();
   const { note, photos = [], action } = remark;
   return (
     <View style={styles.remark}>
       {note ? <Text selectable>{note}</Text> : null}
       <Files label={label} kind="photo" ids={photos} />
-      {action && (
-        <View accessible>
-          <Text variant="label">{`Action: ${action.title}`}</Text>
-          <Text variant="detail" muted>
-            {`${capitalized(action.priority)} priority · due ${format.calendarDate(action.due_on)}`}
-          </Text>
-        </View>
-      )}
+      {action && <Action action={action} />}
+    </View>
+  );
+}
+
+function Action({ action }: { action: RaisedAction }): ReactNode {
+  const format = useFormat();
+  const colleagues = useStored(["colleagues"], ["colleagues"], listColleagues);
+  const owner = colleagues.data?.find(({ id }) => id === action.owner_id);
+  const terms = `${capitalized(action.priority)} priority · due ${format.calendarDate(action.due_on)}`;
+  return (
+    <View accessible>
+      <Text variant="label">{`Action: ${action.title}`}</Text>
+      <Text variant="detail" muted>
+        {owner ? `${owner.display_name} · ${terms}` : terms}
+      </Text>
     </View>
   );
 }

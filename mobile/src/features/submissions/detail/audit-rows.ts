@@ -24,15 +24,14 @@ export function auditRows(audit: AuditEvent[]): AuditRow[] {
   ]);
 }
 
-/** Such as "Approved by Ana" and "Corrected by Sam · 2 changes". */
-export function eventText({ action, actor_name, changes }: AuditEvent): string {
-  const text = `${ACTION_NAMES[action]} by ${actor_name}`;
-  return action === "resubmitted"
-    ? `${text} · ${counted(changes.length, "change")}`
-    : text;
+/** Such as "Approved by Ana". */
+export function eventText({ action, actor_name }: AuditEvent): string {
+  return `${ACTION_NAMES[action]} by ${actor_name}`;
 }
 
+/** Such as "Corrected by Sam · 2 changes". */
 export function latestEventText(audit: AuditEvent[]): string | undefined {
   const latest = audit.at(-1);
-  return latest && eventText(latest);
+  if (latest?.action !== "resubmitted") return latest && eventText(latest);
+  return `${eventText(latest)} · ${counted(latest.changes.length, "change")}`;
 }

@@ -51,7 +51,7 @@ export function Overview({ submission, onOpenAudit }: Props): ReactNode {
       ))}
       <Panel>
         <Row>
-          {resultStamps({ ...submission, score: null }).map((stamp) => (
+          {resultStamps(submission).map((stamp) => (
             <Stamp key={stamp.label} {...stamp} />
           ))}
         </Row>
@@ -67,7 +67,7 @@ export function Overview({ submission, onOpenAudit }: Props): ReactNode {
           {task_id && (
             <LinkRow
               icon="clipboard-account-outline"
-              label="Its task"
+              label="Open the task"
               onPress={() => router.navigate(`/tasks/${task_id}`)}
             />
           )}
