@@ -2,12 +2,11 @@ import type { RaisedAction, Remark } from "@fieldwork/core/form/remarks";
 import { capitalized } from "@fieldwork/core/wording";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { listColleagues } from "../../../store/colleagues";
-import { useStored } from "../../../store/use-stored";
 import { Text } from "../../../ui/text";
 import { themedStyles } from "../../../ui/theme";
 import { border, space } from "../../../ui/tokens";
 import { useFormat } from "../../../ui/use-format";
+import { useColleagues } from "../../fill/remarks/use-colleagues";
 import { Files } from "./files";
 
 type Props = { label: string; remark: Remark };
@@ -27,8 +26,7 @@ export function RemarkValue({ label, remark }: Props): ReactNode {
 
 function Action({ action }: { action: RaisedAction }): ReactNode {
   const format = useFormat();
-  const colleagues = useStored(["colleagues"], ["colleagues"], listColleagues);
-  const owner = colleagues.data?.find(({ id }) => id === action.owner_id);
+  const owner = useColleagues().find(({ id }) => id === action.owner_id);
   const terms = `${capitalized(action.priority)} priority · due ${format.calendarDate(action.due_on)}`;
   return (
     <View accessible>
