@@ -66,10 +66,17 @@ export function addScore(total: Score | null, score: Score, sign = 1): Score {
   };
 }
 
-/** Such as "67% (4/6)". Only full marks read as 100%. */
-export function scoreText({ earned, possible }: Score): string {
-  const points = `${earned}/${possible}`;
-  if (possible <= 0) return points;
+/** Such as "67%". Only full marks read as 100%. */
+export function shortScoreText({ earned, possible }: Score): string {
+  if (possible <= 0) return `${earned}/${possible}`;
   const percent = Math.round((100 * earned) / possible);
-  return `${earned < possible ? Math.min(percent, 99) : percent}% (${points})`;
+  return `${earned < possible ? Math.min(percent, 99) : percent}%`;
+}
+
+/** Such as "67% (4/6)". */
+export function scoreText(score: Score): string {
+  const short = shortScoreText(score);
+  return score.possible > 0
+    ? `${short} (${score.earned}/${score.possible})`
+    : short;
 }

@@ -11,6 +11,8 @@ type Props = {
   disabled?: boolean;
   /** For the top bar. */
   onHolder?: boolean;
+  /** For one that is repeated down a screen. */
+  muted?: boolean;
 };
 
 export function IconButton({
@@ -19,9 +21,11 @@ export function IconButton({
   onPress,
   disabled,
   onHolder,
+  muted,
 }: Props): ReactNode {
   const colors = useColors();
-  const ink = onHolder ? colors.onHolder : colors.ink;
+  const plain = muted ? colors.muted : colors.ink;
+  const ink = onHolder ? colors.onHolder : plain;
   const pressedFill = onHolder ? colors.go.band : colors.pressed;
   return (
     <Pressable

@@ -73,7 +73,7 @@ export function Screen({
             <Text
               role="heading"
               variant="title"
-              numberOfLines={2}
+              numberOfLines={pinned ? 1 : 2}
               maxFontSizeMultiplier={1.5}
               style={styles.title}
             >

@@ -28,6 +28,7 @@ export function testCapture(cache) {
       uprightSizes.set(uri, { width, height });
       return { uri, width, height };
     },
+    sizeOf: (uri) => uprightSizes.get(uri),
     clip({ mime = "video/mp4", durationMs = 5_000, bytes = 5_000 } = {}) {
       return { uri: write(randomBytes(bytes)), mime, durationMs };
     },
@@ -73,10 +74,10 @@ export function testCapture(cache) {
     },
     photos: {
       async toJpeg(uri, fit) {
-        return {
-          uri: write(fs.readFileSync(uri.replace("file://", ""))),
-          ...fit(uprightSizes.get(uri)),
-        };
+        const jpeg = write(fs.readFileSync(uri.replace("file://", "")));
+        const size = fit(uprightSizes.get(uri));
+        uprightSizes.set(jpeg, size);
+        return { uri: jpeg, ...size };
       },
     },
     recorder: {

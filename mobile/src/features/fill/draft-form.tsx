@@ -2,6 +2,7 @@ import { useFocusEffect } from "expo-router";
 import { useAtomValue } from "jotai";
 import { useState, type ReactNode } from "react";
 import { useSession } from "../../account/session-context";
+import type { Question } from "../../device/system";
 import { useRuntime } from "../../runtime-context";
 import type { LinkRowProps } from "../../ui/link-row";
 import { Menu } from "../../ui/menu";
@@ -12,13 +13,21 @@ import { useAction } from "../../ui/use-action";
 import { useAddToHomeScreen } from "../shortcuts/use-add-to-home-screen";
 import { DraftNotices } from "./draft-notices";
 import { FormFill } from "./form-fill";
+import { SiteQuestion } from "./site-question";
 import type { OpenForm } from "./sitting/opening";
 import { openSitting } from "./sitting/sitting";
+
+const WITHOUT_POSITION: Question = {
+  title: "Submit without waiting for the position?",
+  message: "It is still being found, and cannot be added afterwards.",
+  confirmLabel: "Submit",
+};
 
 /** A form that is filled in for real: it saves itself, and is submitted to the outbox. */
 export function DraftForm({ form }: { form: OpenForm }): ReactNode {
   const { draft, version } = form;
   const session = useSession();
+  const { dialogs, network } = session.device;
   const { atoms } = useRuntime();
   const toast = useToast();
   const [sitting] = useState(() => openSitting(session, atoms, form));
@@ -35,8 +44,13 @@ export function DraftForm({ form }: { form: OpenForm }): ReactNode {
   }
 
   const submit = useAction(async () => {
+    if (
+      sitting.filling.locators.isAnySearching() &&
+      !(await dialogs.confirm(WITHOUT_POSITION))
+    )
+      return;
     await sitting.submit();
-    const offline = (await session.device.network.state()) === "offline";
+    const offline = (await network.state()) === "offline";
     close(
       offline
         ? "Submitted. It will be sent when you are back online."
@@ -47,7 +61,7 @@ export function DraftForm({ form }: { form: OpenForm }): ReactNode {
     if (await sitting.save()) close("Draft saved.");
   });
   const discard = useAction(async () => {
-    const confirmed = await session.device.dialogs.confirm({
+    const confirmed = await dialogs.confirm({
       title: "Discard this draft?",
       message:
         draft.revision > 1
@@ -91,7 +105,13 @@ export function DraftForm({ form }: { form: OpenForm }): ReactNode {
           {homeScreen.sheet}
         </>
       }
-      preface={<DraftNotices draft={draft} />}
+      preface={
+        <>
+          <DraftNotices draft={draft} />
+          {/* A task says where it is done. */}
+          {!draft.taskId && <SiteQuestion sitting={sitting} />}
+        </>
+      }
       filling={sitting.filling}
       failure={
         submit.error ??

@@ -9,7 +9,7 @@ import { EntryList } from "./steps/entry-list";
 import { SectionBar } from "./steps/section-bar";
 import { StepFooter } from "./steps/step-footer";
 import { StepQuestions } from "./steps/step-questions";
-import { startOf } from "./steps/steps";
+import { startOf, stepBefore } from "./steps/steps";
 import { useWalk } from "./steps/use-walk";
 
 type ScreenProps = {
@@ -52,9 +52,10 @@ function FormScreen({
   const page = usePages()[walk.step.page];
   const scroller = useRef<KeyboardAwareScrollViewRef>(null);
   const listed = walk.step.entry === undefined ? page?.repeat : undefined;
-  const prefaceHere =
-    walk.step.page === session.pages().findIndex(({ visible }) => visible) &&
-    preface;
+  const isAtStart =
+    !walk.step.entry &&
+    !stepBefore(session, { ...walk.step, entry: undefined });
+  const prefaceHere = isAtStart && preface;
 
   return (
     <Screen

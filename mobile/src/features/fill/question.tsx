@@ -81,6 +81,7 @@ export const Question = memo(function Question({
       {!showsRemark && (
         <IconButton
           icon="comment-plus-outline"
+          muted
           label={`Add a note, photo or action: ${label}`}
           onPress={() => setRemarking(true)}
         />

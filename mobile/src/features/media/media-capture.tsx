@@ -40,6 +40,8 @@ const SOURCES = {
   },
 } as const;
 
+type Way = "capture" | "gallery";
+
 type Props = {
   /** What is being captured, such as the question's label. */
   label: string;
@@ -65,23 +67,28 @@ export function MediaCapture({
 }: Props): ReactNode {
   const device = useDevice();
   const askToRemove = useAskToRemove();
+  const [way, setWay] = useState<Way>();
   const [denied, setDenied] = useState<Sensor>();
   const [cameraOpen, setCameraOpen] = useState(false);
   const [recording, setRecording] = useState<Recording>();
   const intake = { kind, count: items.length, maxItems, add: onAdd };
   const source = SOURCES[kind];
 
-  const pick = useAction(() =>
-    whileAway(() => takeFromGallery(device, intake)),
-  );
-  const capture = useAction(async () => {
+  const add = useAction((from: Way) => {
     Keyboard.dismiss();
+    setWay(from);
+    return from === "gallery"
+      ? whileAway(() => takeFromGallery(device, intake))
+      : capture();
+  });
+
+  async function capture(): Promise<void> {
     const sensor = await whileAway(() => deniedSensor(device, kind));
     setDenied(sensor);
     if (sensor) return;
     if (kind === "audio") await record();
     else setCameraOpen(true);
-  });
+  }
 
   async function record(): Promise<void> {
     const started = await device.recorder.start(MAX_AUDIO_SECONDS);
@@ -98,7 +105,7 @@ export function MediaCapture({
         onRemove={(id) => askToRemove(MEDIA_NOUNS[kind], () => onRemove(id))}
       />
       {denied && <DeniedBanner denied={denied} />}
-      <Banner tone="stop" message={capture.error ?? pick.error} />
+      <Banner tone="stop" message={add.error} />
       {items.length < maxItems && (
         <Row>
           <Button
@@ -107,9 +114,8 @@ export function MediaCapture({
             icon={source.icon}
             label={source.name}
             spokenLabel={`${source.name}: ${label}`}
-            busy={capture.busy}
-            disabled={pick.busy}
-            onPress={capture.run}
+            busy={add.busy && way === "capture"}
+            onPress={() => add.run("capture")}
           />
           {kind !== "audio" && (
             <Button
@@ -118,8 +124,8 @@ export function MediaCapture({
               icon="image-multiple-outline"
               label="Gallery"
               spokenLabel={`Gallery: ${label}`}
-              busy={pick.busy}
-              onPress={pick.run}
+              busy={add.busy && way === "gallery"}
+              onPress={() => add.run("gallery")}
             />
           )}
         </Row>

@@ -19,7 +19,11 @@ export type Locator = {
   answer: (position: GpsAnswer) => Promise<void>;
 };
 
-export type Locators = { of: (path: Path) => Locator; cancelAll: () => void };
+export type Locators = {
+  of: (path: Path) => Locator;
+  isAnySearching: () => boolean;
+  cancelAll: () => void;
+};
 
 type Setting = Pick<Runtime, "device" | "atoms"> & {
   session: FillSession;
@@ -85,6 +89,10 @@ export function createLocators(setting: Setting): Locators {
       locators.set(anchor.id, locator);
       return locator;
     },
+    isAnySearching: () =>
+      [...locators.values()].some(
+        ({ search }) => setting.atoms.get(search)?.status === "searching",
+      ),
     cancelAll: () => locators.forEach((locator) => locator.cancel()),
   };
 }

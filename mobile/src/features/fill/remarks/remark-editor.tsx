@@ -40,9 +40,7 @@ export function RemarkEditor({ state }: { state: FieldState }): ReactNode {
   return (
     <View style={styles.remark}>
       {finding && <Stamp tone="stop" label="Finding" />}
-      {state.errorKind === "remark" && state.error ? (
-        <FieldError message={state.error} />
-      ) : null}
+
       {showsNote && (
         <TextField
           label="Note"
@@ -66,6 +64,9 @@ export function RemarkEditor({ state }: { state: FieldState }): ReactNode {
           />
         </FieldFrame>
       )}
+      {state.errorKind === "remark" && state.error ? (
+        <FieldError message={state.error} />
+      ) : null}
       {remark.action && (
         <ActionTag
           action={remark.action}

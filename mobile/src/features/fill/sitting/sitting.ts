@@ -22,6 +22,7 @@ import { createStopwatch } from "./stopwatch";
 export type Sitting = {
   filling: Filling;
   saveFailure: Atom<string | undefined>;
+  siteId: Atom<string | null>;
   setSite: (siteId: string | null) => void;
   /** Call it when the form comes on screen, and its result when the form leaves. */
   enter: () => Unsubscribe;
@@ -48,13 +49,14 @@ export function openSitting(
     () => saveDraft(account, currentDraft()),
     (failure) => atoms.set(saveFailure, failure),
   );
-  let { siteId } = draft;
+  const siteId = atom(draft.siteId);
+  const visits: Promise<unknown>[] = [];
   let touched = !isNew;
 
   function currentDraft(): Draft {
     return {
       ...draft,
-      siteId,
+      siteId: atoms.get(siteId),
       durationMs: stopwatch.elapsedMs(),
       content: session.draft(),
     };
@@ -70,10 +72,11 @@ export function openSitting(
     if (touched) autosave.changed();
   }
 
-  const whileAway: WhileAway = async (visit) => {
+  const whileAway: WhileAway = (visit) => {
     noteTime();
-    await autosave.flush();
-    return stopwatch.through(visit);
+    const visiting = autosave.flush().then(() => stopwatch.through(visit));
+    visits.push(visiting);
+    return visiting;
   };
   const locators = createLocators({ device, atoms, session, whileAway });
   session.subscribeToEdits(touch);
@@ -106,8 +109,9 @@ export function openSitting(
         ]),
     },
     saveFailure,
+    siteId,
     setSite(id) {
-      siteId = id;
+      atoms.set(siteId, id);
       touch();
     },
     enter,
@@ -116,6 +120,8 @@ export function openSitting(
       return autosave.flush();
     },
     async submit() {
+      // Ten photos from the gallery take seconds to come in.
+      await Promise.allSettled(visits);
       const checked = await submitDraft(
         account,
         currentDraft(),

@@ -18,18 +18,23 @@ export function SectionBar({ page, onChoose }: Props): ReactNode {
   const pages = usePages().filter(({ visible }) => visible);
   const [listing, setListing] = useState(false);
   const hasSections = pages.length > 1;
+  const results = resultStamps(summary);
+
+  function list(): void {
+    Keyboard.dismiss();
+    setListing(true);
+  }
 
   return (
     <>
       <Pressable
         role={hasSections ? "button" : undefined}
         accessibilityHint={hasSections ? "Lists the sections" : undefined}
-        disabled={!hasSections}
-        onPress={() => {
-          Keyboard.dismiss();
-          setListing(true);
-        }}
-        style={({ pressed }) => [styles.bar, pressed && styles.pressed]}
+        onPress={hasSections ? list : undefined}
+        style={({ pressed }) => [
+          styles.bar,
+          pressed && hasSections && styles.pressed,
+        ]}
       >
         <View style={styles.progress}>
           <View style={styles.counts}>
@@ -38,9 +43,12 @@ export function SectionBar({ page, onChoose }: Props): ReactNode {
               maxFontSizeMultiplier={1.5}
               style={styles.answered}
             >
-              {answeredText(summary)}
+              {/* A second line would push the questions down under the finger. */}
+              {results.length > 1
+                ? `${summary.answered} of ${summary.total}`
+                : answeredText(summary)}
             </Text>
-            {resultStamps(summary).map(({ label, tone }) => (
+            {results.map(({ label, tone }) => (
               <Text
                 key={tone}
                 variant="label"

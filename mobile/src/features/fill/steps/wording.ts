@@ -1,5 +1,5 @@
 import type { PageState } from "@fieldwork/core/form/fill/page-state";
-import { scoreText } from "@fieldwork/core/form/scoring";
+import { shortScoreText } from "@fieldwork/core/form/scoring";
 import type { Progress } from "@fieldwork/core/form/fill/tally";
 import { counted } from "@fieldwork/core/wording";
 import type { StampProps } from "../../../ui/stamp";
@@ -12,14 +12,11 @@ export function answeredText({ answered, total }: Progress): string {
   return total === 0 ? "Nothing to answer" : `${answered} of ${total} answered`;
 }
 
-export function resultStamps({
-  findings,
-  score,
-}: Pick<Progress, "findings" | "score">): StampProps[] {
+export function resultStamps({ findings, score }: Progress): StampProps[] {
   const stamps: StampProps[] = [];
   if (findings > 0)
     stamps.push({ tone: "stop", label: counted(findings, "finding") });
   if (score)
-    stamps.push({ tone: "neutral", label: `Score ${scoreText(score)}` });
+    stamps.push({ tone: "neutral", label: `Score ${shortScoreText(score)}` });
   return stamps;
 }

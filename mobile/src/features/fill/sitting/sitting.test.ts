@@ -1,0 +1,97 @@
+import { expect, test } from "vitest";
+import { read } from "../../../../../core/test/submissions";
+import { keepPhoto, stored, sync } from "../../../../test/steps/fieldwork";
+import { resumeSitting, startSitting } from "../../../../test/steps/sitting";
+import { getDraft, listDrafts } from "../../../store/drafts";
+
+async function savedValues(phone, draftId) {
+  return (await stored(phone, getDraft, draftId))?.content.values;
+}
+
+async function submitted({ phone, sitting, draftId }, supervisor) {
+  await sitting.submit();
+  await sync(phone);
+  return read(supervisor, { id: draftId });
+}
+
+test("typed text is saved with no tap at all", async () => {
+  const { phone, session, draftId } = await startSitting();
+
+  session.setAnswer("note", "Guard rail loose");
+
+  await expect
+    .poll(() => savedValues(phone, draftId))
+    .toEqual({ note: "Guard rail loose" });
+});
+
+test("an untouched form leaves no draft, even with defaults", async () => {
+  const { phone, leave, whileAway } = await startSitting([
+    { key: "day", label: "Day", type: "date", default: { formula: "today()" } },
+  ]);
+
+  await whileAway(async () => phone.system.setForeground(false));
+  leave();
+
+  expect(await stored(phone, listDrafts)).toEqual([]);
+});
+
+test("the draft is whole before the gallery opens", async () => {
+  const { phone, session, draftId, whileAway } = await startSitting();
+  session.setAnswer("note", "Guard rail loose");
+
+  const savedOnOpening = await whileAway(() => savedValues(phone, draftId));
+
+  expect(savedOnOpening).toEqual({ note: "Guard rail loose" });
+});
+
+test("a default that was cleared stays cleared when the draft is resumed", async () => {
+  const first = await startSitting([
+    { key: "n", label: "N", type: "number", default: { formula: "5" } },
+  ]);
+  first.session.setAnswer("n", undefined);
+  await first.sitting.save();
+
+  const { session } = await resumeSitting(first.phone, first.draftId);
+
+  expect(session.field("n").answer).toBeUndefined();
+});
+
+test("Submit waits for photos that are still coming in from the gallery", async () => {
+  const scene = await startSitting();
+  const { phone, session, whileAway, mediaOwnerId } = scene;
+  whileAway(async () =>
+    session.setAnswer("photos", [
+      await keepPhoto(phone, { submissionId: mediaOwnerId }),
+    ]),
+  );
+
+  const { media } = await submitted(scene, scene.supervisor);
+
+  expect(media).toHaveLength(1);
+});
+
+test("a clock that jumps to 1970 halfway through two minutes leaves the duration right", async () => {
+  const scene = await startSitting();
+  scene.phone.system.pass(60_000);
+  scene.phone.system.setClock("1970-01-01T12:00:00Z");
+  scene.phone.system.pass(60_000);
+
+  const { duration_s, flags } = await submitted(scene, scene.supervisor);
+
+  expect(Math.round(duration_s / 60)).toBe(2);
+  expect(flags).toEqual(["clock_skew"]);
+});
+
+test("the duration adds up the sittings, without the night between them", async () => {
+  const { phone, sitting, leave, draftId, supervisor } = await startSitting();
+  phone.system.pass(120_000);
+  await sitting.save();
+  leave();
+  phone.system.pass(8 * 3_600_000);
+  const second = await resumeSitting(phone, draftId);
+  phone.system.pass(60_000);
+
+  const { duration_s } = await submitted(second, supervisor);
+
+  expect(Math.round(duration_s / 60)).toBe(3);
+});
