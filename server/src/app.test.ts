@@ -9,6 +9,14 @@ test("health answers without a token", async () => {
   expect((await anyone.get("/health")).status).toBe(200);
 });
 
+test("no cache may keep a member's answer", async () => {
+  const fran = await server.founder();
+
+  const { headers } = await fran.get("/templates");
+
+  expect(headers.get("cache-control")).toBe("no-store");
+});
+
 test("a body that is not JSON is malformed", async () => {
   expect(refusalOf(await anyone.post("/auth/code", Buffer.from("{")))).toBe(
     "400 malformed_request",

@@ -28,6 +28,8 @@ export function createApp(parts: Parts): Hono<PublicEnv> {
   app.notFound((c) => answerError(notFound("route"), c));
   app.use((c, next) => {
     c.set("parts", parts);
+    // A phone's HTTP cache would keep answers and tokens on disk past sign-out.
+    c.header("cache-control", "no-store");
     return next();
   });
   app.use(logRequest);
