@@ -2,16 +2,18 @@ import type { ReactNode } from "react";
 import type { Draft } from "../../store/drafts";
 import { Banner } from "../../ui/banner";
 import { Text } from "../../ui/text";
+import { ArchivedNotice } from "./archived-notice";
 
-/** Why this draft came back, if it did. */
+/** What happened to this draft or its template, if anything did. */
 export function DraftNotices({
-  draft: { reviewComment, refusal },
+  draft: { templateId, revision, reviewComment, refusal },
 }: {
   draft: Draft;
 }): ReactNode {
   const reasons = new Set(Object.values(refusal?.fields ?? {}));
   return (
     <>
+      {revision === 1 && <ArchivedNotice templateId={templateId} />}
       {reviewComment ? (
         <Banner
           tone="stop"
