@@ -7,22 +7,20 @@ const ENTRIES_WHEN_FOLDED = 5;
 export type HomeRow =
   | Entry
   | { kind: "heading"; id: string }
-  | { kind: "unfold"; id: string; hidden: number };
+  | { kind: "fold"; id: string; hidden: number };
 
 /** The sections as one list. `unfolded` holds the titles of those to show whole. */
 export function homeRows(sections: Section[], unfolded: string[]): HomeRow[] {
   return sections.flatMap(({ title, entries }, index): HomeRow[] => {
     const heading: HomeRow = { kind: "heading", id: title };
-    const hidden = entries.length - ENTRIES_WHEN_FOLDED;
-    const isLast = index === sections.length - 1;
-    if (hidden <= 1 || isLast || unfolded.includes(title))
+    const first = entries.slice(0, ENTRIES_WHEN_FOLDED);
+    const rest = entries.slice(ENTRIES_WHEN_FOLDED);
+    if (rest.length <= 1 || index === sections.length - 1)
       return [heading, ...entries];
 
-    return [
-      heading,
-      ...entries.slice(0, ENTRIES_WHEN_FOLDED),
-      { kind: "unfold", id: title, hidden },
-    ];
+    const shown = unfolded.includes(title) ? rest : [];
+    const hidden = rest.length - shown.length;
+    return [heading, ...first, { kind: "fold", id: title, hidden }, ...shown];
   });
 }
 

@@ -127,9 +127,9 @@ test("forms stay within reach below 1,000 tasks", () => {
   });
 
   expect(homeRows(sections, []).slice(6)).toMatchObject([
-    { kind: "unfold", hidden: 995 },
+    { kind: "fold", hidden: 995 },
     { id: "Forms" },
     { id: "form" },
   ]);
-  expect(homeRows(sections, ["To do"])).toHaveLength(1_003);
+  expect(homeRows(sections, ["To do"])).toHaveLength(1_004);
 });

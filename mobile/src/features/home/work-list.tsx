@@ -41,13 +41,20 @@ export function WorkList({ work, siteId, header, empty }: Props): ReactNode {
     switch (row.kind) {
       case "heading":
         return <Heading>{row.id}</Heading>;
-      case "unfold":
-        return (
+      case "fold":
+        return row.hidden > 0 ? (
           <Button
             kind="plain"
             icon="chevron-down"
             label={`Show ${row.hidden} more`}
             onPress={() => setUnfolded([...unfolded, row.id])}
+          />
+        ) : (
+          <Button
+            kind="plain"
+            icon="chevron-up"
+            label="Show fewer"
+            onPress={() => setUnfolded(unfolded.filter((id) => id !== row.id))}
           />
         );
       case "task":

@@ -83,7 +83,7 @@ test("correcting a returned task moves it back to submitted", async () => {
 
   await tap("Correct answers");
   await type("Note", "Top rail loose");
-  await tap(/^(Submit|Resubmit)/);
+  await tap(/^Submit/);
 
   await waitFor(async () =>
     expect(await tasksOf(supervisor)).toMatchObject([{ state: "submitted" }]),
@@ -168,4 +168,23 @@ test("a new schedule is listed, and its first task is assigned", async () => {
 
   expect(await see("7 days after the last one was done")).toBeOnTheScreen();
   expect(await tasksOf(operator)).toHaveLength(1);
+});
+
+test("a day that no month has is refused on its field", async () => {
+  const { supervisor, assignment } = await fieldTeam(server);
+  const timing = {
+    repeat: { kind: "monthly", every: 1, day: 31 },
+    starts_on: "2099-01-01",
+    due_time: "17:00",
+  };
+  const { id } = await ok(
+    supervisor.post("/schedules", { ...assignment, ...timing }),
+  );
+  await launchAs(supervisor, `/schedules/${id}`);
+  await see("Olga Operator");
+
+  await type("Day of the month", "32");
+  await tap("Save schedule");
+
+  expect(await see("Enter a whole number from 1 to 31.")).toBeOnTheScreen();
 });
