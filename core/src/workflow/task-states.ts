@@ -19,7 +19,7 @@ export const TO_DO_STATES: readonly TaskState[] = [
 ];
 
 /** Every way in which a task's state can change. */
-export const TASK_CHANGES: Record<
+const TASK_CHANGES: Record<
   TaskEvent,
   { from: readonly TaskState[]; to: TaskState }
 > = {

@@ -9,7 +9,7 @@ import {
 import type { UpdateObject } from "kysely";
 import type { Org } from "../db/org";
 import type { Tables } from "../db/tables";
-import { notFound, Problem } from "../http/problem";
+import { Problem } from "../http/problem";
 import { resolveWorkplace } from "../sites/workplace";
 import { lockTask } from "../submissions/task-rules";
 import { announceTask, AUDIENCE_COLUMNS } from "./announce";

@@ -36,7 +36,7 @@ function selectTasks(
     .selectFrom("tasks")
     .innerJoin("templates", "templates.id", "tasks.template_id")
     .innerJoin("members", "members.id", "tasks.assignee_id")
-    .select(({ selectFrom }) => [
+    .select([
       "tasks.id",
       "tasks.org_id",
       "tasks.template_id",
@@ -54,7 +54,8 @@ function selectTasks(
       "tasks.state",
       "tasks.submission_id",
       "tasks.submitted_at",
-      selectFrom("submissions")
+      eb
+        .selectFrom("submissions")
         .select("review_comment")
         .whereRef("submissions.id", "=", "tasks.submission_id")
         .as("review_comment"),

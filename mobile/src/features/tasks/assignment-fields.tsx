@@ -1,11 +1,11 @@
 import { hasRole } from "@fieldwork/core/workflow/roles";
 import type { ReactNode } from "react";
-import { listColleagues } from "../../store/colleagues";
 import { listTemplates } from "../../store/templates";
 import { useStored } from "../../store/use-stored";
 import { Panel } from "../../ui/panel";
 import { SelectField } from "../../ui/select-field";
 import { TextField } from "../../ui/text-field";
+import { useColleagues } from "../fill/remarks/use-colleagues";
 import { PointField } from "../sites/point-field";
 import { SiteField } from "../sites/site-field";
 import type { Assignment } from "./assignment";
@@ -80,9 +80,7 @@ type AssigneeProps = {
 };
 
 export function AssigneeField(props: AssigneeProps): ReactNode {
-  const colleagues =
-    useStored(["colleagues"], ["colleagues"], listColleagues).data ?? [];
-  const choices = colleagues
+  const choices = useColleagues()
     .filter((colleague) => colleague.active && hasRole(colleague, "operator"))
     .map(({ id, display_name }) => ({ value: id, label: display_name }));
   return <SelectField label="Assignee" choices={choices} {...props} />;
