@@ -30,13 +30,12 @@ async function toJpeg(
 ): Promise<CapturedPhoto> {
   const image = await loadImage(uri);
   const { width, height } = fit({ width: image.width, height: image.height });
-  const canvas = new OffscreenCanvas(width, height);
-  canvas.getContext("2d")?.drawImage(image, 0, 0, width, height);
-  const jpeg = await canvas.convertToBlob({
-    type: "image/jpeg",
-    quality: JPEG_QUALITY,
+  const canvas = Object.assign(document.createElement("canvas"), {
+    width,
+    height,
   });
-  return { uri: URL.createObjectURL(jpeg), width, height };
+  canvas.getContext("2d")?.drawImage(image, 0, 0, width, height);
+  return { uri: canvas.toDataURL("image/jpeg", JPEG_QUALITY), width, height };
 }
 
 export function photograph(sceneUri: string): Promise<CapturedPhoto> {
