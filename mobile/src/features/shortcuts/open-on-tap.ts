@@ -1,8 +1,6 @@
-import { router } from "expo-router";
+import { useRouter } from "expo-router";
 import { useEffect } from "react";
 import { useDevice } from "../../runtime-context";
-
-const open = (path: string): void => router.navigate(path);
 
 /**
  * Follows taps on quick actions and reminders. A pinned shortcut needs no
@@ -10,9 +8,12 @@ const open = (path: string): void => router.navigate(path);
  */
 export function OpenOnTap(): null {
   const { shortcuts, reminders } = useDevice();
-  useEffect(() => reminders.onOpen(open), [reminders]);
+  // The global `router` would throw on the tap that launched the app: it is not ready yet.
+  const { navigate } = useRouter();
+
+  useEffect(() => reminders.onOpen(navigate), [reminders, navigate]);
   useEffect(() => {
-    if (shortcuts.kind === "quick_actions") return shortcuts.onOpen(open);
-  }, [shortcuts]);
+    if (shortcuts.kind === "quick_actions") return shortcuts.onOpen(navigate);
+  }, [shortcuts, navigate]);
   return null;
 }
