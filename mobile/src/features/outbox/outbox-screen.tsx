@@ -48,6 +48,7 @@ export function OutboxScreen(): ReactNode {
   const isAnyHeldUp = outbox.data?.some(
     (item) => item.refusal ?? item.nextTryAt,
   );
+  const isUnderWay = isSyncing && !isAnyHeldUp && network !== "offline";
   return (
     <Screen
       title="Outbox"
@@ -58,10 +59,10 @@ export function OutboxScreen(): ReactNode {
           <>
             <Banner tone="stop" message={retrying.error} />
             <Button
-              label="Retry"
+              label={isUnderWay ? "Sending…" : "Retry"}
               icon="refresh"
               disabled={network === "offline"}
-              busy={isSyncing && !isAnyHeldUp}
+              busy={isUnderWay}
               onPress={retrying.run}
             />
           </>
