@@ -1,9 +1,11 @@
 import { afterEach, expect, test, vi } from "vitest";
-import { sendBack } from "../../../core/test/submissions";
+import { sendBack, submit } from "../../../core/test/submissions";
 import { cutOff } from "../../test/device/network";
 import { ok, publish } from "../../test/server";
 import { crew, FIELDS, fillIn, stored, sync } from "../../test/steps/fieldwork";
 import { listColleagues } from "../store/colleagues";
+import { listMirrored } from "../store/mirror";
+import { standingsMirror } from "../store/standings";
 import { listReturned } from "../store/submissions";
 import { listTemplates } from "../store/templates";
 
@@ -69,6 +71,24 @@ test("a sync with nothing new downloads no list and writes no row", async () => 
     new Set(["304"]),
   );
   expect(await rowsWritten(phone)).toEqual(before);
+});
+
+test("of a long list, only the page that changed is downloaded, and the rest is kept", async () => {
+  const { phone, operator, version } = await crew();
+  await Promise.all(
+    Array.from({ length: 201 }, () => submit(operator, version, {})),
+  );
+  await sync(phone);
+  await submit(operator, version, {});
+  const statuses = recordStatuses(phone);
+
+  await phone.session.sync.catchUp(["submission"]);
+
+  expect(statuses.filter((line) => line.startsWith("/standings"))).toEqual([
+    "/standings 304",
+    "/standings 200",
+  ]);
+  expect(await stored(phone, listMirrored, standingsMirror)).toHaveLength(202);
 });
 
 test("colleagues' names are kept for use offline", async () => {
