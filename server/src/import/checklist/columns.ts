@@ -1,6 +1,7 @@
 import { utils } from "@e965/xlsx";
 import { shortened } from "../shortened";
-import { cellAt } from "../workbook/sheet";
+import { cellAt, type Row } from "../workbook/sheet";
+import { isBlankOrMark } from "./options";
 import { holdsWording, isWording, type Column, type Table } from "./table";
 import { mentions, wordsOf } from "./words";
 
@@ -10,10 +11,11 @@ const MAX_SAMPLE_CHARACTERS = 80;
 /** A column with under this share of the fullest column's different texts is not the items. */
 const MIN_VARIETY = 0.6;
 
+const isEnglish = mentions("en,english");
 const namesQuestions = mentions("question,pregunta,pergunta,domanda,frage");
 
 /** How many different wordings a column holds. */
-export function varietyOf({ texts }: Column): number {
+function varietyOf({ texts }: Column): number {
   return new Set(texts.filter(isWording)).size;
 }
 
@@ -58,11 +60,15 @@ export function itemCandidates({ columns }: Table): Column[] {
     varied.filter(({ role }) => role !== "section"),
   ];
   const best = ranks.find((rank) => rank.length > 0) ?? varied;
-  return areTranslations(best) ? best.slice(0, 1) : best;
+  if (!areTranslations(best)) return best;
+  return [...best.filter(({ heading }) => isEnglish(heading)), ...best].slice(
+    0,
+    1,
+  );
 }
 
 /** The column that names each item's section, on every row or only on the first of each. */
-export function sectionColumn(
+function sectionColumn(
   { columns, body }: Table,
   items: Column,
 ): Column | undefined {
@@ -92,16 +98,102 @@ export function sectionColumn(
 }
 
 /** The columns whose text tells how to judge an item. */
-export function hintColumns(
+function hintColumns(
   { columns }: Table,
+  items: Column,
   taken: (Column | undefined)[],
 ): Column[] {
   return columns.filter((column) => {
-    if (taken.includes(column) || column.texts.length === 0) return false;
-    if (column.role === "guidance") return true;
+    const { heading, role, texts, number } = column;
+    if (
+      column === items ||
+      taken.includes(column) ||
+      texts.every(isBlankOrMark)
+    )
+      return false;
+    if (role === "guidance") return true;
+    // Such as a limit, or the quantity that a kit must hold.
+    if (role === undefined && heading !== "" && number > items.number)
+      return true;
     return (
       holdsWording(column) &&
-      [undefined, "description", "item", "section"].includes(column.role)
+      [undefined, "description", "item", "section"].includes(role)
     );
   });
+}
+
+/** A table whose columns have each been given their use. */
+export type List = {
+  table: Table;
+  items: Column;
+  sections: Column | undefined;
+  hints: Column[];
+  answers: Column[];
+};
+
+/** Blank, or the same prompt on every row. */
+function isUniform({ texts, role }: Column): boolean {
+  return (
+    texts.length === 0 ||
+    (role !== "guidance" && texts.length > 2 && new Set(texts).size === 1)
+  );
+}
+
+function listOf(table: Table, items: Column): List {
+  const sections = sectionColumn(table, items);
+  const after = table.columns.filter(({ number }) => number > items.number);
+  const named = after.filter(
+    ({ role }) => role === "answer" || role === "period",
+  );
+  // Further right, a drop-down list may be a priority or an owner.
+  const beside = after
+    .slice(0, 1)
+    .filter((column) => column.role !== "remark" && isUniform(column));
+  const answers = [...named, ...beside];
+  return {
+    table,
+    items,
+    sections,
+    answers,
+    hints: hintColumns(table, items, [sections, ...answers]),
+  };
+}
+
+function columnsBetween(table: Table, first: number, end: number): Table {
+  const isInside = (column: number): boolean => column >= first && column < end;
+  const narrowed = (rows: Row[]): Row[] =>
+    rows
+      .map((row) => ({
+        ...row,
+        cells: row.cells.filter(({ column }) => isInside(column)),
+      }))
+      .filter(({ cells }) => cells.length > 0);
+  return {
+    ...table,
+    header: narrowed(table.header),
+    body: narrowed(table.body),
+    columns: table.columns.filter(({ number }) => isInside(number)),
+  };
+}
+
+/** The table's list of items, or each of several that stand side by side under the same heading. */
+export function listsIn(table: Table, items: Column): List[] {
+  const twins = table.columns.filter(
+    (column) =>
+      column.heading !== "" &&
+      column.heading === items.heading &&
+      holdsWording(column),
+  );
+  if (twins.length < 2 || twins[0] !== items) return [listOf(table, items)];
+
+  const indent = items.number - (table.columns[0]?.number ?? 1);
+  const starts = twins.map((twin) =>
+    twin === items ? 1 : twin.number - indent,
+  );
+  return twins.map((twin, place) =>
+    listOf(
+      columnsBetween(table, starts[place] ?? 1, starts[place + 1] ?? Infinity),
+      twin,
+    ),
+  );
 }

@@ -15,7 +15,8 @@ export type Unkeyed = Omit<FieldDef, "key">;
 /** The form that a checklist is turning into, and the account of its rows. */
 export type Draft = {
   fields: FieldDef[];
-  accounts: Account[];
+  /** By row number. */
+  accounts: Map<number, Account>;
   notes: string[];
   /** Adds a field that has no row of its own. */
   add: (field: Unkeyed) => void;
@@ -26,7 +27,7 @@ export type Draft = {
 
 export function newDraft(): Draft {
   const fields: FieldDef[] = [];
-  const accounts: Account[] = [];
+  const accounts = new Map<number, Account>();
   const taken = new Set<string>();
 
   function add(field: Unkeyed): string {
@@ -37,11 +38,13 @@ export function newDraft(): Draft {
   }
 
   function take(row: Row, added: Unkeyed[], change?: string): void {
-    const account = openAccount(
-      row,
-      added.map(({ label }) => label).join(" · ") || undefined,
-    );
-    accounts.push(account);
+    // Lists that stand side by side share their rows.
+    const earlier = accounts.get(row.number);
+    const text = added.map(({ label }) => label).join(" · ");
+    const account = earlier?.kept
+      ? earlier
+      : openAccount(row, text || undefined);
+    accounts.set(row.number, account);
     keep(account);
     if (change) explain(account, change);
     for (const { label, hint, ...rest } of added) {
@@ -51,12 +54,10 @@ export function newDraft(): Draft {
     }
   }
 
-  return {
-    fields,
-    accounts,
-    notes: [],
-    add,
-    take,
-    skip: (row, reason) => accounts.push(skippedRow(row, reason)),
-  };
+  function skip(row: Row, reason: string): void {
+    if (!accounts.has(row.number))
+      accounts.set(row.number, skippedRow(row, reason));
+  }
+
+  return { fields, accounts, notes: [], add, take, skip };
 }

@@ -7,14 +7,10 @@ import { textAt, type Row } from "../workbook/sheet";
 import { checkField } from "./check";
 import type { Draft, Unkeyed } from "./draft";
 import { repeatsHeader } from "./header";
+import { typeOf } from "./margins";
 import { isBlankOrMark, labelsIn } from "./options";
 import { holdsWording, type Column, type Table } from "./table";
-import {
-  asksForDate,
-  asksForSignature,
-  identifies,
-  isPeriod,
-} from "./vocabulary";
+import { identifies, isPeriod } from "./vocabulary";
 import { isAsked, mentions, shareOf, wordCount } from "./words";
 
 const MAX_IDENTITY_WORDS = 3;
@@ -24,7 +20,12 @@ const statesCondition = mentions(
   "ok,intact,present,attached,legible,visible,clear,current,valid,correct,secure,checked,stocked,signed,in date,in place",
 );
 
-function isCheck({ heading, role, texts }: Column): boolean {
+const isMeasured = mentions(
+  "qty,quantity,weight,reading,temperature,psi,bar,kg",
+);
+
+function isCheck(column: Column): boolean {
+  const { heading, role, texts } = column;
   if (heading === "" || role === "tick" || role === "period") return false;
   if (texts.length > 1 && shareOf(texts, isBlankOrMark) < 0.5) return false;
   if (
@@ -34,7 +35,9 @@ function isCheck({ heading, role, texts }: Column): boolean {
     /^no \p{L}{3}/iu.test(heading)
   )
     return true;
-  return role === undefined && !identifies(heading);
+  return (
+    role === undefined && !identifies(heading) && detailType(column) === "text"
+  );
 }
 
 /** The checks that each stand over tick columns of their own. */
@@ -82,17 +85,9 @@ export function isGrid(table: Table): boolean {
 }
 
 function detailType({ heading, texts }: Column): Unkeyed["type"] {
-  if (asksForSignature(heading)) return "signature";
-  if (
-    asksForDate(heading) ||
-    shareOf(texts, (text) => /^\d{4}-\d\d-\d\d$/.test(text)) > 0.5
-  )
+  if (shareOf(texts, (text) => /^\d{4}-\d\d-\d\d$/.test(text)) > 0.5)
     return "date";
-  return /\b(qty|quantity|weight|reading|temperature|psi|bar|kg)\b/i.test(
-    heading,
-  )
-    ? "number"
-    : "text";
+  return isMeasured(heading) ? "number" : typeOf(heading);
 }
 
 function columnFields(table: Table, columns: Column[]): Unkeyed[] {

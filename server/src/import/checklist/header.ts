@@ -15,10 +15,15 @@ import { identifies, isPeriod, roleOf } from "./vocabulary";
 import { isAsked, shareOf, wordCount, wordsOf } from "./words";
 
 const ROWS_SEARCHED = 40;
+const NEARLY_BEST = 0.6;
 const MAX_SHORT_WORDS = 4;
 
 function isShort({ text }: Cell): boolean {
   return wordCount(text) <= MAX_SHORT_WORDS;
+}
+
+function isItemHeading(text: string): boolean {
+  return ["item", "description"].includes(roleOf(text) ?? "");
 }
 
 function isKnown({ text }: Cell): boolean {
@@ -70,8 +75,10 @@ function scoreOf(row: Row, below: Row[]): number {
     roleOf(row.cells[0]?.text ?? "") !== "number" &&
     !row.cells.every(({ text }) => wordCount(text) === 1);
   const namesContent = known.some(({ text }) => roleOf(text) !== "remark");
+  const namesItems = known.some(({ text }) => isItemHeading(text));
   const different = new Set(known.map(({ text }) => text)).size;
-  if (different >= 2 && namesContent && !isFilledIn) return different;
+  if (different >= 2 && namesContent && !isFilledIn)
+    return namesItems ? different + 2 : different;
 
   const [first] = headings;
   const isGrid =
@@ -122,10 +129,7 @@ function isLoneHeading({ cells }: Row): boolean {
     /^(checklist|inspection|check|audit) (?=item|question|point)/,
     "",
   );
-  return (
-    wordCount(name) === 1 &&
-    ["item", "description"].includes(roleOf(name) ?? "")
-  );
+  return wordCount(name) === 1 && isItemHeading(name);
 }
 
 /** Whether `lower` divides headings of `upper` into ticks, days or checks. */
@@ -156,7 +160,7 @@ function mainRow(rows: Row[], formatting: Formatting): Row | undefined {
       : rows.slice(place + 1, place + 1 + ROWS_SEARCHED);
   const scores = top.map((row, place) => scoreOf(row, below(place)));
   // A title block may name a heading or two, and a later table may name more than the first.
-  const enough = Math.min(Math.max(...scores, 1), 3);
+  const enough = Math.max(...scores, 1) * NEARLY_BEST;
   return (
     top[scores.findIndex((score) => score >= enough)] ??
     top.find(

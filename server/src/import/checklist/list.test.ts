@@ -324,3 +324,39 @@ test("a header in an unknown language is known by the blank columns under it", (
     "choice: Kaiteet ovat paikallaan",
   ]);
 });
+
+test("two lists that stand side by side are read one after the other", () => {
+  const { outline } = importChecklist(
+    "Item | OK | Defect | Item | OK | Defect \n Tyres | | | Horn \n Lights",
+  );
+
+  expect(outline).toEqual(["choice: Tyres", "choice: Lights", "choice: Horn"]);
+});
+
+test("a title block that uses the words of headings is not taken for the header", () => {
+  const { outline } = importChecklist(
+    "Inspected by | Date | Status \n # | Item | Yes | No \n 1 | Fence is whole",
+  );
+
+  expect(outline).toEqual([
+    "text: Inspected by",
+    "date: Date",
+    "choice: Fence is whole",
+  ]);
+});
+
+test("a column of response types sets each item's type", () => {
+  const { outline } = importChecklist(
+    "Question | Response type \n Last service | Date \n Exit is clear | Yes/No",
+  );
+
+  expect(outline).toEqual(["date: Last service", "choice: Exit is clear"]);
+});
+
+test("a column of readings makes numbers, with their limits as hints", () => {
+  const { fields } = importChecklist(
+    "Parameter | Limit | Reading \n Oxygen | 19.5-23.5",
+  );
+
+  expect(fields).toMatchObject([{ type: "number", hint: "Limit: 19.5-23.5" }]);
+});

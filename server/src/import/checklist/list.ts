@@ -1,35 +1,21 @@
 // A checklist with one item on each row.
 
-import { capitalized } from "@fieldwork/core/wording";
 import { cellAt, textAt, type Row } from "../workbook/sheet";
-import { checkField } from "./check";
-import { hintColumns, sectionColumn } from "./columns";
+import type { List } from "./columns";
 import type { Draft } from "./draft";
 import { repeatsHeader } from "./header";
-import { isInstruction, isTotalRow } from "./margins";
-import { isOptionLabel, isOptionList, labelsIn, splitAtBoxes } from "./options";
+import { hintOf, readable, takeItem } from "./item";
+import { isInstruction, isTotalRow, takeMarginRow } from "./margins";
 import { findSections, type Line } from "./sections";
-import { isWording, type Column, type Table } from "./table";
+import { isWording, type Column } from "./table";
 import { roleOf } from "./vocabulary";
 import { isAsked } from "./words";
-
-/** A table whose columns have each been given their use. */
-type List = {
-  table: Table;
-  items: Column;
-  sections: Column | undefined;
-  hints: Column[];
-  answers: Column[];
-};
 
 const NUMBER =
   /^\(?([A-Za-z]{0,4}[-.]?\d+([.,-]\d+)*[a-z]?|[A-Za-z]|[IVX]+)[.)]?$/;
 const LEADING_NUMBER =
   /^(?:\(?(\d+(?:\.\d+)*|[A-Za-z]|[IVX]+)[.)]\s+|(\d+(?:\.\d+)+)\s+(?=\p{Lu}\p{L}))/u;
 const BULLET = /^(?:[•·▪●☐□❏]\s*|[-–*]\s+|_{2,}\s*|\[ ?\]\s*)/;
-const OPEN_QUESTION =
-  /^(what|which|who|why|how|(when|where) (is|are|was|were|do|does|did|will))\b[^?]*\?/i;
-const CLOSED_QUESTION = /^(is|are|was|were|do|does|did|has|have|can|will)\b/i;
 
 function lineOf(row: Row, list: List): Line | undefined {
   const { items, sections } = list;
@@ -67,75 +53,6 @@ function lineOf(row: Row, list: List): Line | undefined {
       (other) => other.column > cell.column && !isWording(other.text),
     ),
   };
-}
-
-/** The options of one item: from its own row if that has any, else from the header. */
-function optionLabels(
-  { row, cell }: Line,
-  { table, answers }: List,
-): string[] | undefined {
-  const ticks = table.columns.filter(({ role }) => role === "tick");
-  if (ticks.length > 0) return ticks.map(({ heading }) => heading);
-
-  const beside = row.cells
-    .filter(({ column }) => column > cell.column)
-    .map(({ text }) => text);
-  const toCircle = beside.filter(isOptionLabel);
-  const sources = [
-    ...beside.filter(isOptionList).map(labelsIn),
-    table.header.length === 0 && new Set(toCircle).size > 1
-      ? toCircle
-      : undefined,
-    ...answers.map(({ number }) =>
-      table.formatting.dropDown(row.number, number),
-    ),
-    ...answers.map(({ heading }) => labelsIn(heading)),
-  ];
-  return sources.find((labels) => labels !== undefined);
-}
-
-/** `start_of_day` is `Start of day`. */
-function readable(name: string): string {
-  return /^[a-z_]+$/.test(name) ? capitalized(name.replaceAll("_", " ")) : name;
-}
-
-function hintOf({ row, cell }: Line, { hints }: List): string {
-  const texts = hints.flatMap(({ number, heading }) => {
-    const text = number === cell.column ? "" : textAt(row, number);
-    if (text === "") return [];
-    return hints.length > 1 && heading ? `${readable(heading)}: ${text}` : text;
-  });
-  return [...texts, ...row.cells.flatMap(({ comment }) => comment ?? [])].join(
-    "\n",
-  );
-}
-
-/** A sheet that asks for information under “Answers” wants words, not a verdict. */
-function isQuestionnaire({ items, answers }: List): boolean {
-  return (
-    /information/i.test(items.heading) &&
-    answers.some(({ heading }) => /^(answer|response)s?$/i.test(heading))
-  );
-}
-
-function takeItem(line: Line, list: List, draft: Draft): void {
-  const { wording, labels = optionLabels(line, list) } = splitAtBoxes(
-    line.wording,
-  );
-  const hint = hintOf(line, list);
-  const isOpen =
-    OPEN_QUESTION.test(wording) ||
-    (isQuestionnaire(list) && !CLOSED_QUESTION.test(wording));
-  if (wording.includes("___") || (isOpen && !labels)) {
-    const label = wording.replace(/(?<=[^\s_:]):?\s*_{3,}$/, "");
-    draft.take(
-      line.row,
-      [{ label, type: "text", hint }],
-      "It asks for a written answer, so it is text instead of a check.",
-    );
-  } else {
-    draft.take(line.row, [{ ...checkField(wording, labels), hint }]);
-  }
 }
 
 /** A header such as `Housekeeping | Yes | No` names a section where the others say “Item”. */
@@ -192,34 +109,6 @@ function columnNotes({ table, items, sections, hints }: List): string[] {
   return notes;
 }
 
-/** Blank, or the same prompt on every row. */
-function isUniform({ texts, role }: Column): boolean {
-  return (
-    texts.length === 0 ||
-    (role !== "guidance" && texts.length > 2 && new Set(texts).size === 1)
-  );
-}
-
-function listOf(table: Table, items: Column): List {
-  const sections = sectionColumn(table, items);
-  const after = table.columns.filter(({ number }) => number > items.number);
-  const named = after.filter(
-    ({ role }) => role === "answer" || role === "period",
-  );
-  // Further right, a drop-down list may be a priority or an owner.
-  const beside = after
-    .slice(0, 1)
-    .filter((column) => column.role !== "remark" && isUniform(column));
-  const answers = [...named, ...beside];
-  return {
-    table,
-    items,
-    sections,
-    answers,
-    hints: hintColumns(table, [items, sections, ...answers]),
-  };
-}
-
 /** Where every row names its section, the rows of each are brought together. */
 function inSectionOrder({ table, sections }: List): Row[] {
   const bySection = new Map<string, Row[]>();
@@ -233,8 +122,8 @@ function inSectionOrder({ table, sections }: List): Row[] {
   return [...bySection.values()].flat();
 }
 
-export function takeList(table: Table, items: Column, draft: Draft): void {
-  const list = listOf(table, items);
+export function takeList(list: List, draft: Draft): void {
+  const { table } = list;
   const rows = inSectionOrder(list);
   const isAside = (row: Row): boolean =>
     repeatsHeader(row, table.header) || isInstruction(row) || isTotalRow(row);
@@ -271,12 +160,7 @@ export function takeList(table: Table, items: Column, draft: Draft): void {
   function takeAside(row: Row, next: Line | undefined): void {
     const label =
       next && !sections.has(next) ? sectionInHeader(row, list) : undefined;
-    if (isTotalRow(row))
-      draft.skip(row, "Scores are added up as the form is filled in.");
-    else if (isInstruction(row))
-      draft.take(row, [
-        { label: row.cells.map(({ text }) => text).join(" "), type: "note" },
-      ]);
+    if (isTotalRow(row) || isInstruction(row)) takeMarginRow(row, [], draft);
     else if (label) draft.take(row, [{ label, type: "section" }]);
     else draft.skip(row, "Column headings.");
   }

@@ -20,13 +20,21 @@ const INSTRUCTION =
 const TITLE_WORD =
   /check ?(list|sheet)|inspection$|audit$|form$|report$|log$|lista de/i;
 
-const isSignOff = oneOf(
-  "signature,signed,date,name,comments,remarks,notes,inspector,supervisor,initials,firma,fecha,observaciones,unterschrift,datum",
-  "additional comments,general comments,inspected by,checked by,completed by,reviewed by,approved by",
-  "inspector signature,inspector's signature,supervisor signature,operator signature,operator initials",
+const SIGNER =
+  /\b(inspector|auditor|assessor|supervisor|operator|driver|manager)(['’]s)?\b/i;
+
+const isSignOffWord = oneOf(
+  "signature,signed,date,name,print name,comments,remarks,notes,initials,firma,fecha,observaciones,unterschrift,datum",
+  "additional comments,general comments,inspected by,checked by,completed by,prepared by,reviewed by,approved by",
 );
 
-function typeOf(label: string): Unkeyed["type"] {
+function isSignOff(label: string): boolean {
+  const rest = label.replace(SIGNER, "").trim();
+  return isSignOffWord(rest) || (rest === "" && SIGNER.test(label));
+}
+
+/** The field for a blank with this label. */
+export function typeOf(label: string): Unkeyed["type"] {
   if (asksForDate(label) || /^data$/i.test(label))
     return /signature/i.test(label) ? "signature" : "date";
   if (asksForSignature(label)) return "signature";
@@ -81,7 +89,12 @@ function blanksOf({ cells }: Row, expected = false): Unkeyed[] {
 }
 
 export function isInstruction(row: Row): boolean {
-  return INSTRUCTION.test(rowText(row));
+  const text = rowText(row);
+  const isLegend =
+    text.split(/\S = \p{L}/u).length > 2 &&
+    !isAsked(text) &&
+    /^(key|legend|\S{1,3} =)/i.test(text);
+  return INSTRUCTION.test(text) || isLegend;
 }
 
 export function isTotalRow({ cells }: Row): boolean {
@@ -144,7 +157,7 @@ export function titleBlockLength(rows: Row[]): number {
   return Math.max(length, 0);
 }
 
-function takeMarginRow(row: Row, blanks: Unkeyed[], draft: Draft): void {
+export function takeMarginRow(row: Row, blanks: Unkeyed[], draft: Draft): void {
   const text = row.cells.map((cell) => cell.text).join(" ");
   const isProse =
     blanks.length === 0 &&

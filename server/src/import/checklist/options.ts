@@ -17,7 +17,7 @@ const MEANINGS: [Meaning, (word: string) => boolean][] = [
     { score: 1 },
     oneOf(
       "yes,y,pass,passed,p,ok,okay,good,very good,excellent,satisfactory,sat,s,safe,compliant,complies,c,conform",
-      "acceptable,adequate,serviceable,done,met,always,true,✓,✔,si,sim,oui,ja,ya,tak,да,是,合格",
+      "agree,strongly agree,acceptable,adequate,serviceable,done,met,always,true,✓,✔,si,sim,oui,ja,ya,tak,да,是,合格,良",
       "cumple,conforme,bien,bueno,bom,bon,i.O.,io,in ordnung,gut",
     ),
   ],
@@ -26,7 +26,7 @@ const MEANINGS: [Meaning, (word: string) => boolean][] = [
     oneOf(
       "no,n,fail,failed,f,not ok,nok,ng,bad,poor,very poor,unsatisfactory,not satisfactory,unsat,u,unsafe,at risk,nc,n/c",
       "non compliant,noncompliant,not compliant,major,major nc,unacceptable,not acceptable,inadequate,unserviceable,never",
-      "defect,defective,deficient,faulty,damaged,missing,repair,replace,needs repair,not done,not met,false,✗,✘",
+      "disagree,strongly disagree,defect,defective,deficient,faulty,damaged,missing,repair,replace,needs repair,not done,not met,false,✗,✘",
       "nao,non,nein,nee,nie,tidak,нет,否,不合格,no cumple,no conforme,nao conforme,non conforme,mal,malo,ruim,mauvais",
       "n.i.O.,nio,nicht i.O.,nicht in ordnung,mangel",
     ),
@@ -34,11 +34,11 @@ const MEANINGS: [Meaning, (word: string) => boolean][] = [
   [
     { score: 0.5, finding: true },
     oneOf(
-      "partial,partly,partially,partially compliant,partially met,minor,minor nc,marginal,sometimes",
+      "partial,partly,partially,partially compliant,partially met,minor,minor nc,marginal,sometimes,ofi",
       "attention,needs attention,requires attention,needs improvement,needs work,parcial,partiel,teilweise",
     ),
   ],
-  [{ score: 0.5 }, oneOf("fair,average,regular,moyen")],
+  [{ score: 0.5 }, oneOf("fair,average,neutral,regular,moyen")],
   [
     {},
     oneOf(
@@ -106,7 +106,8 @@ export function optionsFrom(labels: string[]): Option[] {
 export function labelsIn(text: string): string[] | undefined {
   const boxed = text.split(BOX).map((part) => part.trim());
   if (boxed.length > 2) {
-    const labels = boxed.filter(Boolean);
+    // Where each box stands before its word, what precedes the first box is no option.
+    const labels = boxed.slice(boxed.at(-1) ? 1 : 0).filter(Boolean);
     return labels.length > 1 ? labels : undefined;
   }
   const list =

@@ -1,8 +1,8 @@
 import type { Reading } from "../account";
 import { Refused } from "../refusal";
-import { checkRowCount, MAX_QUESTION_ROWS } from "../row-limit";
+import { checkSheetSize, MAX_QUESTION_ROWS } from "../sheet-limit";
 import type { Sheet } from "../workbook/sheet";
-import { itemCandidates, nameOf, samplesOf } from "./columns";
+import { itemCandidates, listsIn, nameOf, samplesOf } from "./columns";
 import { newDraft } from "./draft";
 import { isGrid, takeGrid } from "./grid";
 import { takeList } from "./list";
@@ -41,7 +41,7 @@ function chooseTable(sheets: Sheet[]): Table {
   likely = preferring(likely, ({ hidden }) => !hidden);
   likely = preferring(likely, ({ name }) => !isSideSheet(name));
   likely = preferring(likely, ({ rows }) => rows.length <= MAX_QUESTION_ROWS);
-  likely.forEach(checkRowCount);
+  likely.forEach(checkSheetSize);
 
   const withItems = likely
     .map(readTable)
@@ -103,7 +103,9 @@ export function readChecklist(
 
   const title = takeTitleBlock(table.above, draft);
   if (column === undefined && isGrid(table)) takeGrid(table, title, draft);
-  else takeList(table, chooseColumn(table, column), draft);
+  else
+    for (const list of listsIn(table, chooseColumn(table, column)))
+      takeList(list, draft);
   takeFooter(table.footer, draft);
 
   const { fields, accounts, notes } = draft;
@@ -122,5 +124,11 @@ export function readChecklist(
     notes.push(
       `The sheet “${table.sheet.name}” was imported. Left out: ${others.map(({ name }) => `“${name}”`).join(", ")}.`,
     );
-  return { sheet: table.sheet, title, fields, accounts, notes };
+  return {
+    sheet: table.sheet,
+    title,
+    fields,
+    accounts: [...accounts.values()],
+    notes: [...new Set(notes)],
+  };
 }

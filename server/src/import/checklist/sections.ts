@@ -22,6 +22,9 @@ export type Line = {
 const MAX_SECTION_WORDS = 14;
 const MAX_PLAIN_SECTION_WORDS = 4;
 
+/** What a column such as “Type” calls a section row. */
+const ROW_KIND = /^(section|header|heading)$/i;
+
 const SECTION_WORD =
   /^(section|part|secci[oó]n|parte|partie|sezione|teil|abschnitt) (\d+|[a-z]|[ivx]+)\b/i;
 
@@ -64,6 +67,9 @@ function byLayout(lines: Line[]): Line[] {
   return [
     ...lines.filter(
       ({ isOutdented, wording }) => isOutdented || SECTION_WORD.test(wording),
+    ),
+    ...exceptions(lines, ({ row }) =>
+      row.cells.some(({ text }) => ROW_KIND.test(text)),
     ),
     ...lines.filter((line, place) => outranks(line, lines[place + 1])),
   ];
@@ -111,8 +117,8 @@ function byWording(lines: Line[]): Line[] {
     blockStarts.every(headsBlock) &&
     shareOf(lines, headsBlock) <= 0.4;
 
-  const signs = [
-    exceptions(lines, ({ number }) => number === ""),
+  const unnumbered = exceptions(lines, ({ number }) => number === "");
+  const standingAlone = [
     exceptions(lines, isCapitals).filter(
       ({ wording }, _, all) => all.length > 1 || wording.length > 4,
     ),
@@ -123,7 +129,9 @@ function byWording(lines: Line[]): Line[] {
   ].map((found) => found.filter(({ isAlone }) => isAlone));
   // A sheet with sections opens with one.
   return (
-    signs.find((found) => found[0] !== undefined && found[0] === lines[0]) ?? []
+    [unnumbered, ...standingAlone].find(
+      (found) => found[0] !== undefined && found[0] === lines[0],
+    ) ?? []
   );
 }
 

@@ -1,4 +1,9 @@
-import type { Formatting, Row, Sheet } from "../workbook/sheet";
+import {
+  rowText,
+  type Formatting,
+  type Row,
+  type Sheet,
+} from "../workbook/sheet";
 import { findHeader, repeatsHeader } from "./header";
 import { splitFooter, titleBlockLength } from "./margins";
 import { isAnswerWord, isOptionLabel, isOptionList, labelsIn } from "./options";
@@ -103,6 +108,10 @@ function markTicks(run: Column[]): void {
   const stems = new Set(run.map(({ heading }) => heading.replace(/\d+$/, "")));
   const isSeries = stems.size === 1 && !stems.has("");
 
+  const isUnderAnswerHeading = run.every(
+    ({ parent }) => parent !== undefined && roleOf(parent) === "answer",
+  );
+
   if (isCalendar || isSeries) {
     for (const column of run) column.role = "period";
   } else if (known.length > 1) {
@@ -111,14 +120,15 @@ function markTicks(run: Column[]): void {
       ({ number }) => number >= first && number <= last,
     ))
       column.role = "tick";
-  } else if (known[0] === run[0] && run.length <= 3) {
+  } else if (isUnderAnswerHeading || (known[0] === run[0] && run.length <= 3)) {
     for (const column of run) column.role = "tick";
   }
 }
 
 function captionsOf(first: Row | undefined, header: Row[], body: Row[]): Row[] {
   const isHeader = (row: Row | undefined): boolean =>
-    row !== undefined && repeatsHeader(row, header);
+    row !== undefined &&
+    header.some((heading) => rowText(heading) === rowText(row));
   const later = body.filter(
     (row, place) => !isHeader(row) && isHeader(body[place + 1]),
   );

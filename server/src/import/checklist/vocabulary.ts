@@ -32,7 +32,7 @@ const ROLES: [Role, (heading: string) => boolean][] = [
     "guidance",
     mentions(
       "guidance,guideline,guide,hint,help,instruction,tip,how to,look for,acceptance,expected,method,explanation",
-      "further information,additional information,more information,reference,regulation,clause,if failed,frequency",
+      "further information,additional information,more information,reference,regulation,clause,if failed,frequency,control measure",
       "guia,ayuda,referencia,orientacao,aide,consigne,riferimento,hinweis,erlauterung",
     ),
   ],
@@ -42,7 +42,7 @@ const ROLES: [Role, (heading: string) => boolean][] = [
       "comment,note,remark,observation,finding,evidence,corrective,action required,action taken,action needed,recommendation",
       "responsible,responsibility,owner,assigned,who,whom,when,by,due,date,priority,initial,signature,sign,photo,weight",
       "comentario,observacion,fecha,responsable,observacao,observacoes,commentaire,remarque,osservazioni",
-      "bemerkung,bemerkungen,kommentar,maßnahme,maßnahmen,datum,opmerkingen,keterangan,uwagi,примечание,备注",
+      "bemerkung,bemerkungen,kommentar,maßnahme,maßnahmen,datum,opmerkingen,keterangan,uwagi,примечание,备注,備考",
     ),
   ],
   [
@@ -55,9 +55,9 @@ const ROLES: [Role, (heading: string) => boolean][] = [
   [
     "item",
     mentions(
-      "item,question,check,checklist,checkpoint,point,task,subject,requirement,control,label,activity,step,statement,information",
+      "item,question,check,checklist,checkpoint,point,task,subject,requirement,control,label,activity,step,statement,information,title",
       "pregunta,aspecto,elemento,punto,requisito,actividad,tarea,pergunta,itens,controle,tache,verification,domanda,verifica,controllo,voce",
-      "frage,prufpunkt,prufpunkte,aufgabe,vraag,controlepunt,pertanyaan,pytanie,вопрос,检查项目,检查内容",
+      "frage,prufpunkt,prufpunkte,aufgabe,vraag,controlepunt,pertanyaan,pytanie,вопрос,检查项目,检查内容,項目,点検項目",
     ),
   ],
   [
@@ -77,7 +77,7 @@ const ROLES: [Role, (heading: string) => boolean][] = [
 ];
 
 const isNumberHeading = oneOf(
-  "#,no,n,nr,num,number,id,ref,ref no,code,key,sn,numero,pos,lfd nr,lp,序号",
+  "#,no,n,nr,num,number,id,ref,ref no,code,key,sn,numero,pos,lfd nr,lp,序号,番号",
 );
 
 const isCalendarWord = oneOf(

@@ -37,7 +37,7 @@ export function readCsv(bytes: Uint8Array): Sheet {
   if (!isUtf8(bytes) || bytes.includes(0)) {
     throw new Refused(
       "not_a_form",
-      "This file is not text in UTF-8. Save it as “CSV UTF-8” or as .xlsx.",
+      "This file is not plain text in UTF-8. Save it as “CSV UTF-8” or as .xlsx.",
     );
   }
   // Excel takes a first line such as `sep=;` as a setting, not as a row.

@@ -63,3 +63,10 @@ export function ancestorsOf({ parent }: Item): Item[] {
 export function flatten(items: Item[]): Item[] {
   return items.flatMap((item) => [item, ...flatten(item.children)]);
 }
+
+/** Whether the item puts any field in the form. An empty group does not. */
+export function hasContent(item: Item): boolean {
+  return isBlock(item)
+    ? item.children.some(hasContent)
+    : item.fields.length > 0;
+}

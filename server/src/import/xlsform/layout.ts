@@ -5,7 +5,14 @@
 import { isRepeat, type FieldDef } from "@fieldwork/core/form/field";
 import { keyFromLabel } from "@fieldwork/core/form/keys";
 import { allOf, finishedFields, worded } from "./finish";
-import { ancestorsOf, flatten, isBlock, nameOf, type Item } from "./item";
+import {
+  ancestorsOf,
+  flatten,
+  hasContent,
+  isBlock,
+  nameOf,
+  type Item,
+} from "./item";
 import type { Names } from "./names";
 
 /** A group longer than this gives its inner groups pages of their own. */
@@ -23,13 +30,6 @@ function labelOf(item: Item | undefined): string {
 
 function isRepeating(item: Item | undefined): boolean {
   return item?.fields.some(isRepeat) ?? false;
-}
-
-/** Whether the item puts any field in the form. An empty group does not. */
-export function hasContent(item: Item): boolean {
-  return isBlock(item)
-    ? item.children.some(hasContent)
-    : item.fields.length > 0;
 }
 
 function getsOwnPage(block: Item, page: Page): boolean {

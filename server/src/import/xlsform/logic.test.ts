@@ -216,3 +216,14 @@ test("rows that are required but cannot be answered do not block a submission", 
 
   expect(errorsOf(fields, {})).toEqual({});
 });
+
+test("a formula that counts a repeat with nothing left in it is lost", () => {
+  const { outline, row } = importSurvey(`
+    type         | name | label | relevant
+    begin repeat | kits | Kit
+    end repeat
+    text         | q    | Q     | count(\${kits}) > 0`);
+
+  expect(outline).toEqual(["text: Q"]);
+  expect(row(4).logic_lost).toBe(true);
+});

@@ -10,7 +10,15 @@ import { formulaProblem, parseFormula } from "@fieldwork/core/formula/parse";
 import { explain, loseLogic } from "../account";
 import { shortened } from "../shortened";
 import type { Conversion } from "./conversion";
-import { ancestorsOf, flatten, nameOf, repeats, type Item } from "./item";
+import {
+  ancestorsOf,
+  flatten,
+  hasContent,
+  isBlock,
+  nameOf,
+  repeats,
+  type Item,
+} from "./item";
 import { translate } from "./translate";
 
 const MAX_QUOTED_CHARACTERS = 80;
@@ -66,13 +74,16 @@ function dropReadersOfLostAnswers(items: Item[]): void {
     }
   }
 
-  const lost = new Set(items.filter(({ readKey }) => readKey === undefined));
-  // The loop also visits the calculations that it adds.
+  const lost = new Set(
+    items.filter((item) => item.readKey === undefined || !hasContent(item)),
+  );
+  // The loop also visits the calculations, and the emptied repeats, that it adds.
   for (const source of lost) {
-    const fate =
-      source.fields.length > 0
-        ? "now takes another kind of answer"
-        : "is left out";
+    const repeat = ancestorsOf(source).findLast(repeats);
+    if (repeat && !hasContent(repeat)) lost.add(repeat);
+    const fate = hasContent(source)
+      ? "now takes another kind of answer"
+      : "is left out";
     for (const { item, use } of readers.get(source.key) ?? []) {
       const formula = item.logic.get(use);
       if (formula === undefined || onlyAsksIfAnswered(formula, use, source))
@@ -94,7 +105,11 @@ function onlyAsksIfAnswered(
   source: Item,
 ): boolean {
   const rest = formula.replace(/\$\{[^{}]+\}\s*!?=\s*(''|"")/g, "true()");
-  return source.fields.length > 0 && !keysRead(rest, use).includes(source.key);
+  return (
+    !isBlock(source) &&
+    hasContent(source) &&
+    !keysRead(rest, use).includes(source.key)
+  );
 }
 
 function placeProblem(formula: string, item: Item): string | undefined {

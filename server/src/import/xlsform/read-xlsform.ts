@@ -1,13 +1,13 @@
 import type { FieldDef } from "@fieldwork/core/form/field";
 import { explain, keep, type Reading } from "../account";
 import { Refused } from "../refusal";
-import { checkRowCount } from "../row-limit";
+import { checkSheetSize } from "../sheet-limit";
 import type { Sheet } from "../workbook/sheet";
 import { readLists } from "./choices";
 import { startConversion } from "./conversion";
 import { makeFields } from "./fields";
-import { flatten, isBlock, repeats, type Item } from "./item";
-import { hasContent, layOut } from "./layout";
+import { flatten, hasContent, isBlock, repeats, type Item } from "./item";
+import { layOut } from "./layout";
 import { breakCircles, settleLogic } from "./logic";
 import { readOutline } from "./outline";
 import { isKnownType, rowTypeOf } from "./row-type";
@@ -78,7 +78,7 @@ function languageNotes([used, ...others]: string[]): string[] {
 
 export function readXlsForm(found: Table, sheets: Sheet[]): Reading {
   const { sheet } = found;
-  checkRowCount(sheet);
+  checkSheetSize(sheet);
   const wanted = readSetting(sheets, "default_language") ?? found.languages[0];
   const survey = readTable(sheet, ["type"], wanted) ?? found;
   const lists = readLists(sheets, survey.languages[0] || wanted);
