@@ -4,7 +4,7 @@ import { server } from "../../../test/server";
 async function importFile(name, text) {
   const phone = await launchAs(await server.founder(), "/templates");
   phone.storage.picks = { name, bytes: Buffer.from(text) };
-  await tap(/Import a file/);
+  await tap(/Import a spreadsheet/);
   await tap("Choose a file");
 }
 
