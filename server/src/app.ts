@@ -5,6 +5,7 @@ import { requireMember } from "./accounts/authorize";
 import { joinPageRoutes } from "./accounts/join-page";
 import { signInRoutes } from "./accounts/sign-in-routes";
 import { teamRoutes } from "./accounts/team-routes";
+import { actionRoutes } from "./actions/routes";
 import type { PublicEnv } from "./http/env";
 import { answerNotModified } from "./http/not-modified";
 import { describe, openApiDocument } from "./http/openapi";
@@ -59,6 +60,7 @@ export function createApp(parts: Parts): Hono<PublicEnv> {
   app.route("/", taskRoutes);
   app.route("/", scheduleRoutes);
   app.route("/", submissionRoutes);
+  app.route("/", actionRoutes);
   app.route("/", mediaUploadRoutes);
 
   return app;

@@ -9,6 +9,7 @@ export const ENTITIES = [
   "schedule",
   "task",
   "submission",
+  "action",
   "report",
 ] as const;
 export type Entity = (typeof ENTITIES)[number];

@@ -13,7 +13,6 @@ import {
   type Page,
   type PageQuery,
 } from "@fieldwork/core/api/common";
-import type { MediaItem } from "@fieldwork/core/api/media";
 import { dateIn } from "@fieldwork/core/calendar";
 import { hasRole } from "@fieldwork/core/workflow/roles";
 import {
@@ -28,8 +27,7 @@ import type { Org } from "../db/org";
 import type { Tables } from "../db/tables";
 import { readCursor, toPage } from "../http/paging";
 import { notFound } from "../http/problem";
-import { withLinks } from "../media/links";
-import { findMedia } from "../media/queries";
+import { findLinkedMedia } from "../media/links";
 import type { Parts } from "../parts";
 
 type Select<Row> = SelectQueryBuilder<Tables, "actions" | "members", Row>;
@@ -169,15 +167,14 @@ export async function getAction(
     .orderBy("revision")
     .execute();
 
-  async function linked(ids: string[]): Promise<MediaItem[]> {
-    const files = await findMedia(org, ids);
-    return Promise.all(files.map((file) => withLinks(parts, file)));
-  }
-
   const audit: Action["audit"] = [];
   for (const { photo_ids, ...event } of trail)
-    audit.push({ ...event, photos: await linked(photo_ids) });
-  return { ...summary, photos: await linked(summary.photo_ids), audit };
+    audit.push({
+      ...event,
+      photos: await findLinkedMedia(parts, org, photo_ids),
+    });
+  const photos = await findLinkedMedia(parts, org, summary.photo_ids);
+  return { ...summary, photos, audit };
 }
 
 export async function countActions(

@@ -5,6 +5,8 @@ import * as templates from "./migrations/020-templates";
 import * as sites from "./migrations/030-sites";
 import * as tasks from "./migrations/040-tasks";
 import * as submissions from "./migrations/050-submissions";
+import * as actions from "./migrations/060-actions";
+import * as notices from "./migrations/080-notices";
 
 /** They run in the order of their names. One that was released never changes. */
 const MIGRATIONS = {
@@ -13,6 +15,8 @@ const MIGRATIONS = {
   "030-sites": sites,
   "040-tasks": tasks,
   "050-submissions": submissions,
+  "060-actions": actions,
+  "080-notices": notices,
 };
 
 /** Safe to run from several processes at once: kysely holds a lock meanwhile. */

@@ -1,5 +1,7 @@
 import type { AccountTables } from "../accounts/tables";
+import type { ActionTables } from "../actions/tables";
 import type { MediaTables } from "../media/tables";
+import type { NoticeTables } from "../notices/tables";
 import type { ScheduleTables } from "../schedules/tables";
 import type { SiteTables } from "../sites/tables";
 import type { SubmissionTables } from "../submissions/tables";
@@ -12,4 +14,6 @@ export type Tables = AccountTables &
   ScheduleTables &
   TaskTables &
   SubmissionTables &
+  ActionTables &
+  NoticeTables &
   MediaTables;

@@ -1,9 +1,10 @@
 import { VIEW_LINK_SECONDS, type MediaItem } from "@fieldwork/core/api/media";
 import { z } from "zod";
 import type { TokenKind } from "../accounts/tokens";
+import type { Org } from "../db/org";
 import type { Parts } from "../parts";
 import { objectKey, type MediaPlace } from "./keys";
-import { progressOf } from "./queries";
+import { findMedia, progressOf } from "./queries";
 import type { MediaRow } from "./tables";
 
 export type ViewedMedia = MediaPlace & { mime: string };
@@ -42,4 +43,13 @@ export async function withLinks(
     url: link("file"),
     thumbnail_url: kind === "photo" ? link("thumbnail") : null,
   };
+}
+
+export async function findLinkedMedia(
+  parts: Parts,
+  org: Org,
+  ids: string[],
+): Promise<MediaItem[]> {
+  const files = await findMedia(org, ids);
+  return Promise.all(files.map((file) => withLinks(parts, file)));
 }

@@ -25,12 +25,13 @@ export function createSchedule(
       .values({ ...columns, org_id: org.id, created_by: supervisor.id })
       .returning("id")
       .executeTakeFirstOrThrow();
-    return planAndAnnounce(org, id, now);
+    return planAndAnnounce(org, supervisor, id, now);
   });
 }
 
 export function editSchedule(
   org: Org,
+  supervisor: Member,
   id: string,
   request: ScheduleRequest,
   now: Date,
@@ -44,13 +45,15 @@ export function editSchedule(
       .where("id", "=", id)
       .execute();
 
-    await passEditOn(org, before, await getSchedule(org, id, now), now);
-    return planAndAnnounce(org, id, now);
+    const after = await getSchedule(org, id, now);
+    await passEditOn(org, supervisor.id, before, after, now);
+    return planAndAnnounce(org, supervisor, id, now);
   });
 }
 
 export function setPaused(
   org: Org,
+  supervisor: Member,
   id: string,
   paused: boolean,
   now: Date,
@@ -67,7 +70,7 @@ export function setPaused(
       .execute();
 
     if (paused) await withdrawUpcoming(org, id, now);
-    return planAndAnnounce(org, id, now);
+    return planAndAnnounce(org, supervisor, id, now);
   });
 }
 
@@ -102,10 +105,11 @@ async function columnsOf(
 
 async function planAndAnnounce(
   org: Org,
+  supervisor: Member,
   id: string,
   now: Date,
 ): Promise<Schedule> {
-  await planSchedule(org, id, now);
+  await planSchedule(org, id, now, supervisor.id);
   org.announce({ entity: "schedule", id, roles: ["supervisor"] });
   return getSchedule(org, id, now);
 }

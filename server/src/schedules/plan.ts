@@ -1,6 +1,10 @@
 import { addDays, dateIn, instantAt } from "@fieldwork/core/calendar";
 import type { Org } from "../db/org";
-import { announceTask, AUDIENCE_COLUMNS } from "../tasks/announce";
+import {
+  announceTask,
+  AUDIENCE_COLUMNS,
+  tellAssignee,
+} from "../tasks/announce";
 import { dateAfterDone, datesBetween, lastDatePassed } from "./occurrences";
 import { lockSchedule, makesTasks, type StoredSchedule } from "./queries";
 
@@ -10,11 +14,15 @@ export const PLAN_AHEAD_DAYS = 7;
 /** `key` is its date or, where dates are not fixed, the task that it follows. */
 type Occurrence = { key: string; date: string };
 
-/** Makes the tasks that a schedule still lacks. Safe to repeat, in any process. */
+/**
+ * Makes the tasks that a schedule still lacks. Safe to repeat, in any process.
+ * `actorId` is the supervisor whose change called for it, if one did.
+ */
 export function planSchedule(
   org: Org,
   scheduleId: string,
   now: Date,
+  actorId: string | null = null,
 ): Promise<void> {
   return org.transaction(async (org) => {
     const schedule = await lockSchedule(org, scheduleId, now);
@@ -26,7 +34,7 @@ export function planSchedule(
 
     const horizon = addDays(dateIn(now, org.time_zone), PLAN_AHEAD_DAYS);
     for (const occurrence of unplanned(schedule, horizon, now, org.time_zone))
-      await makeTask(org, schedule, occurrence);
+      await makeTask(org, schedule, occurrence, actorId);
     await markPlanned(org, scheduleId, horizon);
   });
 }
@@ -53,6 +61,7 @@ async function makeTask(
   org: Org,
   schedule: StoredSchedule,
   { key, date }: Occurrence,
+  actorId: string | null,
 ): Promise<void> {
   const task = await org.db
     .insertInto("tasks")
@@ -74,7 +83,9 @@ async function makeTask(
     )
     .returning(AUDIENCE_COLUMNS)
     .executeTakeFirst();
-  if (task) announceTask(org, task);
+  if (!task) return;
+  announceTask(org, task);
+  await tellAssignee(org, task, actorId);
 }
 
 async function markPlanned(

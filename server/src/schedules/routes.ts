@@ -62,10 +62,10 @@ routes.put(
   validate("param", idParam),
   validate("json", scheduleRequest),
   async (c) => {
-    const { org, parts } = c.var;
+    const { org, member, parts } = c.var;
     const { id } = c.req.valid("param");
     return c.json(
-      await editSchedule(org, id, c.req.valid("json"), parts.now()),
+      await editSchedule(org, member, id, c.req.valid("json"), parts.now()),
     );
   },
 );
@@ -77,7 +77,8 @@ routes.post(
   validate("param", idParam),
   async (c) => {
     const { id } = c.req.valid("param");
-    return c.json(await setPaused(c.var.org, id, true, c.var.parts.now()));
+    const { org, member, parts } = c.var;
+    return c.json(await setPaused(org, member, id, true, parts.now()));
   },
 );
 
@@ -88,7 +89,8 @@ routes.post(
   validate("param", idParam),
   async (c) => {
     const { id } = c.req.valid("param");
-    return c.json(await setPaused(c.var.org, id, false, c.var.parts.now()));
+    const { org, member, parts } = c.var;
+    return c.json(await setPaused(org, member, id, false, parts.now()));
   },
 );
 

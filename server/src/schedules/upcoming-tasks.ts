@@ -6,6 +6,7 @@ import type { Schedule } from "@fieldwork/core/api/schedules";
 import { workplace } from "@fieldwork/core/api/sites";
 import { dateIn, instantAt } from "@fieldwork/core/calendar";
 import type { Org } from "../db/org";
+import { tellAssignee } from "../tasks/announce";
 import { handedTo } from "../tasks/assignment";
 import { updateTask } from "../tasks/changes";
 import { datesBetween } from "./occurrences";
@@ -24,10 +25,12 @@ export async function withdrawUpcoming(
 /** Only what the edit changed is passed on, so a task's own changes stand. */
 export async function passEditOn(
   org: Org,
+  editorId: string,
   before: Schedule,
   after: Schedule,
   now: Date,
 ): Promise<void> {
+  const { assignee_id } = after;
   const place = workplace.parse(after);
   const hasMoved = !isDeepStrictEqual(workplace.parse(before), place);
 
@@ -37,8 +40,10 @@ export async function passEditOn(
       continue;
     }
     if (hasMoved) await updateTask(org, task.id, place);
-    if (after.assignee_id !== before.assignee_id)
-      await updateTask(org, task.id, handedTo(after.assignee_id));
+    if (assignee_id !== before.assignee_id) {
+      await updateTask(org, task.id, handedTo(assignee_id));
+      await tellAssignee(org, { id: task.id, assignee_id }, editorId);
+    }
     if (after.due_time !== before.due_time)
       await moveToTime(org, task, after.due_time, now);
   }

@@ -8,6 +8,7 @@ import type { Org } from "../db/org";
 import { Problem } from "../http/problem";
 import { findMedia } from "../media/queries";
 import type { MediaRow } from "../media/tables";
+import { notify } from "../notices/notify";
 import type { Arrival } from "./arrival";
 import { checkRevision } from "./check-revision";
 import { compiledVersion } from "./compiled-versions";
@@ -69,6 +70,15 @@ export function storeCorrection(org: Org, arrival: Arrival): Promise<void> {
       })
       .execute();
     await followUp(org, after, task);
+    if (after.findings.length > 0)
+      await notify(org, [
+        {
+          kind: "findings",
+          subject_id: after.id,
+          member_id: null,
+          actor_id: after.author_id,
+        },
+      ]);
   });
 }
 

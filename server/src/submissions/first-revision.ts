@@ -14,8 +14,8 @@ import { forTask, lockTask } from "./task-rules";
 const MAX_CLOCK_AHEAD_MS = DAY_MS;
 const MAX_TIME_OFFLINE_MS = 365 * DAY_MS;
 
-// The record, its files and its audit event, in one round trip. If the id is
-// taken, it writes nothing and gives no row.
+// The record, its files, its audit event and a notice of any findings, in one
+// round trip. If the id is taken, it writes nothing and gives no row.
 const INSERT = `
   with flagged as (
     select case state
@@ -27,10 +27,13 @@ const INSERT = `
     insert into submissions
     select sent.* from flagged, jsonb_populate_record(null::submissions, submission) sent
     on conflict (org_id, id) do nothing
-    returning org_id, id, author_id, received_at
+    returning org_id, id, author_id, received_at, findings
   ), files as (
     insert into media
     select sent.* from stored, jsonb_populate_recordset(null::media, $2) sent
+  ), notice as (
+    insert into notices (org_id, subject_id, actor_id, kind)
+    select org_id, id, author_id, 'findings' from stored where findings <> '[]'
   )
   insert into audit_events (org_id, submission_id, actor_id, at, revision, action)
   select org_id, id, author_id, received_at, 1, 'submitted' from stored

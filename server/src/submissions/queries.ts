@@ -14,8 +14,7 @@ import type { Org } from "../db/org";
 import type { Tables } from "../db/tables";
 import { readCursor, toPage } from "../http/paging";
 import { notFound } from "../http/problem";
-import { withLinks } from "../media/links";
-import { findMedia } from "../media/queries";
+import { findLinkedMedia } from "../media/links";
 import type { Parts } from "../parts";
 import { filteredSubmissions } from "./filter";
 
@@ -109,15 +108,11 @@ export async function getSubmission(
     .where("id", "=", submissionId)
     .executeTakeFirstOrThrow(() => notFound("submission"));
 
-  async function linked(ids: string[]): Promise<Submission["media"]> {
-    const files = await findMedia(org, ids);
-    return Promise.all(files.map((file) => withLinks(parts, file)));
-  }
-
+  const dropped = await droppedIds(org, submissionId, media_ids);
   return {
     ...submission,
-    media: await linked(media_ids),
-    earlier_media: await linked(await droppedIds(org, submissionId, media_ids)),
+    media: await findLinkedMedia(parts, org, media_ids),
+    earlier_media: await findLinkedMedia(parts, org, dropped),
     audit: await auditTrail(org, submissionId),
   };
 }

@@ -7,6 +7,7 @@ import { submissionAllows } from "@fieldwork/core/workflow/submission";
 import type { Org } from "../db/org";
 import { notFound, Problem } from "../http/problem";
 import { findMedia, isUploaded } from "../media/queries";
+import { notify } from "../notices/notify";
 import { announceSubmission } from "./announce";
 import { lockSubmission, type Locked } from "./lock";
 import type { SubmissionRow } from "./tables";
@@ -60,6 +61,14 @@ export function returnSubmission(
       flags: submission.flags,
     });
     if (task) await moveTask(org, task, submission, "return");
+    await notify(org, [
+      {
+        kind: "return",
+        subject_id: submission.id,
+        member_id: submission.author_id,
+        actor_id: review.reviewerId,
+      },
+    ]);
   });
 }
 

@@ -1,4 +1,5 @@
 import type { Org } from "../db/org";
+import { notify } from "../notices/notify";
 
 export const AUDIENCE_COLUMNS = [
   "id",
@@ -20,4 +21,20 @@ export function announceTask(org: Org, task: Audience): void {
     roles: ["supervisor"],
     members: [task.assignee_id, ...task.former_assignee_ids],
   });
+}
+
+/** Has the assignee mailed. `actorId` is null when a schedule made the task by itself. */
+export function tellAssignee(
+  org: Org,
+  task: Pick<Audience, "id" | "assignee_id">,
+  actorId: string | null,
+): Promise<void> {
+  return notify(org, [
+    {
+      kind: "task",
+      subject_id: task.id,
+      member_id: task.assignee_id,
+      actor_id: actorId,
+    },
+  ]);
 }

@@ -12,7 +12,7 @@ import type { Tables } from "../db/tables";
 import { Problem } from "../http/problem";
 import { resolveWorkplace } from "../sites/workplace";
 import { lockTask } from "../submissions/task-rules";
-import { announceTask, AUDIENCE_COLUMNS } from "./announce";
+import { announceTask, AUDIENCE_COLUMNS, tellAssignee } from "./announce";
 import { handedTo, requireAssignable, requirePublished } from "./assignment";
 import { getTask } from "./queries";
 
@@ -40,6 +40,7 @@ export function createTask(
       .returning(AUDIENCE_COLUMNS)
       .executeTakeFirstOrThrow();
     announceTask(org, task);
+    await tellAssignee(org, task, supervisor.id);
     return getTask(org, task.id);
   });
 }
@@ -83,6 +84,7 @@ export function cancelTask(org: Org, taskId: string): Promise<Task> {
 
 export function changeTask(
   org: Org,
+  supervisor: Member,
   taskId: string,
   { assignee_id, due_at }: TaskChange,
 ): Promise<Task> {
@@ -99,6 +101,7 @@ export function changeTask(
         submission_id: null,
         submitted_at: null,
       });
+      await tellAssignee(org, { id: taskId, assignee_id }, supervisor.id);
     }
     return getTask(org, taskId);
   });

@@ -73,7 +73,8 @@ routes.patch(
   validate("json", taskChange),
   async (c) => {
     const { id } = c.req.valid("param");
-    return c.json(await changeTask(c.var.org, id, c.req.valid("json")));
+    const { org, member } = c.var;
+    return c.json(await changeTask(org, member, id, c.req.valid("json")));
   },
 );
 
