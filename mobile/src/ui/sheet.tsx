@@ -45,6 +45,7 @@ export function Sheet({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
       onRequestClose={close}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>

@@ -32,6 +32,7 @@ export function FullScreen({
     <Modal
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
       onRequestClose={onClose}
     >
       <View style={[styles.screen, safeArea]}>
