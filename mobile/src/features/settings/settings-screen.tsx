@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { Screen } from "../../ui/screen";
+import { Text } from "../../ui/text";
 import { AccountPanel } from "./account-panel";
 import { CachePanel } from "./cache-panel";
 import { UploadsPanel } from "./uploads-panel";
@@ -10,6 +11,9 @@ export function SettingsScreen(): ReactNode {
       <UploadsPanel />
       <CachePanel />
       <AccountPanel />
+      <Text variant="detail" muted>
+        Place names come from geonames.org, under the licence CC BY 4.0.
+      </Text>
     </Screen>
   );
 }
