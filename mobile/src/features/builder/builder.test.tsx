@@ -74,6 +74,18 @@ test("a pasted list becomes one check a line", async () => {
   ]);
 });
 
+test("an option that is typed but not yet added is kept on leaving", async () => {
+  const { savedFields } = await editTemplateWith([]);
+
+  await addQuestion("Choose one", "Soil");
+  await type("New option", "Clay");
+  await tap("Done");
+
+  expect((await savedFields())[0].options).toEqual([
+    { value: "clay", label: "Clay" },
+  ]);
+});
+
 test("a condition is put together by tapping", async () => {
   const { savedFields } = await editTemplateWith([depth, shoring]);
 

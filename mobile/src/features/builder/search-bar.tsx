@@ -25,4 +25,6 @@ export function SearchBar({ label, value, onChange }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ bar: { margin: space.l, marginBottom: 0 } });
+const styles = StyleSheet.create({
+  bar: { margin: space.l, marginBottom: space.xs },
+});

@@ -74,5 +74,5 @@ function MergeSheet({
 }
 
 const styles = StyleSheet.create({
-  notice: { padding: space.l, paddingBottom: 0 },
+  notice: { padding: space.l, paddingBottom: space.xs },
 });

@@ -1,7 +1,7 @@
 import { countOptions, type PublishedKey } from "@fieldwork/core/api/templates";
 import { MAX_OPTIONS } from "@fieldwork/core/limits";
 import { router, useLocalSearchParams } from "expo-router";
-import { useState, type ReactNode } from "react";
+import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../../../ui/button";
 import { FieldFrame } from "../../../../ui/field-frame";
@@ -9,7 +9,6 @@ import { Panel } from "../../../../ui/panel";
 import { TextBox } from "../../../../ui/text-field";
 import { useToast } from "../../../../ui/toast";
 import { space } from "../../../../ui/tokens";
-import { useAskBeforeLeaving } from "../../../../ui/unsaved";
 import { addOptions, newLabels } from "../../edit/options";
 import { pastedLines } from "../../edit/pasted-lines";
 import { PasteSheet } from "../../paste-sheet";
@@ -24,7 +23,7 @@ export function OptionsPanel({
   published,
   ...settings
 }: SettingsProps & { published: PublishedKey | undefined }): ReactNode {
-  const { field, fields, set } = settings;
+  const { field, fields, changeOptions } = settings;
   const { options = [] } = field;
   const { id } = useLocalSearchParams<{ id: string }>();
   const toast = useToast();
@@ -32,10 +31,9 @@ export function OptionsPanel({
   const [pasting, setPasting] = useState(false);
   const [openValue, setOpenValue] = useState<string>();
   const hasTyped = typed.trim() !== "";
-  useAskBeforeLeaving(hasTyped);
 
   function add(labels: string[]): void {
-    set({ options: addOptions(options, labels, published?.values ?? []) });
+    changeOptions((now) => addOptions(now, labels, published?.values ?? []));
   }
 
   function addTyped(): void {
@@ -48,6 +46,10 @@ export function OptionsPanel({
     else toast({ message: "The list has that option already." });
     setTyped("");
   }
+
+  // People type the last option and go straight to Done.
+  const addOnLeaving = useEffectEvent(addTyped);
+  useEffect(() => () => addOnLeaving(), []);
 
   function showAll(): void {
     router.push({
