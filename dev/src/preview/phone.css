@@ -3,6 +3,13 @@
   scrollbar-width: none;
 }
 
+/* On a phone, a screen under another keeps its layout. Without one, its list
+   would measure every row as empty, and so draw them all. */
+[inert][style*="display: none"] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 :root {
   color-scheme: light dark;
 }
