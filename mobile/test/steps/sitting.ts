@@ -10,7 +10,7 @@ import { crew } from "./fieldwork";
 function sit(phone, form) {
   phone.system.setForeground(true);
   const sitting = openSitting(phone.session, phone.runtime.atoms, form);
-  const leave = sitting.enter();
+  const leave = sitting.enter(() => {});
   onTestFinished(leave);
   return { phone, sitting, leave, draftId: form.draft.id, ...sitting.filling };
 }

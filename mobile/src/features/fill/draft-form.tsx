@@ -1,6 +1,6 @@
-import { useFocusEffect } from "expo-router";
+import { router, useFocusEffect } from "expo-router";
 import { useAtomValue } from "jotai";
-import { useState, type ReactNode } from "react";
+import { useCallback, useState, type ReactNode } from "react";
 import { useSession } from "../../account/session-context";
 import type { Question } from "../../device/system";
 import { useRuntime } from "../../runtime-context";
@@ -11,6 +11,7 @@ import { useToast } from "../../ui/toast";
 import { useAskBeforeLeaving } from "../../ui/unsaved";
 import { useAction } from "../../ui/use-action";
 import { useAddToHomeScreen } from "../shortcuts/use-add-to-home-screen";
+import { discardQuestion } from "./discard-question";
 import { DraftNotices } from "./draft-notices";
 import { FormFill } from "./form-fill";
 import { SiteQuestion } from "./site-question";
@@ -34,7 +35,12 @@ export function DraftForm({ form }: { form: OpenForm }): ReactNode {
   const [closed, setClosed] = useState(false);
   const saveFailure = useAtomValue(sitting.saveFailure);
   const allowLeaving = useAskBeforeLeaving(saveFailure !== undefined);
-  useFocusEffect(sitting.enter);
+  useFocusEffect(
+    useCallback(
+      () => sitting.enter(() => router.replace(`/drafts/${draft.id}`)),
+      [sitting, draft.id],
+    ),
+  );
 
   function close(message: string): void {
     setClosed(true);
@@ -61,15 +67,7 @@ export function DraftForm({ form }: { form: OpenForm }): ReactNode {
     if (await sitting.save()) close("Draft saved.");
   });
   const discard = useAction(async () => {
-    const confirmed = await dialogs.confirm({
-      title: "Discard this draft?",
-      message:
-        draft.revision > 1
-          ? "Your corrections are deleted. The submission stays returned."
-          : "Its answers, photos and recordings are deleted.",
-      confirmLabel: "Discard",
-      destructive: true,
-    });
+    const confirmed = await dialogs.confirm(discardQuestion(draft));
     if (!confirmed) return;
     await sitting.discard();
     close("Draft discarded.");

@@ -1,12 +1,16 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { check, field } from "../../../../core/test/form-engine";
-import { see, tap, type } from "../../../test/app";
+import { launchAs, see, tap, type } from "../../../test/app";
+import { publish, server } from "../../../test/server";
+import { filesOf, stored } from "../../../test/steps/fieldwork";
 import {
   capturePosition,
   startForm,
   submitAndFetch,
   takePhoto,
 } from "../../../test/steps/fill";
+import { listDrafts } from "../../store/drafts";
+import { listOwnSubmissions } from "../../store/submissions";
 
 async function typeCoordinatesWithLocationDenied(coordinates) {
   const scene = await startForm([field("gps", "at", { required: true })]);
@@ -97,6 +101,20 @@ test("with the storage full, the camera says so, and works once there is room", 
   await tap("Take photo");
 
   expect(await see("1 of 10")).toBeOnTheScreen();
+});
+
+test("a preview leaves no file, draft or submission behind", async () => {
+  const designer = await server.founder();
+  const { template_id } = await publish(designer, [field("photo", "proof")]);
+  const phone = await launchAs(designer, `/templates/${template_id}`);
+  await tap("Preview");
+  await takePhoto("proof");
+
+  await tap("Submit");
+
+  await waitFor(async () => expect(await filesOf(phone)).toEqual([]));
+  expect(await stored(phone, listDrafts)).toEqual([]);
+  expect(await stored(phone, listOwnSubmissions)).toEqual([]);
 });
 
 test("a filmed video can be played back", async () => {

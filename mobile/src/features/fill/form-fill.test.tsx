@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { router } from "expo-router";
 import { field, options } from "../../../../core/test/form-engine";
 import { launch, launchAs, see, tap, type } from "../../../test/app";
 import { ok, publish, server } from "../../../test/server";
@@ -13,6 +14,13 @@ import { startForm, submitAndFetch } from "../../../test/steps/fill";
 import { listDrafts, saveDraft } from "../../store/drafts";
 
 const submitButton = () => screen.getByRole("button", { name: "Submit" });
+
+async function firstSavedDraft(phone) {
+  await waitFor(async () =>
+    expect(await stored(phone, listDrafts)).toHaveLength(1),
+  );
+  return (await stored(phone, listDrafts))[0];
+}
 
 function times(count, make) {
   return Array.from({ length: count }, (_, index) => make(index + 1));
@@ -48,9 +56,7 @@ test("acceptance 4: a form is submitted without its hidden field", async () => {
 test("acceptance 11: a draft opens on its own version after the next is published", async () => {
   const { person, phone, version } = await startForm([field("text", "old")]);
   await type("old", "Guard rail loose");
-  await waitFor(async () =>
-    expect(await stored(phone, listDrafts)).toHaveLength(1),
-  );
+  await firstSavedDraft(phone);
   const path = `/templates/${version.template_id}`;
   await ok(
     person.put(`${path}/draft`, {
@@ -190,6 +196,20 @@ test("Discard asks, and leaves no draft", async () => {
   expect(await stored(phone, listDrafts)).toEqual([]);
 });
 
+test("a draft opened twice keeps the later answers", async () => {
+  const { phone } = await startForm([field("text", "note")]);
+  await type("note", "Earlier");
+  const draft = await firstSavedDraft(phone);
+  await act(() => router.push(`/drafts/${draft.id}`));
+  await type("note", "Later");
+  await tap("Form menu");
+
+  await tap("Save and close");
+  await see("Draft saved.");
+
+  expect(await screen.findByDisplayValue("Later")).toBeOnTheScreen();
+});
+
 const KITS = [field("section", "kits", { repeat: {} }), field("number", "tag")];
 
 test("removing an entry leaves the next one's answers in place", async () => {
@@ -227,9 +247,13 @@ test("a keystroke renders only its own field and the one that depends on it", as
   ]);
 });
 
-test("a section of 300 questions draws 30 at a time", async () => {
+test("a section of 300 questions draws 30 at a time, and any part is two taps away", async () => {
   await startForm(times(300, (n) => field("text", `q${n}`)));
 
+  await tap("Sections");
+  await tap("Part 10");
+
+  expect(await screen.findByLabelText("q300")).toBeOnTheScreen();
   expect(screen.getAllByDisplayValue("")).toHaveLength(30);
 });
 

@@ -9,7 +9,7 @@ import { EntryList } from "./steps/entry-list";
 import { SectionBar } from "./steps/section-bar";
 import { StepFooter } from "./steps/step-footer";
 import { StepQuestions } from "./steps/step-questions";
-import { startOf, stepBefore } from "./steps/steps";
+import { stepBefore } from "./steps/steps";
 import { useWalk } from "./steps/use-walk";
 
 type ScreenProps = {
@@ -64,12 +64,7 @@ function FormScreen({
       actions={menu}
       scroll={!listed}
       scrollRef={scroller}
-      pinned={
-        <SectionBar
-          page={walk.step.page}
-          onChoose={(index) => walk.goTo(startOf(session, index))}
-        />
-      }
+      pinned={<SectionBar step={walk.step} onChoose={walk.goTo} />}
       footer={
         <>
           <Banner tone="stop" message={failure} />

@@ -31,12 +31,12 @@ const SOURCES = {
   video: {
     name: "Camera",
     icon: "video-outline",
-    length: ` of up to ${MAX_VIDEO_SECONDS} s`,
+    length: ` · Up to ${MAX_VIDEO_SECONDS} s`,
   },
   audio: {
     name: "Record",
     icon: "microphone-outline",
-    length: ` of up to ${MAX_AUDIO_SECONDS / 60} min`,
+    length: ` · Up to ${MAX_AUDIO_SECONDS / 60} min`,
   },
 } as const;
 

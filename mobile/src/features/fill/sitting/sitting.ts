@@ -6,6 +6,7 @@ import type { Unsubscribe } from "../../../device/system";
 import type { Runtime } from "../../../runtime";
 import {
   discardDraft,
+  getDraft,
   removeDraftMedia,
   saveDraft,
   type Draft,
@@ -24,8 +25,12 @@ export type Sitting = {
   saveFailure: Atom<string | undefined>;
   siteId: Atom<string | null>;
   setSite: (siteId: string | null) => void;
-  /** Call it when the form comes on screen, and its result when the form leaves. */
-  enter: () => Unsubscribe;
+  /**
+   * Call it when the form comes on screen, and its result when the form leaves.
+   * A link can open the same draft on a second screen meanwhile. This sitting
+   * is then overtaken, and the draft has to be opened anew.
+   */
+  enter: (onOvertaken: () => void) => Unsubscribe;
   /** Saves now, even if nothing was answered, and says whether that worked. */
   save: () => Promise<boolean>;
   submit: () => Promise<void>;
@@ -81,7 +86,18 @@ export function openSitting(
   const locators = createLocators({ device, atoms, session, whileAway });
   session.subscribeToEdits(touch);
 
-  function enter(): Unsubscribe {
+  async function checkIfOvertaken(onOvertaken: () => void): Promise<void> {
+    if (!touched || atoms.get(saveFailure)) return;
+    const ownMs = stopwatch.elapsedMs();
+    const saved = await account.store.read((sql) => getDraft(sql, draft.id));
+    // Any other sitting would have added its time.
+    if (saved && saved.durationMs <= ownMs) return;
+    touched = false;
+    onOvertaken();
+  }
+
+  function enter(onOvertaken: () => void): Unsubscribe {
+    void checkIfOvertaken(onOvertaken);
     const stopTiming = stopwatch.run();
     const stopListening = device.lifecycle.onChange(() => {
       noteTime();

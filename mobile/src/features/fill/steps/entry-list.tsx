@@ -29,7 +29,7 @@ export function EntryList({ page, repeat, walk, preface }: Props): ReactNode {
     return (
       <ProgressTag
         title={`Entry ${index + 1}`}
-        detail={gist}
+        details={[gist]}
         progress={progress}
         onPress={() => walk.goTo(startOf(session, page.index, index))}
       />

@@ -7,17 +7,16 @@ import { answeredText, resultStamps } from "./wording";
 
 type Props = {
   title: string;
-  detail?: string;
+  details: (string | undefined)[];
   progress: Progress;
   onPress: () => void;
 };
 
-function bandOf({ problems, answered, total }: Progress): {
+function bandOf({ problems, answered }: Progress): {
   icon: IconName;
   tone: Tone;
 } {
-  if (answered === 0 && total > 0)
-    return { icon: "circle-outline", tone: "neutral" };
+  if (answered === 0) return { icon: "circle-outline", tone: "neutral" };
   if (problems > 0) return { icon: "pencil", tone: "caution" };
   return { icon: "check", tone: "go" };
 }
@@ -25,7 +24,7 @@ function bandOf({ problems, answered, total }: Progress): {
 /** A section or an entry, with how far along it is. */
 export function ProgressTag({
   title,
-  detail,
+  details,
   progress,
   onPress,
 }: Props): ReactNode {
@@ -36,7 +35,9 @@ export function ProgressTag({
     <Tag
       {...bandOf(progress)}
       title={title}
-      details={[detail, answeredText(progress)]}
+      details={
+        progress.total > 0 ? [...details, answeredText(progress)] : details
+      }
       stamps={stamps}
       onPress={onPress}
     />

@@ -5,19 +5,22 @@ import { ProgressBar } from "../../../ui/progress-bar";
 import { Text } from "../../../ui/text";
 import { themedStyles } from "../../../ui/theme";
 import { border, size, space } from "../../../ui/tokens";
-import { usePages, useSummary } from "../filling-context";
+import { useFilling, usePages, useSummary } from "../filling-context";
 import { SectionsSheet } from "./sections-sheet";
+import { shownParts, type Step } from "./steps";
 import { answeredText, resultStamps } from "./wording";
 
-type Props = { page: number; onChoose: (page: number) => void };
+type Props = { step: Step; onChoose: (step: Step) => void };
 
 /** The whole form's progress and score. It opens the list of sections. */
-export function SectionBar({ page, onChoose }: Props): ReactNode {
+export function SectionBar({ step, onChoose }: Props): ReactNode {
   const styles = useStyles();
+  const { session } = useFilling();
   const summary = useSummary();
   const pages = usePages().filter(({ visible }) => visible);
   const [listing, setListing] = useState(false);
-  const hasSections = pages.length > 1;
+  const hasSections =
+    pages.length > 1 || shownParts(session, { page: step.page }).length > 1;
   const results = resultStamps(summary);
 
   function list(): void {
@@ -29,7 +32,11 @@ export function SectionBar({ page, onChoose }: Props): ReactNode {
     <>
       <Pressable
         role={hasSections ? "button" : undefined}
-        accessibilityHint={hasSections ? "Lists the sections" : undefined}
+        aria-label={hasSections ? "Sections" : "Progress"}
+        aria-valuetext={[
+          answeredText(summary),
+          ...results.map(({ label }) => label),
+        ].join(", ")}
         onPress={hasSections ? list : undefined}
         style={({ pressed }) => [
           styles.bar,
@@ -69,7 +76,7 @@ export function SectionBar({ page, onChoose }: Props): ReactNode {
       {listing && (
         <SectionsSheet
           pages={pages}
-          current={page}
+          current={step}
           onChoose={(chosen) => {
             setListing(false);
             onChoose(chosen);

@@ -25,12 +25,15 @@ export function StepHeading({
   const places: string[] = [];
   if (pages.length > 1)
     places.push(`Section ${pages.indexOf(page) + 1} of ${pages.length}`);
-  if (step.entry !== undefined)
-    places.push(`Entry ${step.entry + 1} of ${page.repeat?.entries.length}`);
-  if (parts.length > 1)
-    places.push(`Part ${parts.indexOf(step.part) + 1} of ${parts.length}`);
   if (score && pages.length > 1) places.push(`Score ${scoreText(score)}`);
-  if (page.key === undefined && places.length === 0) return null;
+
+  const within: string[] = [];
+  if (step.entry !== undefined)
+    within.push(`Entry ${step.entry + 1} of ${page.repeat?.entries.length}`);
+  if (parts.length > 1)
+    within.push(`Part ${parts.indexOf(step.part) + 1} of ${parts.length}`);
+  if (page.key === undefined && places.length + within.length === 0)
+    return null;
 
   return (
     <View style={styles.heading}>
@@ -42,6 +45,7 @@ export function StepHeading({
       <Text role="heading" variant="title">
         {titleOf(page)}
       </Text>
+      {within.length > 0 && <Text variant="strong">{within.join(" · ")}</Text>}
       {page.hint ? <Text muted>{page.hint}</Text> : null}
       {page.key !== undefined && (
         <SectionError

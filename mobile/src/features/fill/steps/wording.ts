@@ -9,7 +9,7 @@ export function titleOf({ title, key }: PageState): string {
 }
 
 export function answeredText({ answered, total }: Progress): string {
-  return total === 0 ? "Nothing to answer" : `${answered} of ${total} answered`;
+  return total === 0 ? "No answers yet" : `${answered} of ${total} answered`;
 }
 
 export function resultStamps({ findings, score }: Progress): StampProps[] {
