@@ -11,6 +11,7 @@ import { useToast } from "../../ui/toast";
 import { useAskBeforeLeaving } from "../../ui/unsaved";
 import { useAction } from "../../ui/use-action";
 import { useAddToHomeScreen } from "../shortcuts/use-add-to-home-screen";
+import { useSites } from "../sites/use-sites";
 import { discardQuestion } from "./discard-question";
 import { DraftNotices } from "./draft-notices";
 import { FormFill } from "./form-fill";
@@ -31,6 +32,7 @@ export function DraftForm({ form }: { form: OpenForm }): ReactNode {
   const { dialogs, network } = session.device;
   const { atoms } = useRuntime();
   const toast = useToast();
+  const sites = useSites().data ?? [];
   const [sitting] = useState(() => openSitting(session, atoms, form));
   const [closed, setClosed] = useState(false);
   const saveFailure = useAtomValue(sitting.saveFailure);
@@ -107,7 +109,7 @@ export function DraftForm({ form }: { form: OpenForm }): ReactNode {
         <>
           <DraftNotices draft={draft} />
           {/* A task says where it is done. */}
-          {!draft.taskId && <SiteQuestion sitting={sitting} />}
+          {!draft.taskId && <SiteQuestion sites={sites} sitting={sitting} />}
         </>
       }
       filling={sitting.filling}

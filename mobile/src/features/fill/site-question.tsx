@@ -1,14 +1,15 @@
+import type { Site } from "@fieldwork/core/api/sites";
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { Panel } from "../../ui/panel";
 import { SiteField } from "../sites/site-field";
-import { useSites } from "../sites/use-sites";
 import type { Sitting } from "./sitting/sitting";
 
+type Props = { sites: Site[]; sitting: Sitting };
+
 /** Asked only in an organization that keeps a list of sites. */
-export function SiteQuestion({ sitting }: { sitting: Sitting }): ReactNode {
+export function SiteQuestion({ sites, sitting }: Props): ReactNode {
   const siteId = useAtomValue(sitting.siteId);
-  const sites = useSites().data ?? [];
   if (!sites.some(({ id, archived }) => !archived || id === siteId))
     return null;
 

@@ -74,13 +74,12 @@ export function MediaCapture({
   const intake = { kind, count: items.length, maxItems, add: onAdd };
   const source = SOURCES[kind];
 
-  const add = useAction((from: Way) => {
-    Keyboard.dismiss();
-    setWay(from);
-    return from === "gallery"
-      ? whileAway(() => takeFromGallery(device, intake))
-      : capture();
-  });
+  async function record(): Promise<void> {
+    const started = await device.recorder.start(MAX_AUDIO_SECONDS);
+    setRecording(started);
+    const clip = await started.finished.finally(() => setRecording(undefined));
+    await takeIn(device, intake, clip);
+  }
 
   async function capture(): Promise<void> {
     const sensor = await whileAway(() => deniedSensor(device, kind));
@@ -90,12 +89,13 @@ export function MediaCapture({
     else setCameraOpen(true);
   }
 
-  async function record(): Promise<void> {
-    const started = await device.recorder.start(MAX_AUDIO_SECONDS);
-    setRecording(started);
-    const clip = await started.finished.finally(() => setRecording(undefined));
-    await takeIn(device, intake, clip);
-  }
+  const add = useAction((from: Way) => {
+    Keyboard.dismiss();
+    setWay(from);
+    return from === "gallery"
+      ? whileAway(() => takeFromGallery(device, intake))
+      : capture();
+  });
 
   return (
     <View style={styles.capture}>
