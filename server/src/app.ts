@@ -16,6 +16,8 @@ import { liveRoutes } from "./live/routes";
 import { mediaUploadRoutes } from "./media/upload-routes";
 import { mediaViewRoutes } from "./media/view-routes";
 import type { Parts } from "./parts";
+import { reportLinkRoutes } from "./reports/link-routes";
+import { reportRoutes } from "./reports/routes";
 import { scheduleRoutes } from "./schedules/routes";
 import { siteRoutes } from "./sites/routes";
 import { standingRoutes } from "./standings/routes";
@@ -47,6 +49,7 @@ export function createApp(parts: Parts): Hono<PublicEnv> {
   app.route("/", signInRoutes);
   app.route("/", joinPageRoutes);
   app.route("/", mediaViewRoutes);
+  app.route("/", reportLinkRoutes);
 
   // Every route below this line needs an active member's access token.
   app.use(requireMember);
@@ -62,6 +65,7 @@ export function createApp(parts: Parts): Hono<PublicEnv> {
   app.route("/", submissionRoutes);
   app.route("/", actionRoutes);
   app.route("/", mediaUploadRoutes);
+  app.route("/", reportRoutes);
 
   return app;
 }

@@ -11,6 +11,7 @@ export const ENTITIES = [
   "submission",
   "action",
   "report",
+  "report_layout",
 ] as const;
 export type Entity = (typeof ENTITIES)[number];
 

@@ -6,6 +6,7 @@ import * as sites from "./migrations/030-sites";
 import * as tasks from "./migrations/040-tasks";
 import * as submissions from "./migrations/050-submissions";
 import * as actions from "./migrations/060-actions";
+import * as reports from "./migrations/070-reports";
 import * as notices from "./migrations/080-notices";
 
 /** They run in the order of their names. One that was released never changes. */
@@ -16,6 +17,7 @@ const MIGRATIONS = {
   "040-tasks": tasks,
   "050-submissions": submissions,
   "060-actions": actions,
+  "070-reports": reports,
   "080-notices": notices,
 };
 

@@ -2,6 +2,7 @@ import type { AccountTables } from "../accounts/tables";
 import type { ActionTables } from "../actions/tables";
 import type { MediaTables } from "../media/tables";
 import type { NoticeTables } from "../notices/tables";
+import type { ReportTables } from "../reports/tables";
 import type { ScheduleTables } from "../schedules/tables";
 import type { SiteTables } from "../sites/tables";
 import type { SubmissionTables } from "../submissions/tables";
@@ -15,5 +16,6 @@ export type Tables = AccountTables &
   TaskTables &
   SubmissionTables &
   ActionTables &
+  ReportTables &
   NoticeTables &
   MediaTables;

@@ -5,6 +5,8 @@ import { loggable } from "../loggable";
 import type { Parts } from "../parts";
 
 const JOB_CONNECTIONS = 3;
+/** How often to look for jobs whose process has died. */
+const SUPERVISE_SECONDS = 10;
 
 /** Work that survives a restart. It may run again, so make it safe to repeat. */
 export type Job<Data> = {
@@ -36,6 +38,8 @@ export async function openJobs(
     connectionString: databaseUrl,
     max: JOB_CONNECTIONS,
     useListenNotify: true,
+    superviseIntervalSeconds: SUPERVISE_SECONDS,
+    monitorIntervalSeconds: SUPERVISE_SECONDS,
   });
   boss.on("error", (error) => log.error(loggable(error), "job queue failed"));
   await boss.start();

@@ -7,6 +7,7 @@ const SMTP_SILENCE_TIMEOUT_MS = 60_000;
 
 export type Mail = {
   to: string;
+  replyTo?: string;
   subject: string;
   text: string;
   attachments?: { filename: string; content: Buffer; contentType: string }[];

@@ -15,9 +15,9 @@ import { ensureThumbnail } from "./thumbnail";
 const routes = new Hono<PublicEnv>();
 export { routes as mediaViewRoutes };
 
-const linkQuery = z.object({ token: z.string().default("") });
+export const linkQuery = z.object({ token: z.string().default("") });
 
-function describeLink(summary: string): MiddlewareHandler {
+export function describeLink(summary: string): MiddlewareHandler {
   return describeRoute({
     summary,
     security: [],

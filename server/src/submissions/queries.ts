@@ -22,20 +22,19 @@ const position = z.tuple([instant, id]);
 
 // Looked up for the rows of a page alone. As joins, they would cost more to
 // plan than the whole query takes to run. Foreign keys keep them in the organization.
+export const TEMPLATE_VERSION = sql<number>`(select version from template_versions where id = submissions.template_version_id)`;
+export const AUTHOR_NAME = sql<string>`(select display_name from members where id = submissions.author_id)`;
+export const SITE_NAME = sql<string | null>`coalesce(
+  (select name from sites where id = submissions.site_id),
+  (select nullif(site_label, '') from tasks where id = submissions.task_id)
+)`;
 const LOOKED_UP = [
   sql<string>`(select name from templates where id = submissions.template_id)`.as(
     "template_name",
   ),
-  sql<number>`(select version from template_versions where id = submissions.template_version_id)`.as(
-    "template_version",
-  ),
-  sql<string>`(select display_name from members where id = submissions.author_id)`.as(
-    "author_name",
-  ),
-  sql<string | null>`coalesce(
-    (select name from sites where id = submissions.site_id),
-    (select nullif(site_label, '') from tasks where id = submissions.task_id)
-  )`.as("site_name"),
+  TEMPLATE_VERSION.as("template_version"),
+  AUTHOR_NAME.as("author_name"),
+  SITE_NAME.as("site_name"),
   sql<number>`(
     select count(*) from media
     where org_id = submissions.org_id and id = any(submissions.media_ids) and received_bytes = bytes

@@ -1,0 +1,57 @@
+import type { Org } from "../../db/org";
+import type { MediaStore } from "../../media/media-store";
+import type { Parts } from "../../parts";
+import { mediaLink } from "../links";
+import type { ReportOrder } from "../tables";
+import { arrange } from "./arrange";
+import { questionnaireOf, type Questionnaire } from "./questions";
+import { planBatches, readBatch, type ReportedSubmission } from "./submissions";
+
+/** All that a report says. Every format is written from this. */
+export type ReportModel = Questionnaire & {
+  order: ReportOrder;
+  org: Org;
+  store: MediaStore;
+  count: number;
+  /** Oldest first, with only the layout's answers. It can be read once. */
+  batches: AsyncIterable<ReportedSubmission[]>;
+  linkTo: (mediaId: string) => string;
+};
+
+/** `onProgress` hears what share of the submissions the writer has taken. */
+export async function openModel(
+  parts: Parts,
+  org: Org,
+  order: ReportOrder,
+  onProgress?: (share: number) => Promise<void>,
+): Promise<ReportModel> {
+  const [questionnaire, plan] = await Promise.all([
+    questionnaireOf(org, order.template_id, order.fields),
+    planBatches(org, order),
+  ]);
+  const places = new Map(
+    questionnaire.questions.map(({ key }, place) => [key, place]),
+  );
+
+  function laidOut(submission: ReportedSubmission): ReportedSubmission {
+    if (order.fields.length === 0) return submission;
+    return { ...submission, sections: arrange(submission.sections, places) };
+  }
+
+  async function* batches(): AsyncIterable<ReportedSubmission[]> {
+    for (const [index, ids] of plan.entries()) {
+      yield (await readBatch(org, ids)).map(laidOut);
+      await onProgress?.((index + 1) / plan.length);
+    }
+  }
+
+  return {
+    ...questionnaire,
+    order,
+    org,
+    store: parts.mediaStore,
+    count: plan.flat().length,
+    batches: batches(),
+    linkTo: (mediaId) => mediaLink(parts, order.id, mediaId),
+  };
+}

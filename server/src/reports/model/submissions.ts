@@ -1,0 +1,123 @@
+import type { ReportFilter } from "@fieldwork/core/api/reports";
+import {
+  readSubmission,
+  type AnswerSection,
+} from "@fieldwork/core/form/read-submission";
+import { sql } from "kysely";
+import type { Org } from "../../db/org";
+import { compiledVersion } from "../../submissions/compiled-versions";
+import {
+  filteredSubmissions,
+  type SubmissionsQuery,
+} from "../../submissions/filter";
+import {
+  AUTHOR_NAME,
+  SITE_NAME,
+  TEMPLATE_VERSION,
+} from "../../submissions/queries";
+import type { SubmissionRow } from "../../submissions/tables";
+
+const BATCH_SUBMISSIONS = 250;
+/** As stored, which can be many times less than in memory. */
+const BATCH_BYTES = 500_000;
+
+export type ReportedSubmission = Pick<
+  SubmissionRow,
+  | "id"
+  | "state"
+  | "filed_at"
+  | "duration_s"
+  | "gps_lat"
+  | "gps_lng"
+  | "address"
+  | "flags"
+  | "score"
+  | "review_comment"
+> & {
+  version: number;
+  author_name: string;
+  site_name: string | null;
+  findings_count: number;
+  sections: AnswerSection[];
+};
+
+export type Selection = { template_id: string; filter: ReportFilter };
+
+export function selectedSubmissions(
+  org: Org,
+  { template_id, filter }: Selection,
+): SubmissionsQuery {
+  const query = filteredSubmissions(org, { ...filter, template_id });
+  return filter.submission_id
+    ? query.where("submissions.id", "=", filter.submission_id)
+    : query;
+}
+
+/** The submissions' ids, oldest first, in batches that are small enough to hold in memory. */
+export async function planBatches(
+  org: Org,
+  selection: Selection,
+): Promise<string[][]> {
+  const rows = await selectedSubmissions(org, selection)
+    .select([
+      "id",
+      sql<number>`pg_column_size("values") + pg_column_size(remarks)`.as(
+        "bytes",
+      ),
+    ])
+    .orderBy("filed_at")
+    .orderBy("received_at")
+    .execute();
+
+  const batches: { ids: string[]; bytes: number }[] = [];
+  for (const { id, bytes } of rows) {
+    const last = batches.at(-1);
+    if (
+      last &&
+      last.ids.length < BATCH_SUBMISSIONS &&
+      last.bytes < BATCH_BYTES
+    ) {
+      last.ids.push(id);
+      last.bytes += bytes;
+    } else batches.push({ ids: [id], bytes });
+  }
+  return batches.map(({ ids }) => ids);
+}
+
+export async function readBatch(
+  org: Org,
+  ids: string[],
+): Promise<ReportedSubmission[]> {
+  const rows = await org.db
+    .selectFrom("submissions")
+    .select([
+      "id",
+      "state",
+      "filed_at",
+      "duration_s",
+      "gps_lat",
+      "gps_lng",
+      "address",
+      "flags",
+      "score",
+      "review_comment",
+      "template_version_id",
+      "values",
+      "remarks",
+      sql<number>`jsonb_array_length(findings)`.as("findings_count"),
+      TEMPLATE_VERSION.as("version"),
+      AUTHOR_NAME.as("author_name"),
+      SITE_NAME.as("site_name"),
+    ])
+    .where((eb) => eb("id", "=", eb.fn.any(eb.val(ids))))
+    .orderBy("filed_at")
+    .orderBy("received_at")
+    .execute();
+
+  const submissions: ReportedSubmission[] = [];
+  for (const row of rows) {
+    const { form } = await compiledVersion(org, row.template_version_id);
+    submissions.push({ ...row, sections: readSubmission(form, row) });
+  }
+  return submissions;
+}
