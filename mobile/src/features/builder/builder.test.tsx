@@ -7,6 +7,8 @@ import {
   editTemplateWith,
   openRow,
 } from "../../../test/steps/builder";
+import { listDrafts } from "../../store/drafts";
+import { listOwnSubmissions } from "../../store/submissions";
 
 const depth = { key: "depth", label: "Depth", type: "number" };
 const shoring = { key: "shoring", label: "Shoring", type: "text" };
@@ -235,6 +237,19 @@ test("Preview checks answers against the unsaved draft", async () => {
   await type("Depth", "6");
 
   expect(await screen.findByRole("alert")).toHaveTextContent(/5/);
+});
+
+test("Preview saves nothing", async () => {
+  const { phone } = await editTemplateWith([depth], { published: true });
+  await tap("Preview");
+  await type("Depth", "3");
+
+  await tap("Submit");
+  await see("Published · Version 1");
+
+  const { store } = phone.session;
+  expect(await store.read(listDrafts)).toEqual([]);
+  expect(await store.read(listOwnSubmissions)).toEqual([]);
 });
 
 test("a form of 1,000 fields draws only those in view, and finds the last by search", async () => {

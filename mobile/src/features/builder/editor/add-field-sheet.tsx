@@ -31,17 +31,6 @@ export function AddFieldSheet({ editor, place, onClose }: Props): ReactNode {
     editor.changeFields((fields) => insertAt(fields, place, checks));
   }
 
-  if (pasting) {
-    const room = MAX_FIELDS - editor.state().draft.fields.length;
-    return (
-      <PasteSheet
-        noun="check"
-        room={room}
-        onAdd={addChecks}
-        onClose={onClose}
-      />
-    );
-  }
   return (
     <Sheet title="Add a field" onClose={onClose}>
       <LinkRow
@@ -66,6 +55,14 @@ export function AddFieldSheet({ editor, place, onClose }: Props): ReactNode {
           </Pressable>
         ))}
       </View>
+      {pasting && (
+        <PasteSheet
+          noun="check"
+          room={MAX_FIELDS - editor.state().draft.fields.length}
+          onAdd={addChecks}
+          onClose={onClose}
+        />
+      )}
     </Sheet>
   );
 }
