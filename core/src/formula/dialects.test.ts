@@ -23,6 +23,7 @@ test.each([
   ["join-if('+', ${weight}, ${weight} != 5)", "1+7"],
   ["choice-label(${site}, 'n')", "North"],
   ["choice-column(${site}, 'region')", "Alps"],
+  ["'19:00' > now() and '17:00' < now()", true],
   ["empty(${blank})", true],
   ["concat('a', linebreak(), 'b')", "a\nb"],
   ["count-items(',', ${blank})", 0],

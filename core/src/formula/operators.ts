@@ -33,13 +33,25 @@ function comparable(value: Value): Scalar[] {
   return scalars.length > 0 ? scalars : [""];
 }
 
+const TIME_OF_DAY = /^\d\d:/;
+
+/** By how much one value is above another. Against a time of day, a moment counts by its own time of day. */
+function excess(left: Scalar, right: Scalar): number {
+  const byClock = [left, right].some(
+    (value) => typeof value === "string" && TIME_OF_DAY.test(value),
+  );
+  const measure = (value: Scalar): number =>
+    toNumber(byClock ? String(value).replace(/^[\d-]{10}T/, "") : value);
+  return measure(left) - measure(right);
+}
+
 const COMPARISONS = {
   "=": equal,
   "!=": (left, right) => !equal(left, right),
-  "<": (left, right) => toNumber(left) < toNumber(right),
-  "<=": (left, right) => toNumber(left) <= toNumber(right),
-  ">": (left, right) => toNumber(left) > toNumber(right),
-  ">=": (left, right) => toNumber(left) >= toNumber(right),
+  "<": (left, right) => excess(left, right) < 0,
+  "<=": (left, right) => excess(left, right) <= 0,
+  ">": (left, right) => excess(left, right) > 0,
+  ">=": (left, right) => excess(left, right) >= 0,
 } satisfies Record<string, (left: Scalar, right: Scalar) => boolean>;
 
 export function operate(

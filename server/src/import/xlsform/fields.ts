@@ -1,32 +1,27 @@
 // Decides which fields a row becomes. Their logic and wording are settled later,
 // once it is known what became of the rows that they refer to.
 
-import {
-  isMediaKind,
-  isQuestion,
-  type FieldDef,
-} from "@fieldwork/core/form/field";
+import { isQuestion, type FieldDef } from "@fieldwork/core/form/field";
 import { explain, loseLogic } from "../account";
 import type { Conversion } from "./conversion";
 import { defaultFormula } from "./defaults";
-import { ancestorsOf, isBlock, nameOf, repeats, type Item } from "./item";
+import { ancestorsOf, appears, isBlock, repeats, type Item } from "./item";
 import { plainText } from "./plain-text";
-import { BACKGROUND_TYPE, METADATA_FORMULAS, NEAREST_FIELD } from "./row-type";
-import { selectFields } from "./select";
+import { questionFields } from "./question";
+import { BACKGROUND_TYPE, METADATA_FORMULAS } from "./row-type";
 import { flagOf } from "./table";
 
-const DEFAULT_RANGE = { start: 1, end: 10, step: 1 };
+const LOGIC_COLUMNS = [
+  ["constraint", "constraint"],
+  ["choice_filter", "choice_filter"],
+  ["repeat_count", "count"],
+] as const;
 
 /** A row's type also converts the result of its calculation. */
 const CONVERSIONS = new Map([
   ["integer", "int"],
   ["date", "date"],
 ]);
-
-function appears({ cells }: Item, ...styles: string[]): boolean {
-  const words = (cells.get("appearance") ?? "").toLowerCase().split(/\s+/);
-  return styles.some((style) => words.includes(style));
-}
 
 function leaveOut(item: Item, reason: string): FieldDef[] {
   explain(item.account, reason);
@@ -95,97 +90,6 @@ function noteFields(item: Item, base: FieldDef): FieldDef[] {
   if (base.label) return [{ ...base, type: "note" }];
   if (base.hint) return [{ key: base.key, label: base.hint, type: "note" }];
   return leaveOut(item, "It has no text to show.");
-}
-
-function rangeRules({ cells }: Item): Partial<FieldDef> {
-  function parameter(name: keyof typeof DEFAULT_RANGE): number {
-    const written = new RegExp(`\\b${name}\\s*=\\s*(-?[\\d.]+)`, "i").exec(
-      cells.get("parameters") ?? "",
-    );
-    return Number.isFinite(Number(written?.[1]))
-      ? Number(written?.[1])
-      : DEFAULT_RANGE[name];
-  }
-  const ends = [parameter("start"), parameter("end")];
-  return {
-    min: Math.min(...ends),
-    max: Math.max(...ends),
-    integer: [...ends, parameter("step")].every(Number.isInteger),
-  };
-}
-
-function dateTimeFields(
-  item: Item,
-  base: FieldDef,
-  form: Conversion,
-): FieldDef[] {
-  explain(item.account, "It became a date and a time of day.");
-  const time = form.names.newKey(`${item.key} time`);
-  const fields: FieldDef[] = [
-    { ...base, type: "date" },
-    { key: time, label: `${base.label} (time)`, type: "time" },
-  ];
-  if (!form.isReadByFormula(item) && !item.cells.has("constraint"))
-    return fields;
-
-  item.readKey = form.names.newKey(`${item.key} moment`);
-  const formula = `date-time(\${${item.key}} + coalesce(\${${time}}, 0))`;
-  return [
-    ...fields,
-    { key: item.readKey, label: "", type: "calculated", formula },
-  ];
-}
-
-function nearestField(item: Item, base: FieldDef): FieldDef {
-  const { name } = item.type;
-  if (name === "image" && appears(item, "signature", "draw"))
-    return { ...base, type: "signature" };
-
-  const { type, change, misleads } = NEAREST_FIELD.get(name) ?? {
-    type: "text",
-    change: `There is no type “${item.cells.get("type")}” here, so it became text.`,
-    misleads: true,
-  };
-  if (change) explain(item.account, change);
-  if (misleads) item.readKey = undefined;
-  if (name === "range") return { ...base, type, ...rangeRules(item) };
-  if (name === "integer") return { ...base, type, integer: true };
-  return isMediaKind(type)
-    ? { ...base, type, max_items: 1 }
-    : { ...base, type };
-}
-
-function questionFields(
-  item: Item,
-  unlabelled: FieldDef,
-  form: Conversion,
-): FieldDef[] {
-  const { cells, logic, account, type } = item;
-  const base = {
-    ...unlabelled,
-    label: unlabelled.label || unlabelled.hint || nameOf(item) || item.key,
-  };
-  if (!unlabelled.label) {
-    explain(
-      account,
-      `It has no label, so its ${base.hint ? "hint" : "name"} is shown.`,
-    );
-    delete base.hint;
-  }
-  const required = cells.get("required");
-  if (required && flagOf(required) === undefined)
-    logic.set("required", required);
-  const constraint = cells.get("constraint");
-  if (constraint) logic.set("constraint", constraint);
-
-  if (["select_one", "select_multiple", "rank"].includes(type.name))
-    return selectFields(item, base, form);
-  if (type.name === "datetime") return dateTimeFields(item, base, form);
-  if (type.name === "acknowledge")
-    return [
-      { ...base, type: "choice", options: [{ value: "OK", label: "OK" }] },
-    ];
-  return [nearestField(item, base)];
 }
 
 /** Gives a question its first answer. `suggestion` is a calculation whose result may be typed over. */
@@ -257,6 +161,14 @@ function fieldsOf(item: Item, base: FieldDef, form: Conversion): FieldDef[] {
     : noteFields(item, base);
 }
 
+/** Logic that stands on a kind of row which has no use for it, such as a constraint on a note. */
+function reportIdleLogic({ cells, logic, account }: Item): void {
+  for (const [column, use] of LOGIC_COLUMNS) {
+    if (cells.has(column) && !logic.has(use) && !account.logicLost)
+      explain(account, `Its ${column} cell has no effect on this kind of row.`);
+  }
+}
+
 export function makeFields(item: Item, form: Conversion): void {
   const { cells, account, key } = item;
   const base: FieldDef = {
@@ -280,7 +192,9 @@ export function makeFields(item: Item, form: Conversion): void {
       account,
       "The picture or recording that goes with it is not in the workbook.",
     );
-  if (!field || !isQuestion(field)) return;
+  if (!field) return;
+  reportIdleLogic(item);
+  if (!isQuestion(field)) return;
 
   setDefault(item, field, cells.get("calculation"));
   if (cells.has("read_only") && flagOf(cells.get("read_only")) === undefined)

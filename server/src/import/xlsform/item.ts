@@ -70,3 +70,8 @@ export function hasContent(item: Item): boolean {
     ? item.children.some(hasContent)
     : item.fields.length > 0;
 }
+
+export function appears({ cells }: Item, ...styles: string[]): boolean {
+  const words = (cells.get("appearance") ?? "").toLowerCase().split(/\s+/);
+  return styles.some((style) => words.includes(style));
+}

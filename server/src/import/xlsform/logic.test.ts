@@ -227,3 +227,13 @@ test("a formula that counts a repeat with nothing left in it is lost", () => {
   expect(outline).toEqual(["text: Q"]);
   expect(row(4).logic_lost).toBe(true);
 });
+
+test("logic on a kind of row that has no use for it is reported", () => {
+  const { row } = importSurvey(
+    "type | name | label | choice_filter \n text | q | Q | a = 1",
+  );
+
+  expect(row(2).reason).toBe(
+    "Its choice_filter cell has no effect on this kind of row.",
+  );
+});

@@ -50,7 +50,9 @@ function drop(item: Item, use: FormulaUse, cause: string): void {
     (item.logic.get(use) ?? "").replace(/\s+/g, " "),
     MAX_QUOTED_CHARACTERS,
   );
-  loseLogic(
+  // A default only saves typing: it decides nothing.
+  const report = use === "default" ? explain : loseLogic;
+  report(
     item.account,
     `Its ${what} “${formula}” is left out, so ${result}. ${cause}`,
   );

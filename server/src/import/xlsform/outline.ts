@@ -38,7 +38,7 @@ export function readOutline({ sheet, header, lines }: Table): Outline {
   for (const { row, cells } of lines) {
     const account = openAccount(
       row,
-      plainText(cells.get("label")) || rowText(row),
+      plainText(cells.get("label")) || cells.get("name"),
     );
     accounts.push(account);
     const type = rowTypeOf(cells.get("type") ?? "");

@@ -4,7 +4,7 @@ import { MAX_OPTIONS } from "@fieldwork/core/limits";
 import { explain, loseLogic } from "../account";
 import { findList, optionsOf } from "./choices";
 import type { Conversion } from "./conversion";
-import type { Item } from "./item";
+import { appears, type Item } from "./item";
 import type { Cells } from "./table";
 
 const OTHER = "other";
@@ -53,8 +53,7 @@ export function selectFields(
 ): FieldDef[] {
   const { type, cells, account, key } = item;
   // This row only draws the headings of a table of selects.
-  if (/(^|\s)label(\s|$)/.test(cells.get("appearance") ?? ""))
-    cells.delete("required");
+  if (appears(item, "label")) cells.delete("required");
   const list = listOf(item, form);
   if (typeof list === "string") return [typedInstead(item, base, list)];
 
