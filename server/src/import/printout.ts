@@ -33,6 +33,12 @@ function rowLine({
   return `Row ${row} ${outcome}${logic_lost ? ", logic lost" : ""}: “${text}”. ${reason}`;
 }
 
+function countsByType(fields: FieldDef[]): string {
+  const counts = new Map<string, number>();
+  for (const { type } of fields) counts.set(type, (counts.get(type) ?? 0) + 1);
+  return [...counts].map(([type, count]) => `${count} ${type}`).join(", ");
+}
+
 function importedLines({ draft, rows, notes }: Imported): string[] {
   const rowOf = new Map(rows.map(({ key, row }) => [key, row]));
   const questions = draft.fields.filter(isQuestion);
@@ -45,6 +51,7 @@ function importedLines({ draft, rows, notes }: Imported): string[] {
   return [
     `“${draft.name}” is ready to publish.`,
     `${counted(questions.length - added, "question")} from rows, and ${added} added (+). ${counted(sections.length, "section")}, ${sections.filter(isRepeat).length} repeating.`,
+    `By type: ${countsByType(questions)}.`,
     `Rows: ${count("imported")} imported, ${count("changed")} changed, ${count("skipped")} skipped. Logic lost in ${lost}.`,
     ...notes,
     ...draft.fields.map((field) => fieldLine(field, rowOf.get(field.key))),

@@ -3,7 +3,7 @@
 
 import { MAX_LABEL_CHARACTERS } from "@fieldwork/core/limits";
 import { shortened } from "../shortened";
-import { textAt, type Row } from "../workbook/sheet";
+import { textAt } from "../workbook/sheet";
 import { checkField } from "./check";
 import type { Draft, Unkeyed } from "./draft";
 import { repeatsHeader } from "./header";

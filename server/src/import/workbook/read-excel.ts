@@ -44,7 +44,7 @@ function rowsOf(sheet: WorkSheet): Row[] {
       last.c - first.c + 1,
     ]),
   );
-  const grid = (sheet["!data"] ?? []) as CellObject[][];
+  const grid = sheet["!data"] ?? [];
   const rows: Row[] = [];
   // The arrays are sparse, and forEach passes over their holes.
   grid.forEach((line, row) => {

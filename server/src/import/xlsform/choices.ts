@@ -1,5 +1,5 @@
 import type { Option } from "@fieldwork/core/form/field";
-import { explain, type Account } from "../account";
+import type { Account } from "../account";
 import { fitted } from "../fitted";
 import type { Sheet } from "../workbook/sheet";
 import { plainText } from "./plain-text";
