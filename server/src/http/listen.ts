@@ -7,6 +7,8 @@ import type { PublicEnv } from "./env";
 
 const SHUTDOWN_GRACE_MS = 10_000;
 const IDLE_SWEEP_MS = 50;
+/** With Node's 5 s, a proxy or a busy client can reuse a connection just as it is closed. */
+const KEEP_ALIVE_MS = 120_000;
 
 export type Listener = { port: number; close: () => Promise<void> };
 
@@ -17,6 +19,7 @@ export async function listen(
 ): Promise<Listener> {
   const handle = getRequestListener(app.fetch);
   const server = createServer(
+    { keepAliveTimeout: KEEP_ALIVE_MS },
     (request, response) => void handle(request, response),
   );
   await once(server.listen(port, host), "listening");
