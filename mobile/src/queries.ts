@@ -1,5 +1,6 @@
 import type { Entity } from "@fieldwork/core/api/events";
 import { QueryClient, type Query } from "@tanstack/react-query";
+import type { Unsubscribe } from "./device/system";
 import type { Table } from "./store/schema";
 
 declare module "@tanstack/react-query" {
@@ -8,12 +9,16 @@ declare module "@tanstack/react-query" {
   }
 }
 
+type ChangeListener = (entities: readonly Entity[]) => void;
+
 /** What screens have read, from SQLite or from the API, and the way to renew it. */
 export type Queries = {
   client: QueryClient;
   storedChanged: (tables: readonly Table[]) => Promise<void>;
   /** Settles once the screens that show these entities have read them again. */
   remoteChanged: (entities: readonly Entity[]) => Promise<void>;
+  /** For a screen that decides by itself when to read again. */
+  onRemoteChange: (listener: ChangeListener) => Unsubscribe;
 };
 
 export function createQueries(): Queries {
@@ -27,6 +32,8 @@ export function createQueries(): Queries {
       },
     },
   });
+
+  const listeners = new Set<ChangeListener>();
 
   async function readAgain(
     source: "stored" | "remote",
@@ -45,6 +52,13 @@ export function createQueries(): Queries {
   return {
     client,
     storedChanged: (tables) => readAgain("stored", tables),
-    remoteChanged: (entities) => readAgain("remote", entities),
+    remoteChanged(entities) {
+      listeners.forEach((listener) => listener(entities));
+      return readAgain("remote", entities);
+    },
+    onRemoteChange(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
   };
 }

@@ -6,6 +6,7 @@ import { joinPageRoutes } from "./accounts/join-page";
 import { signInRoutes } from "./accounts/sign-in-routes";
 import { teamRoutes } from "./accounts/team-routes";
 import { actionRoutes } from "./actions/routes";
+import { analyticsRoutes } from "./analytics/routes";
 import type { PublicEnv } from "./http/env";
 import { answerNotModified } from "./http/not-modified";
 import { describe, openApiDocument } from "./http/openapi";
@@ -65,6 +66,7 @@ export function createApp(parts: Parts): Hono<PublicEnv> {
   app.route("/", submissionRoutes);
   app.route("/", actionRoutes);
   app.route("/", mediaUploadRoutes);
+  app.route("/", analyticsRoutes);
   app.route("/", reportRoutes);
 
   return app;

@@ -3,6 +3,7 @@ import type { Answer } from "../form/answer";
 import { remark, remarks } from "../form/remarks";
 import { MAX_TEXT_CHARACTERS } from "../limits";
 import { FLAGS, SUBMISSION_STATES } from "../workflow/submission";
+import { bboxText } from "./bbox";
 import { calendarDate, id, instant, pageQuery } from "./common";
 import { declaredMedia, mediaItem } from "./media";
 
@@ -47,7 +48,10 @@ export const submissionFilter = z.object({
 });
 export type SubmissionFilter = z.infer<typeof submissionFilter>;
 
-export const submissionQuery = submissionFilter.extend(pageQuery.shape);
+export const submissionQuery = submissionFilter.extend({
+  ...pageQuery.shape,
+  bbox: bboxText.optional(),
+});
 export type SubmissionQuery = z.infer<typeof submissionQuery>;
 
 /** A submission as listed: without its answers, so that a list stays small. */

@@ -1,3 +1,4 @@
+import type { Bbox } from "@fieldwork/core/api/bbox";
 import type { SubmissionFilter } from "@fieldwork/core/api/submissions";
 import { addDays, instantAt } from "@fieldwork/core/calendar";
 import type { SelectQueryBuilder } from "kysely";
@@ -19,7 +20,7 @@ const LATEST_DAY = "9999-01-01";
 /** The submissions that a filter lets through. The caller chooses what to select of them. */
 export function filteredSubmissions(
   org: Org,
-  filter: SubmissionFilter,
+  filter: SubmissionFilter & { bbox?: Bbox },
 ): SubmissionsQuery {
   let query: SubmissionsQuery = org.db.selectFrom("submissions");
   for (const column of EXACT_FILTERS) {
@@ -38,7 +39,20 @@ export function filteredSubmissions(
       "<",
       startOfDay(org, filter.to, 1),
     );
-  return query;
+  return filter.bbox ? within(query, filter.bbox) : query;
+}
+
+function within(
+  query: SubmissionsQuery,
+  [west, south, east, north]: Bbox,
+): SubmissionsQuery {
+  return query
+    .where((eb) => eb.between("gps_lat", south, north))
+    .where((eb) =>
+      west <= east
+        ? eb.between("gps_lng", west, east)
+        : eb("gps_lng", ">=", west).or("gps_lng", "<=", east),
+    );
 }
 
 function startOfDay(org: Org, date: string, daysLater = 0): string {

@@ -1,10 +1,7 @@
 import {
   submissionSummary,
   type SubmissionFilter,
-  type SubmissionSummary,
 } from "@fieldwork/core/api/submissions";
-import { scoreText } from "@fieldwork/core/form/scoring";
-import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { ActivityIndicator } from "react-native";
 import { withQuery } from "../../api/api";
@@ -14,12 +11,10 @@ import { EmptyState } from "../../ui/empty-state";
 import { List } from "../../ui/list";
 import { Loaded } from "../../ui/loaded";
 import { Screen } from "../../ui/screen";
-import { Tag } from "../../ui/tag";
 import { useColors } from "../../ui/theme";
-import { useFormat } from "../../ui/use-format";
 import { FilterBar } from "./filter/filter-bar";
 import { isFiltered } from "./filter/filter-parts";
-import { resultStamps, STATE_LOOKS, warningStamps } from "./submission-look";
+import { SubmissionTag } from "./submission-tag";
 
 export function SubmissionsScreen(): ReactNode {
   const colors = useColors();
@@ -64,43 +59,6 @@ export function SubmissionsScreen(): ReactNode {
       </Loaded>
     </Screen>
   );
-}
-
-function SubmissionTag({
-  submission,
-}: {
-  submission: SubmissionSummary;
-}): ReactNode {
-  const format = useFormat();
-  const {
-    id,
-    template_name,
-    author_name,
-    site_name,
-    filed_at,
-    score,
-    revision,
-  } = submission;
-  return (
-    <Tag
-      title={template_name}
-      details={[
-        lineOf(author_name, site_name),
-        lineOf(
-          format.moment(filed_at),
-          score && scoreText(score),
-          revision > 1 ? "corrected" : null,
-        ),
-      ]}
-      stamps={[...resultStamps(submission), ...warningStamps(submission)]}
-      {...STATE_LOOKS[submission.state]}
-      onPress={() => router.navigate(`/submissions/${id}`)}
-    />
-  );
-}
-
-function lineOf(...parts: (string | null)[]): string {
-  return parts.filter(Boolean).join(" · ");
 }
 
 function NoneYet(): ReactNode {

@@ -1,0 +1,100 @@
+import type { PinsQuery, SubmissionPin } from "@fieldwork/core/api/analytics";
+import type { Bbox } from "@fieldwork/core/api/bbox";
+import { sql } from "kysely";
+import type { Org } from "../db/org";
+import {
+  filteredSubmissions,
+  type SubmissionsQuery,
+} from "../submissions/filter";
+import type { TemplateFilter } from "./snapshot";
+
+const MAX_SINGLE_PINS = 200;
+
+/** 64 pixels at zoom 0, which leaves room between clusters for a thumb. */
+const WIDEST_CELL_DEGREES = 90;
+const DEEPEST_ZOOM = 22;
+
+/** Keeps the answer small, whatever the zoom. */
+const MAX_CELLS_ACROSS = 13;
+
+export async function findPins(
+  org: Org,
+  { zoom = DEEPEST_ZOOM, ...filter }: PinsQuery & TemplateFilter,
+): Promise<SubmissionPin[]> {
+  const placed = filteredSubmissions(org, filter).where(
+    "gps_lat",
+    "is not",
+    null,
+  );
+
+  const pins = await singlePins(org, placed);
+  if (pins.length <= MAX_SINGLE_PINS) return pins;
+
+  const smallestCell = (await spanOf(placed)) / MAX_CELLS_ACROSS;
+  const deepest = Math.log2(WIDEST_CELL_DEGREES / smallestCell);
+  // With whole zooms the grid stays put, and so do the clusters of a map that is dragged.
+  const cell = WIDEST_CELL_DEGREES / 2 ** Math.floor(Math.min(zoom, deepest));
+  return clusters(placed, cell);
+}
+
+/** At most one more than can be shown. */
+function singlePins(
+  org: Org,
+  placed: SubmissionsQuery,
+): Promise<SubmissionPin[]> {
+  const some = placed
+    .select(["id", "gps_lat", "gps_lng", "filed_at", "author_id"])
+    .limit(MAX_SINGLE_PINS + 1);
+  return org.db
+    .selectFrom(some.as("some"))
+    .innerJoin("members", "members.id", "some.author_id")
+    .select([
+      sql<number>`gps_lat`.as("lat"),
+      sql<number>`gps_lng`.as("lng"),
+      sql.lit(1).as("count"),
+      "some.id as submission_id",
+      "filed_at",
+      "display_name as author_name",
+    ])
+    .orderBy("filed_at", "desc")
+    .execute();
+}
+
+/** How many degrees they cover, across the 180th meridian if that is shorter. */
+async function spanOf(placed: SubmissionsQuery): Promise<number> {
+  const eastwards = sql`case when gps_lng < 0 then gps_lng + 360 else gps_lng end`;
+  const { span } = await placed
+    .select(
+      sql<number>`greatest(
+        max(gps_lat) - min(gps_lat),
+        least(max(gps_lng) - min(gps_lng), max(${eastwards}) - min(${eastwards}))
+      )`.as("span"),
+    )
+    .executeTakeFirstOrThrow();
+  return span;
+}
+
+async function clusters(
+  placed: SubmissionsQuery,
+  cellDegrees: number,
+): Promise<SubmissionPin[]> {
+  const cells = await placed
+    .select(({ fn }) => [
+      fn.avg<number>("gps_lat").as("lat"),
+      fn.avg<number>("gps_lng").as("lng"),
+      fn.countAll<number>().as("count"),
+      sql<Bbox>`array[min(gps_lng), min(gps_lat), max(gps_lng), max(gps_lat)]`.as(
+        "bbox",
+      ),
+      // PostgreSQL has no min() of uuids, but it has one of arrays.
+      sql<string>`(min(array[id]))[1]`.as("submission_id"),
+    ])
+    .groupBy(
+      sql`floor(gps_lat / ${cellDegrees}), floor(gps_lng / ${cellDegrees})`,
+    )
+    .execute();
+
+  return cells.map(({ bbox, submission_id, ...pin }) =>
+    pin.count === 1 ? { ...pin, submission_id } : { ...pin, bbox },
+  );
+}
