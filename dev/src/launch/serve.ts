@@ -9,15 +9,16 @@ type Plan = { server: DevServerOptions; metro: MetroOptions; greeting: string };
 /** Runs the server and Metro until Ctrl-C, or until Metro ends. */
 export async function serveUntilStopped(plan: Plan): Promise<void> {
   const server = await startDevServer(plan.server);
+  if (!(await hasDemo(server.parts))) {
+    console.log("Seeding the demo organization. This happens once.");
+    await seedDemo(server.parts);
+  }
+
   const metro = startMetro(plan.metro, plan.server.publicUrl);
   const metroEnded = once(metro, "exit");
   for (const ending of ["SIGINT", "SIGTERM", "SIGHUP", "exit"])
     process.on(ending, () => metro.kill());
 
-  if (!(await hasDemo(server.parts))) {
-    console.log("Seeding the demo organization. This happens once.");
-    await seedDemo(server.parts);
-  }
   if (await comesUp(metro, plan.metro.port)) console.log(welcome(plan));
 
   await metroEnded;
