@@ -29,6 +29,8 @@ export type Draft = {
   reviewComment: string | null;
   /** Set if the server refused these answers, and they were reopened to be fixed. */
   refusal: StoredRefusal | null;
+  /** Where the form was left. */
+  step?: { page: number; entry?: number; part: number };
   content: Content;
 };
 

@@ -51,6 +51,8 @@ export function List<Item>({
       // Otherwise a row that arrives at the top is added out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      // The keyboard covers the end of the list.
+      keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
     />
   );

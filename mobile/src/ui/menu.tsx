@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from "react";
-import { View } from "react-native";
+import { Keyboard, View } from "react-native";
 import { IconButton } from "./icon-button";
 import { LinkRow, type LinkRowProps } from "./link-row";
 import { Sheet } from "./sheet";
@@ -15,7 +15,10 @@ export function Menu({ label, items, onHolder }: Props): ReactNode {
         icon="dots-vertical"
         label={label}
         onHolder={onHolder}
-        onPress={() => setOpen(true)}
+        onPress={() => {
+          Keyboard.dismiss();
+          setOpen(true);
+        }}
       />
       {open && (
         <Sheet title={label} onClose={() => setOpen(false)}>

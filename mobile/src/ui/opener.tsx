@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Pressable } from "react-native";
+import { Keyboard, Pressable } from "react-native";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
 import { themedStyles } from "./theme";
@@ -27,7 +27,11 @@ export function Opener({
       role="button"
       aria-label={label}
       aria-valuetext={value ?? placeholder}
-      onPress={() => onPress()}
+      onPress={() => {
+        // Or the box that was typed in last would scroll back into view once the picker closes.
+        Keyboard.dismiss();
+        onPress();
+      }}
       style={({ pressed }) => [styles.box, pressed && styles.pressed]}
     >
       <Text muted={value === undefined} style={styles.value}>

@@ -1,12 +1,13 @@
-import { useMemo, useState, type ReactNode } from "react";
+import type { FlashListRef } from "@shopify/flash-list";
+import { useMemo, useRef, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "./button";
 import { ChoiceRow, type Choice } from "./choice-row";
 import { List } from "./list";
 import { searchOver } from "./search";
+import { SearchBox } from "./search-box";
 import { Sheet } from "./sheet";
 import { Text } from "./text";
-import { TextBox } from "./text-field";
 import { space } from "./tokens";
 
 /** A longer list gets a search box. */
@@ -29,14 +30,21 @@ export function PickerSheet<Value>({
   onPress,
   onClose,
 }: Props<Value>): ReactNode {
+  const list = useRef<FlashListRef<Choice<Value>>>(null);
   const [typed, setTyped] = useState("");
   const search = useMemo(
     () => searchOver(choices, (choice) => choice.label),
     [choices],
   );
+  const found = useMemo(() => search(typed), [search, typed]);
   const footer = kind === "checkbox" && (
     <Button label="Done" onPress={onClose} />
   );
+
+  function searchFor(text: string): void {
+    setTyped(text);
+    list.current?.scrollToTop();
+  }
 
   function row(choice: Choice<Value>): ReactNode {
     return (
@@ -65,16 +73,10 @@ export function PickerSheet<Value>({
   }
   return (
     <Sheet title={title} onClose={onClose} footer={footer} scroll={false}>
-      <TextBox
-        label="Search"
-        placeholder="Search"
-        autoCorrect={false}
-        value={typed}
-        onChangeText={setTyped}
-        style={styles.search}
-      />
+      <SearchBox pinned label="Search" value={typed} onChange={searchFor} />
       <List
-        items={search(typed)}
+        ref={list}
+        items={found}
         keyOf={(choice) => String(choice.value)}
         render={row}
         empty={<Text muted>Nothing matches. Try fewer letters.</Text>}
@@ -85,5 +87,4 @@ export function PickerSheet<Value>({
 
 const styles = StyleSheet.create({
   few: { gap: space.s },
-  search: { margin: space.l, marginBottom: 0 },
 });

@@ -25,6 +25,8 @@ export function goBack(): void {
 type Props = {
   title: string;
   subtitle?: string;
+  /** For a screen with levels of its own. The default leaves the screen. */
+  onBack?: () => void;
   /** Controls at the end of the top bar. */
   actions?: ReactNode;
   /** Stays under the top bar while the content scrolls. */
@@ -41,6 +43,7 @@ type Props = {
 export function Screen({
   title,
   subtitle,
+  onBack = goBack,
   actions,
   pinned,
   footer,
@@ -66,7 +69,7 @@ export function Screen({
               icon="arrow-left"
               label="Back"
               onHolder
-              onPress={goBack}
+              onPress={onBack}
             />
           )}
           <View style={[styles.titles, !hasBack && styles.indented]}>
@@ -104,6 +107,8 @@ export function Screen({
               ref={scrollRef}
               bottomOffset={footerHeight + space.xxl}
               keyboardShouldPersistTaps="handled"
+              // The iPhone's number pads have no key that closes them.
+              keyboardDismissMode="interactive"
               refreshControl={refreshControl}
               contentContainerStyle={styles.content}
             >

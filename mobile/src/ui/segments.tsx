@@ -5,6 +5,9 @@ import { Icon } from "./icon";
 import { Text } from "./text";
 import { themedStyles, useColors } from "./theme";
 import { border, opacity, radius, size, space } from "./tokens";
+import { useWordWidth } from "./use-word-width";
+
+const MARK_AND_EDGES = size.smallIcon + 3 * space.xs + 2 * border.thin;
 
 type Props<Value> = {
   label: string;
@@ -13,7 +16,7 @@ type Props<Value> = {
   onChange: (value: Value) => void;
 };
 
-/** A few short choices side by side, each one tap. */
+/** A few short choices side by side, each one tap. They wrap where a word would not fit. */
 export function Segments<Value extends string | number | boolean>({
   label,
   choices,
@@ -22,6 +25,8 @@ export function Segments<Value extends string | number | boolean>({
 }: Props<Value>): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  const labels = choices.map((choice) => choice.label);
+  const flexBasis = useWordWidth(labels, "label") + MARK_AND_EDGES;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {choices.map((choice) => {
@@ -36,6 +41,7 @@ export function Segments<Value extends string | number | boolean>({
             onPress={() => onChange(choice.value)}
             style={({ pressed }) => [
               styles.segment,
+              { flexBasis },
               checked && { backgroundColor: band, borderColor: band },
               pressed && styles.pressed,
             ]}
@@ -61,9 +67,10 @@ export function Segments<Value extends string | number | boolean>({
 }
 
 const useStyles = themedStyles((colors) => ({
-  group: { flexDirection: "row", gap: space.s },
+  group: { flexDirection: "row", flexWrap: "wrap", gap: space.s },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: size.target,
     flexDirection: "row",
     alignItems: "center",

@@ -20,7 +20,11 @@ type Props = {
   children: ReactNode;
 };
 
-/** Rises over the screen for as long as it is rendered. */
+/**
+ * Rises over the screen for as long as it is rendered. iOS takes one change of
+ * modals at a time: render a second sheet inside the first, and never close
+ * both, or swap one for another, in the same render.
+ */
 export function Sheet({
   title,
   onClose,

@@ -9,9 +9,9 @@ import { Loaded } from "../../ui/loaded";
 import { MAX_CHOICES_AT_A_GLANCE } from "../../ui/picker-sheet";
 import { Screen } from "../../ui/screen";
 import { searchOver } from "../../ui/search";
+import { SearchBox } from "../../ui/search-box";
 import { Tag } from "../../ui/tag";
 import { Text } from "../../ui/text";
-import { TextBox } from "../../ui/text-field";
 import { useFormat } from "../../ui/use-format";
 import { distanceText, type NearbySite } from "./nearest-first";
 import { SiteSheet } from "./site-sheet";
@@ -65,12 +65,10 @@ export function SitesScreen(): ReactNode {
             render={(site) => <SiteTag site={site} />}
             header={
               sites.length > MAX_CHOICES_AT_A_GLANCE && (
-                <TextBox
-                  label="Search"
-                  placeholder="Search sites"
-                  autoCorrect={false}
+                <SearchBox
+                  label="Search sites"
                   value={typed}
-                  onChangeText={setTyped}
+                  onChange={setTyped}
                 />
               )
             }

@@ -10,9 +10,9 @@ import { Loaded } from "../../ui/loaded";
 import { MAX_CHOICES_AT_A_GLANCE } from "../../ui/picker-sheet";
 import { Screen } from "../../ui/screen";
 import { searchOver } from "../../ui/search";
+import { SearchBox } from "../../ui/search-box";
 import { Tag } from "../../ui/tag";
 import { Text } from "../../ui/text";
-import { TextBox } from "../../ui/text-field";
 import { InvitationSheet } from "./invitation-sheet";
 import { InviteSheet } from "./invite-sheet";
 import { MemberSheet } from "./member-sheet";
@@ -63,12 +63,10 @@ export function TeamScreen(): ReactNode {
             render={(row) => <TeamTag row={row} onPress={() => setOpen(row)} />}
             header={
               find("").length > MAX_CHOICES_AT_A_GLANCE && (
-                <TextBox
+                <SearchBox
                   label="Search the team"
-                  placeholder="Search"
-                  autoCorrect={false}
                   value={typed}
-                  onChangeText={setTyped}
+                  onChange={setTyped}
                 />
               )
             }

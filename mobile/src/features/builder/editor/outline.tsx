@@ -5,11 +5,11 @@ import { EmptyState } from "../../../ui/empty-state";
 import { IconButton } from "../../../ui/icon-button";
 import { List } from "../../../ui/list";
 import { searchOver } from "../../../ui/search";
+import { SearchBox } from "../../../ui/search-box";
 import { Text } from "../../../ui/text";
 import { labelOf } from "../edit/describe";
 import type { Editor } from "../edit/editor";
 import { FieldRow } from "../field-row";
-import { SearchBar } from "../search-bar";
 import { FieldTools } from "./field-tools";
 import { openField } from "./open-field";
 
@@ -93,7 +93,12 @@ export function Outline({
   return (
     <>
       {(isSearching || fields.length > MAX_FIELDS_WITHOUT_SEARCH) && (
-        <SearchBar label="Search fields" value={typed} onChange={setTyped} />
+        <SearchBox
+          pinned
+          label="Search fields"
+          value={typed}
+          onChange={setTyped}
+        />
       )}
       <List
         ref={list}

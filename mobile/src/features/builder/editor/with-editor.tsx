@@ -6,8 +6,8 @@ import { useMemo, useSyncExternalStore, type ReactNode } from "react";
 import { useSession } from "../../../account/session-context";
 import { Loaded } from "../../../ui/loaded";
 import { Screen } from "../../../ui/screen";
+import { useAfterPause } from "../../../ui/use-after-pause";
 import { openEditor, type Editor, type EditorState } from "../edit/editor";
-import { useAfterTyping } from "../use-after-typing";
 
 /** The screens of one template share one editor, which lasts until the last of them closes. */
 export function WithEditor({
@@ -49,7 +49,7 @@ export function useProblems({
   base,
   showsProblems,
 }: EditorState): Map<string, string> {
-  const fields = useAfterTyping(draft.fields);
+  const fields = useAfterPause(draft.fields);
   return useMemo(
     () =>
       new Map(

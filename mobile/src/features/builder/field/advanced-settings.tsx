@@ -8,8 +8,8 @@ import { patternOf } from "@fieldwork/core/formula/pattern";
 import { useState, type ReactNode } from "react";
 import { Button } from "../../../ui/button";
 import { Heading, Panel } from "../../../ui/panel";
+import { useAfterPause } from "../../../ui/use-after-pause";
 import { asFormula } from "../edit/rules";
-import { useAfterTyping } from "../use-after-typing";
 import { ConditionEditor } from "./logic/condition-editor";
 import { FormulaField } from "./logic/formula-field";
 import type { SettingsProps } from "./settings-props";
@@ -125,7 +125,7 @@ export function AdvancedSettings({
 }
 
 function PatternSetting({ field, set }: SettingsProps): ReactNode {
-  const source = useAfterTyping(field.regex);
+  const source = useAfterPause(field.regex);
   const pattern = source ? patternOf(source) : undefined;
   return (
     <WordingField

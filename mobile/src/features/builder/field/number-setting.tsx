@@ -9,7 +9,7 @@ import { useDevice } from "../../../runtime-context";
 import { TextField } from "../../../ui/text-field";
 import { space } from "../../../ui/tokens";
 import { useAskBeforeLeaving } from "../../../ui/unsaved";
-import { useAfterTyping } from "../use-after-typing";
+import { useAfterPause } from "../../../ui/use-after-pause";
 
 type Props = {
   label: string;
@@ -46,7 +46,7 @@ export function NumberSetting({
     onChange(number.ok ? number.value : undefined);
   }
 
-  const settled = read(useAfterTyping(typed));
+  const settled = read(useAfterPause(typed));
   useAskBeforeLeaving(!read(typed).ok);
   return (
     <TextField

@@ -15,6 +15,7 @@ import { Loaded } from "../../../ui/loaded";
 import { Panel } from "../../../ui/panel";
 import { Screen } from "../../../ui/screen";
 import { searchOver } from "../../../ui/search";
+import { SearchBox } from "../../../ui/search-box";
 import { Segments } from "../../../ui/segments";
 import { Sheet } from "../../../ui/sheet";
 import type { StampProps } from "../../../ui/stamp";
@@ -23,7 +24,6 @@ import { Text } from "../../../ui/text";
 import type { Tone } from "../../../ui/tokens";
 import { BLANK_TEMPLATE } from "../edit/editor";
 import { listEdits } from "../edit/stored-edits";
-import { SearchBar } from "../search-bar";
 import { useStartTemplate } from "../use-start-template";
 import { templateRows, type TemplateRow } from "./template-rows";
 import { WaysToStart } from "./ways-to-start";
@@ -130,7 +130,12 @@ function TemplateList({
 
   return (
     <>
-      <SearchBar label="Search templates" value={typed} onChange={setTyped} />
+      <SearchBox
+        pinned
+        label="Search templates"
+        value={typed}
+        onChange={setTyped}
+      />
       <List
         items={search(typed)}
         keyOf={({ id }) => id}

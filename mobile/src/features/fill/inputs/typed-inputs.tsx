@@ -1,7 +1,7 @@
 import type { FieldDef } from "@fieldwork/core/form/field";
 import { readNumber, writeNumber } from "@fieldwork/core/form/typed-number";
 import { MAX_NAME_CHARACTERS } from "@fieldwork/core/limits";
-import { useEffect, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { useDevice } from "../../../runtime-context";
 import { FieldFrame } from "../../../ui/field-frame";
@@ -9,22 +9,16 @@ import { IconButton } from "../../../ui/icon-button";
 import { Row } from "../../../ui/row";
 import { Text } from "../../../ui/text";
 import { TextBox, TextField } from "../../../ui/text-field";
+import { useAfterPause } from "../../../ui/use-after-pause";
 import { useFilling } from "../filling-context";
 import type { InputProps } from "./input-props";
-
-const TYPING_PAUSE_MS = 300;
 
 /** A new error waits for a pause in typing. One that is put right goes at once. */
 function useErrorAfterPause(
   error: string | undefined,
   text: string,
 ): string | undefined {
-  const [atLastPause, setAtLastPause] = useState(error);
-  useEffect(() => {
-    if (error === atLastPause) return;
-    const timer = setTimeout(() => setAtLastPause(error), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [error, text, atLastPause]);
+  const atLastPause = useAfterPause(error, text);
   return error && atLastPause;
 }
 

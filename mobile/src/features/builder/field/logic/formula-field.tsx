@@ -12,9 +12,9 @@ import { Row } from "../../../../ui/row";
 import { Text } from "../../../../ui/text";
 import { useColors } from "../../../../ui/theme";
 import { space } from "../../../../ui/tokens";
+import { useAfterPause } from "../../../../ui/use-after-pause";
 import { labelOf } from "../../edit/describe";
 import { hasAnswer } from "../../edit/rules";
-import { useAfterTyping } from "../../use-after-typing";
 import { AS_CODE, WordingField } from "../wording-field";
 
 const EXCERPT_CHARACTERS = 20;
@@ -45,7 +45,7 @@ export function FormulaField({
     end: value.length,
   };
 
-  const checked = useAfterTyping(value);
+  const checked = useAfterPause(value);
   const hasKey = (wanted: string): boolean =>
     fields.some(({ key }) => key === wanted);
   const problem = checked.trim()

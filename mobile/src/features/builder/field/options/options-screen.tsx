@@ -3,10 +3,10 @@ import { useMemo, useState, type ReactNode } from "react";
 import { List } from "../../../../ui/list";
 import { Screen } from "../../../../ui/screen";
 import { searchOver } from "../../../../ui/search";
+import { SearchBox } from "../../../../ui/search-box";
 import { Text } from "../../../../ui/text";
+import { useAfterPause } from "../../../../ui/use-after-pause";
 import { labelOf } from "../../edit/describe";
-import { SearchBar } from "../../search-bar";
-import { useAfterTyping } from "../../use-after-typing";
 import { WithField, type FieldScreenProps } from "../with-field";
 import { OptionRow } from "./option-row";
 import { OptionSheet } from "./option-sheet";
@@ -19,7 +19,7 @@ function AllOptions({ settings }: FieldScreenProps): ReactNode {
   const [typed, setTyped] = useState("");
   const [openValue, setOpenValue] = useState<string>();
   // Thousands of labels are not prepared for searching again at each keystroke of a rename.
-  const options = useAfterTyping(settings.field.options);
+  const options = useAfterPause(settings.field.options);
   const search = useMemo(() => searchOver(options ?? [], labelOf), [options]);
   const found = useMemo(() => search(typed), [search, typed]);
 
@@ -29,7 +29,12 @@ function AllOptions({ settings }: FieldScreenProps): ReactNode {
       subtitle={counted(options?.length ?? 0, "option")}
       scroll={false}
     >
-      <SearchBar label="Search options" value={typed} onChange={setTyped} />
+      <SearchBox
+        pinned
+        label="Search options"
+        value={typed}
+        onChange={setTyped}
+      />
       <List
         items={found}
         keyOf={({ value }) => value}

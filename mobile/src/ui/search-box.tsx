@@ -1,30 +1,37 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { TextBox } from "../../ui/text-field";
-import { space } from "../../ui/tokens";
+import { TextBox } from "./text-field";
+import { space } from "./tokens";
 
 type Props = {
   label: string;
+  /** For one that stands above its list instead of in the list's header. */
+  pinned?: boolean;
   value: string;
   onChange: (typed: string) => void;
 };
 
-/** Stands above a list, so that it is in reach however far that has scrolled. */
-export function SearchBar({ label, value, onChange }: Props): ReactNode {
+export function SearchBox({
+  label,
+  pinned,
+  value,
+  onChange,
+}: Props): ReactNode {
   return (
     <TextBox
       label={label}
       placeholder={label}
+      autoCapitalize="none"
       autoCorrect={false}
       clearButtonMode="always"
       returnKeyType="search"
       value={value}
       onChangeText={onChange}
-      style={styles.bar}
+      style={pinned && styles.pinned}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { margin: space.l, marginBottom: space.xs },
+  pinned: { margin: space.l, marginBottom: space.xs },
 });
