@@ -4,11 +4,11 @@ import pg from "pg";
 const SERVER_URL =
   process.env.DATABASE_URL ?? "postgres://postgres@127.0.0.1:5432/fieldwork";
 
-function urlOf(database) {
+function urlOf(database: string) {
   return Object.assign(new URL(SERVER_URL), { pathname: database }).href;
 }
 
-async function administer(statement) {
+async function administer(statement: string) {
   const client = new pg.Client(urlOf("postgres"));
   await client.connect().catch((cause) => {
     throw new Error(

@@ -1,17 +1,22 @@
 import { once } from "node:events";
+import type { AddressInfo } from "node:net";
+import type { Readable } from "node:stream";
 import { buffer } from "node:stream/consumers";
-import PostalMime from "postal-mime";
-import { SMTPServer } from "smtp-server";
+import PostalMime, { type Email } from "postal-mime";
+import { SMTPServer, type SMTPServerSession } from "smtp-server";
+
+type Received = Email & { recipient: string };
 
 /** A real SMTP listener on loopback that keeps what it receives. */
-export async function openInbox(onMail?) {
-  const mails = [];
+export async function openInbox(onMail?: (mail: Received) => void) {
+  const mails: Received[] = [];
 
-  async function receive(stream, session) {
+  async function receive(stream: Readable, session: SMTPServerSession) {
     const mail = await PostalMime.parse(await buffer(stream));
     for (const { address } of session.envelope.rcptTo) {
-      mails.push({ ...mail, recipient: address });
-      onMail?.(mails.at(-1));
+      const received = { ...mail, recipient: address };
+      mails.push(received);
+      onMail?.(received);
     }
   }
 
@@ -27,8 +32,9 @@ export async function openInbox(onMail?) {
   await once(smtp.listen(0, "127.0.0.1"), "listening");
 
   return {
-    url: `smtp://127.0.0.1:${smtp.server.address().port}`,
-    mailsTo: (email) => mails.filter((mail) => mail.recipient === email),
-    close: () => new Promise((resolve) => smtp.close(resolve)),
+    url: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
+    mailsTo: (email: string) =>
+      mails.filter((mail) => mail.recipient === email),
+    close: () => new Promise<void>((resolve) => smtp.close(resolve)),
   };
 }
