@@ -3,12 +3,15 @@ import { MAX_NAME_CHARACTERS, MEGABYTE } from "../limits";
 import { email, id, instant, pageQuery } from "./common";
 import { submissionFilter } from "./submissions";
 
-export const REPORT_FORMATS = ["xlsx", "csv"] as const;
+export const REPORT_FORMATS = ["pdf", "xlsx", "csv", "html", "rtf"] as const;
 export type ReportFormat = (typeof REPORT_FORMATS)[number];
 
 export const REPORT_MIMES: Record<ReportFormat, string> = {
+  pdf: "application/pdf",
   xlsx: "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
   csv: "text/csv",
+  html: "text/html",
+  rtf: "application/rtf",
 };
 
 /** How long the links inside a report, and a mailed link to it, work. */

@@ -24,12 +24,12 @@ function degrees(value: number): string {
   return decimalText(Number(value.toFixed(COORDINATE_DECIMALS)));
 }
 
-function positionText({
+export function positionText({
   lat,
   lng,
   accuracy_m,
   address = "",
-}: GpsAnswer): string {
+}: Omit<GpsAnswer, "source">): string {
   if (lat === undefined || lng === undefined) return address;
   const accuracy =
     accuracy_m === undefined ? "" : ` ±${Math.round(accuracy_m)} m`;

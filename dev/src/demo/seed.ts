@@ -5,6 +5,7 @@ import { openBackdatedApi } from "./backdated-api";
 import { seedForms } from "./forms";
 import { seedHistory } from "./history";
 import { PEOPLE } from "./people";
+import { seedReports } from "./reports";
 import { seedSchedules } from "./schedules";
 import { seedSites } from "./sites";
 import { giveRealAddresses, seedTeam } from "./team";
@@ -41,6 +42,7 @@ export async function seedDemo(parts: Parts): Promise<void> {
     await seedHistory(demo);
     await seedThisWeek(demo);
     await seedSchedules(demo);
+    await seedReports(parts, demo);
     await giveRealAddresses(parts, team);
   } finally {
     await api.close();

@@ -9,12 +9,16 @@ export async function createReport(
   request: ReportRequest,
 ): Promise<Report> {
   const { parts, org, member } = caller;
-  const order = await orderReport(org, member.id, request, parts.now());
+  const order = await orderReport(org, request, parts.now());
 
   return org.transaction(async (org) => {
     await org.db
       .insertInto("reports")
-      .values({ ...order, filter: JSON.stringify(order.filter) })
+      .values({
+        ...order,
+        created_by: member.id,
+        filter: JSON.stringify(order.filter),
+      })
       .execute();
     await org.enqueue(jobFor(order), { orgId: org.id, reportId: order.id });
     announceReport(org, order.id);

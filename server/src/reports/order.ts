@@ -13,7 +13,6 @@ import type { ReportOrder } from "./tables";
 /** Checks a request against the organization's data, and settles what the report will be. */
 export async function orderReport(
   org: Org,
-  authorId: string,
   request: ReportRequest,
   now: Date,
 ): Promise<ReportOrder> {
@@ -29,7 +28,6 @@ export async function orderReport(
     ...request,
     id,
     org_id: org.id,
-    created_by: authorId,
     created_at: now.toISOString(),
     template_name: template.name,
     title: request.title || template.name,

@@ -3,8 +3,12 @@ import { mkdtemp, readdir, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
-/** The caps on each child process that works on a report. */
-export const CHILD_CAPS = { maxSeconds: 600, maxMegabytes: 560 };
+/** The caps on each child process that works on a report. The job queues limit how many there are. */
+export const CHILD_CAPS = {
+  maxSeconds: 600,
+  maxMegabytes: 560,
+  atOnce: Infinity,
+};
 
 /** The bytes of a file that `make` writes in a temporary folder, which is then removed. */
 export async function* madeInScratchFolder(

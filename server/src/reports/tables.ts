@@ -42,5 +42,5 @@ export type ReportRow = Selectable<ReportTables["reports"]>;
 /** What is settled about a report before it is made. */
 export type ReportOrder = Omit<
   ReportRow,
-  "state" | "progress" | "attempts" | "failure" | "bytes"
+  "created_by" | "state" | "progress" | "attempts" | "failure" | "bytes"
 >;

@@ -1,4 +1,7 @@
 import type { ReportFormat } from "@fieldwork/core/api/reports";
+import { writeHtml } from "./document/html";
+import { writePdf } from "./document/pdf/pdf";
+import { writeRtf } from "./document/rtf";
 import type { ReportModel } from "./model/model";
 import { writeCsv } from "./table/csv";
 import { writeXlsx } from "./table/xlsx";
@@ -6,6 +9,9 @@ import { writeXlsx } from "./table/xlsx";
 type Writer = (model: ReportModel) => AsyncIterable<Uint8Array>;
 
 const WRITERS: Record<ReportFormat, Writer> = {
+  pdf: writePdf,
+  html: writeHtml,
+  rtf: writeRtf,
   csv: writeCsv,
   xlsx: writeXlsx,
 };

@@ -15,6 +15,8 @@ export type ReportModel = Questionnaire & {
   count: number;
   /** Oldest first, with only the layout's answers. It can be read once. */
   batches: AsyncIterable<ReportedSubmission[]>;
+  /** Whether the layout has this question. */
+  shows: (key: string) => boolean;
   linkTo: (mediaId: string) => string;
 };
 
@@ -52,6 +54,7 @@ export async function openModel(
     store: parts.mediaStore,
     count: plan.flat().length,
     batches: batches(),
+    shows: (key) => places.has(key),
     linkTo: (mediaId) => mediaLink(parts, order.id, mediaId),
   };
 }

@@ -10,7 +10,6 @@ import type { WorkbookOrder } from "./workbook";
 const buildWorkbook = isolated<WorkbookOrder, void>({
   ...CHILD_CAPS,
   module: new URL("./workbook.ts", import.meta.url),
-  atOnce: 3,
 });
 
 /** A workbook is built whole in memory. So its rows wait in files, and a child process builds it. */

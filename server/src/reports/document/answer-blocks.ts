@@ -1,0 +1,88 @@
+import { isSignature, itemsOf } from "@fieldwork/core/form/answer";
+import { isMediaKind } from "@fieldwork/core/form/field";
+import type {
+  AnswerRow,
+  AnswerSection,
+} from "@fieldwork/core/form/read-submission";
+import { scoreOf, scoreText } from "@fieldwork/core/form/scoring";
+import type { ReportedSubmission } from "../model/submissions";
+import { dotted, rowsWhere } from "../model/wording";
+import type { Attach } from "./attachments";
+import type { Block, Row } from "./blocks";
+import { signatureSvg } from "./signature";
+
+/** Every answer, section by section. */
+export async function answerBlocks(
+  sections: AnswerSection[],
+  attach: Attach,
+): Promise<Block[]> {
+  const blocks: Block[] = [];
+  for (const { title, score, repeats, entries } of sections) {
+    blocks.push({
+      kind: "heading",
+      text: title || "Answers",
+      aside: score ? scoreText(score) : "",
+    });
+    for (const [index, entry] of entries.entries()) {
+      if (entry.rows.length === 0) continue;
+      if (repeats)
+        blocks.push({
+          kind: "entry",
+          text: `Entry ${index + 1} of ${entries.length}`,
+        });
+      const rows = await Promise.all(
+        entry.rows.map((row) => rowOf(row, attach)),
+      );
+      blocks.push({ kind: "rows", rows });
+    }
+  }
+  return blocks;
+}
+
+async function rowOf(row: AnswerRow, attach: Attach): Promise<Row> {
+  const { field, label, text, answer, remark } = row;
+  const files = isMediaKind(field.type)
+    ? await attach(field.type, itemsOf(answer))
+    : [];
+  const photos = remark ? await attach("photo", remark.photos) : [];
+  return {
+    label,
+    text,
+    verdict: verdictOf(row),
+    note: remark?.note ?? null,
+    signature: isSignature(answer) ? signatureSvg(answer) : null,
+    attachments: [...files, ...photos],
+  };
+}
+
+function verdictOf({ finding, field, answer }: AnswerRow): Row["verdict"] {
+  if (finding) return "finding";
+  const score = scoreOf(field, answer);
+  return score && score.earned >= score.possible ? "pass" : null;
+}
+
+/** The findings alone, each with its note and photos. */
+export async function findingBlocks(
+  { sections, findings_count }: ReportedSubmission,
+  attach: Attach,
+): Promise<Block[]> {
+  const findings = rowsWhere(sections, (row) => row.finding);
+  if (findings.length === 0) return [];
+
+  const aside =
+    findings.length < findings_count
+      ? `${findings.length} of ${findings_count} shown`
+      : "";
+  const blocks: Block[] = [{ kind: "heading", text: "Findings", aside }];
+  for (const { label, where, text, remark } of findings) {
+    blocks.push({
+      kind: "tag",
+      title: label,
+      detail: dotted(where, `Answer: ${text}`),
+      stamp: { label: "Finding", tone: "stop" },
+      lines: remark?.note ? [remark.note] : [],
+      attachments: await attach("photo", remark?.photos),
+    });
+  }
+  return blocks;
+}

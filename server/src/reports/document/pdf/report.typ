@@ -1,0 +1,195 @@
+// Draws the blocks of ../blocks.ts. Users' text arrives as JSON strings, which
+// Typst prints and never evaluates.
+
+#let data = json(bytes(sys.inputs.data))
+#let colours(named) = named.pairs().map(((name, hex)) => (name, rgb(hex))).to-dict()
+#let palette = colours(data.palette)
+#let tones = data.tones.pairs().map(((name, tone)) => (name, colours(tone))).to-dict()
+
+#set document(title: data.title)
+#set text(font: data.fonts, size: 9.5pt, fill: palette.ink, top-edge: 0.8em, bottom-edge: -0.2em)
+#set par(leading: 0.35em, spacing: 0.6em)
+#set page(
+  paper: "a4",
+  margin: (x: data.page.sideMargin * 1pt, top: 45pt, bottom: 60pt),
+  footer-descent: 0pt,
+  footer: {
+    set text(size: data.page.footerSize * 1pt, fill: palette.muted, bottom-edge: "baseline")
+    let number = if data.isWhole { context counter(page).display((at, last) => [Page #at of #last], both: true) }
+    place(bottom, dy: -data.page.footerBaseline * 1pt, grid(
+      columns: (1fr, 75pt),
+      align: (bottom + left, bottom + right),
+      data.footer, number,
+    ))
+  },
+)
+
+#let right-to-left = regex("^\P{L}*[\p{Arabic}\p{Hebrew}&&\p{L}]")
+#let long-word = regex("[!-~\p{Latin}\p{Greek}\p{Cyrillic}]{25,}")
+
+// Users' text takes its direction from its first letter, as in a browser, and
+// a word that is too long for a line may break.
+#let typed(words) = {
+  let shown = if words.contains(long-word) {
+    show long-word: word => word.text.clusters().chunks(12).map(array.join).join(box())
+    words
+  } else { words }
+  if words.contains(right-to-left) { block(text(dir: rtl, shown)) } else { shown }
+}
+
+#let caption(words, fill: palette.muted) = text(size: 7.5pt, weight: 800, fill: fill, words)
+
+#let stamp((label, tone)) = box(
+  fill: tones.at(tone).wash,
+  radius: 2pt,
+  inset: (x: 5pt, y: 3.5pt),
+  caption(label, fill: tones.at(tone).ink),
+)
+
+#let picture(it, label) = image(it.jpeg, width: it.widthMm * 1mm, height: it.heightMm * 1mm, alt: label)
+
+#let attachments(files) = if files.len() > 0 {
+  let shown(file) = if file.picture == none {
+    text(fill: palette.action, weight: 600, underline(offset: 2pt, file.label))
+  } else { picture(file.picture, file.label) }
+  block(above: 7pt, files.map(file => link(file.url, box(shown(file)))).join([ #h(2pt)]))
+}
+
+#let answer(row) = {
+  let ink = if row.verdict == "finding" { tones.stop.ink } else if row.verdict == "pass" { tones.go.ink } else { palette.ink }
+  text(weight: 600, fill: ink, typed(row.text))
+  if row.verdict == "finding" [ #h(1fr) #caption("Finding", fill: ink)]
+  if row.signature != none {
+    image(bytes(row.signature), format: "svg", width: data.signatureMm * 1mm, alt: "Signature")
+  }
+}
+
+#let row-cells(row) = {
+  let fill = if row.verdict == "finding" { tones.stop.wash }
+  (grid.cell(fill: fill, typed(row.label)), grid.cell(fill: fill, answer(row)))
+  if row.note != none or row.attachments.len() > 0 {
+    (grid.cell(colspan: 2, fill: fill, inset: (top: 0pt), {
+      if row.note != none { block(text(fill: palette.muted, typed(row.note))) }
+      attachments(row.attachments)
+    }),)
+  }
+  (grid.hline(stroke: 0.5pt + palette.line),)
+}
+
+// Stays on one page unless it is tall, since what cannot break is cut off.
+#let kept-together(body) = layout(page => {
+  let is-tall = measure(body, width: page.width).height > page.height / 2
+  block(breakable: is-tall, body)
+})
+
+#let draw = (
+  title: it => {
+    let name = text(size: 11pt, weight: 800, fill: palette.holder, typed(it.organization))
+    block(width: 100%, stroke: (bottom: 2.5pt + palette.holder), inset: (bottom: 12pt), {
+      if it.logo == none { name } else {
+        grid(columns: (auto, 1fr), gutter: 20pt, align: (left, horizon + right), picture(it.logo, "Logo"), name)
+      }
+    })
+    block(above: 20pt, text(size: 25pt, weight: 800, typed(it.title)))
+    block(above: 8pt, below: 16pt, text(size: 11pt, fill: palette.muted, typed(it.subtitle)))
+  },
+
+  banner: it => block(
+    above: 26pt,
+    sticky: true,
+    breakable: false,
+    fill: palette.holder,
+    radius: (left: 10pt, right: 2pt),
+    inset: (x: 12pt, y: 10pt),
+    grid(
+      columns: (1fr, auto),
+      gutter: 12pt,
+      align: horizon,
+      stack(
+        spacing: 4pt,
+        caption(it.subtitle, fill: palette.onHolderMuted),
+        text(size: 12pt, weight: 800, fill: palette.paper, typed(it.title)),
+      ),
+      it.stamps.map(stamp).join(h(4pt)),
+    ),
+  ),
+
+  figures: it => grid(
+    columns: (1fr,) * calc.max(it.figures.len(), 2),
+    gutter: 7pt,
+    ..it.figures.map(figure => {
+      let (wash, ink) = tones.at(figure.tone)
+      set text(fill: ink)
+      block(width: 100%, fill: wash, radius: 3pt, inset: 12pt, stack(
+        spacing: 5pt,
+        text(weight: 800, figure.label),
+        text(size: 28pt, weight: 800, figure.value),
+        text(size: 8.5pt, figure.detail),
+      ))
+    }),
+  ),
+
+  facts: it => block(above: 14pt, below: 12pt, breakable: false, grid(
+    columns: (1fr,) * 3,
+    column-gutter: 7pt,
+    row-gutter: 11pt,
+    ..it.facts.map(fact => stack(spacing: 4pt, caption(fact.label), typed(fact.value))),
+  )),
+
+  notice: it => block(
+    width: 100%,
+    fill: tones.caution.wash,
+    radius: 3pt,
+    inset: 8pt,
+    text(fill: tones.caution.ink, typed(it.text)),
+  ),
+
+  heading: it => block(
+    above: 18pt,
+    below: 0.6pt,
+    sticky: true,
+    stroke: (bottom: 1.2pt + palette.holder),
+    inset: (bottom: 6pt),
+    grid(
+      columns: (1fr, auto),
+      gutter: 12pt,
+      align: bottom,
+      text(size: 12pt, weight: 800, fill: palette.holder, typed(it.text)),
+      text(weight: 600, fill: palette.muted, it.aside),
+    ),
+  ),
+
+  entry: it => block(width: 100%, spacing: 0pt, sticky: true, fill: palette.ground, inset: (x: 6pt, y: 5pt), caption(it.text)),
+
+  rows: it => block(spacing: 0pt, grid(
+    columns: (56fr, 44fr),
+    inset: (x: 6pt, y: 5.5pt),
+    ..it.rows.map(row-cells).flatten(),
+  )),
+
+  tag: it => block(above: 8pt, kept-together(block(
+    stroke: 0.6pt + palette.line,
+    radius: (left: 9pt, right: 2pt),
+    clip: true,
+    grid(
+      columns: (10pt, 1fr),
+      grid.cell(fill: tones.at(it.stamp.tone).band, none),
+      grid.cell(inset: 10pt, {
+        grid(
+          columns: (1fr, auto),
+          gutter: 12pt,
+          stack(
+            spacing: 4pt,
+            text(size: 10.5pt, weight: 600, typed(it.title)),
+            text(size: 8.5pt, fill: palette.muted, typed(it.detail)),
+          ),
+          stamp(it.stamp),
+        )
+        for line in it.lines { block(typed(line)) }
+        attachments(it.attachments)
+      }),
+    ),
+  ))),
+)
+
+#for it in data.blocks { draw.at(it.kind)(it) }
