@@ -109,6 +109,7 @@ export function createRuntime(device: Device): Runtime {
     async syncInBackground() {
       await inTurn(restore);
       await currentSession()?.sync.run();
+      await currentSession()?.reminders.update();
     },
     stop: () =>
       inTurn(async () => {

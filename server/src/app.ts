@@ -16,6 +16,8 @@ import { importRoutes } from "./import/routes";
 import { liveRoutes } from "./live/routes";
 import { mediaUploadRoutes } from "./media/upload-routes";
 import { mediaViewRoutes } from "./media/view-routes";
+import { openPageRoutes } from "./notices/open-page";
+import { noticeRoutes } from "./notices/routes";
 import type { Parts } from "./parts";
 import { reportLinkRoutes } from "./reports/link-routes";
 import { reportRoutes } from "./reports/routes";
@@ -49,6 +51,7 @@ export function createApp(parts: Parts): Hono<PublicEnv> {
   app.get("/openapi.json", openApiDocument(app));
   app.route("/", signInRoutes);
   app.route("/", joinPageRoutes);
+  app.route("/", openPageRoutes);
   app.route("/", mediaViewRoutes);
   app.route("/", reportLinkRoutes);
 
@@ -65,6 +68,7 @@ export function createApp(parts: Parts): Hono<PublicEnv> {
   app.route("/", scheduleRoutes);
   app.route("/", submissionRoutes);
   app.route("/", actionRoutes);
+  app.route("/", noticeRoutes);
   app.route("/", mediaUploadRoutes);
   app.route("/", analyticsRoutes);
   app.route("/", reportRoutes);

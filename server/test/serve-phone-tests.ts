@@ -2,6 +2,7 @@
 // writes each mail to a file named for its recipient, in the folder it is given.
 import { appendFileSync } from "node:fs";
 import path from "node:path";
+import { sendNoticesJob } from "../src/notices/send-job";
 import { startTestServer } from "./test-server";
 
 const mailFolder = process.argv[2];
@@ -20,7 +21,11 @@ const server = await startTestServer({
   },
 });
 
+// The server mails its notices once a minute, and no test can wait that long.
+const hurrying = setInterval(() => sendNoticesJob.run(server.parts), 500);
+
 process.once("disconnect", async () => {
+  clearInterval(hurrying);
   process.stderr.write(
     server.logLines.filter((line) => line.includes("request failed")).join(""),
   );

@@ -39,6 +39,8 @@ export const actionSummary = actionOutline.extend({
   answer: z.string(),
   note: z.string().nullable(),
   photo_ids: z.array(id),
+  /** Those of the photos that have not arrived yet. */
+  missing_media: z.array(id),
   /** Why it was reopened, for as long as it is open. */
   reopen_comment: z.string().nullable(),
 });

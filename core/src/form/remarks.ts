@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { calendarDate, id } from "../api/common";
+import { inPlannableYears } from "../api/tasks";
 import {
   MAX_MEDIA_ITEMS,
   MAX_NAME_CHARACTERS,
@@ -21,7 +22,7 @@ export const raisedAction = z.object({
       `Keep the action to ${MAX_NAME_CHARACTERS} characters.`,
     ),
   owner_id: id,
-  due_on: calendarDate,
+  due_on: calendarDate.check(inPlannableYears),
   priority: z.enum(PRIORITIES),
 });
 export type RaisedAction = z.infer<typeof raisedAction>;

@@ -8,6 +8,10 @@ import { createApi, type Api } from "../api/api";
 import { coalesce } from "../coalesce";
 import type { Device } from "../device/device";
 import { createQueries, type Queries } from "../queries";
+import {
+  keepReminders,
+  type ReminderKeeper,
+} from "../reminders/keep-reminders";
 import { clearForSignOut, tidy } from "../store/cache";
 import type { Table } from "../store/schema";
 import { openStore, type Store } from "../store/store";
@@ -29,6 +33,7 @@ export type Session = {
   store: Store;
   queries: Queries;
   sync: Sync;
+  reminders: ReminderKeeper;
   stopWatching: () => void;
 };
 
@@ -40,22 +45,22 @@ export async function openSession(
   signIn: SignIn,
   events: CredentialEvents,
 ): Promise<Session> {
-  let { member } = signIn;
+  let { member, organization } = signIn;
   const credentials = createCredentials(device, signIn, {
     ...events,
     onRenewed(renewed) {
       const hasNewRoles = renewed.member.roles.join() !== member.roles.join();
-      member = renewed.member;
+      ({ member, organization } = renewed);
       events.onRenewed(renewed);
       if (hasNewRoles) void sync.catchUp(ENTITIES);
     },
   });
   const api = createApi(device, credentials);
   const queries = createQueries();
-  const rereads = coalesce<Table>(
-    REREAD_MS,
-    (tables) => void queries.storedChanged(tables),
-  );
+  const rereads = coalesce<Table>(REREAD_MS, (tables) => {
+    void queries.storedChanged(tables);
+    reminders.storedChanged(tables);
+  });
   const store = await openStore(device.database, member.id, (tables) => {
     rereads.add(tables);
     if (tables.includes("outbox") || tables.includes("preferences"))
@@ -65,7 +70,11 @@ export async function openSession(
   // First in the store's queue, and so ahead of any form. It can wait for the next launch.
   void Promise.allSettled([tidy({ device, store })]);
 
-  const { organization } = signIn;
+  const reminders = keepReminders(
+    { device, store },
+    () => organization.time_zone,
+  );
+
   const parts = {
     member,
     organization,
@@ -75,6 +84,7 @@ export async function openSession(
     store,
     queries,
     sync,
+    reminders,
   };
   const stopStayingCurrent = stayCurrent(parts);
   return {
@@ -88,7 +98,11 @@ export async function openSession(
 
 async function stopWork(session: Session): Promise<void> {
   session.stopWatching();
-  await Promise.all([session.sync.stop(), session.credentials.end()]);
+  await Promise.all([
+    session.sync.stop(),
+    session.reminders.stop(),
+    session.credentials.end(),
+  ]);
   session.queries.client.clear();
 }
 
@@ -100,6 +114,8 @@ export async function closeSession(session: Session): Promise<void> {
 /** Clears the cache. Unsent work stays, for this member's return. */
 export async function signOutOf(session: Session): Promise<void> {
   await stopWork(session);
+  // Failing to clear these must not keep the member signed in.
+  await Promise.allSettled([session.device.reminders.replaceAll([])]);
   try {
     await session.credentials.revoke();
     // A server restored from a backup has lost recent sign-ins along with

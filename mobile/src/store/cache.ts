@@ -1,12 +1,17 @@
 import type { Sql } from "../device/storage";
+import { FINDING_PHOTOS } from "./actions";
 import type { Local } from "./store";
 import { releaseAllUnusedMedia, sweepFolder, writeAndSweep } from "./sweep";
 import { dropUnneededVersions } from "./templates";
 
-/** Files that the server has confirmed, of submissions that nobody is still working on. */
+/** Files that the server has confirmed, of work that nobody is still busy with. */
 const CACHED_FILES = `
-  from media join submissions on submissions.id = owner_id
-  where uploaded and path is not null and state in ('synced', 'approved')
+  from media
+  where uploaded and path is not null and id not in (${FINDING_PHOTOS})
+    and owner_id in (
+      select id from submissions where state in ('synced', 'approved')
+      union all select id from completions where state = 'sent'
+    )
     and not exists (select 1 from drafts where submission_id = owner_id)`;
 
 export async function cacheBytes(sql: Sql): Promise<number> {
@@ -56,9 +61,9 @@ export async function clearForSignOut(
   await local.store.write([], async (sql) => {
     await sql.exec("delete from mirrored; delete from mirrored_pages;");
     if (!keepSent)
-      await sql.run(
-        "delete from submissions where id not in (select owner_id from outbox)",
-      );
+      await sql.exec(`
+        delete from submissions where id not in (select owner_id from outbox);
+        delete from completions where state = 'sent' and id not in (select owner_id from outbox);`);
   });
   await tidy(local);
 }

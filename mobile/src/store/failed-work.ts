@@ -1,4 +1,5 @@
 import type { Sql } from "../device/storage";
+import { completionKind } from "./completions";
 import { writeDraft } from "./drafts";
 import { addMedia, getMedia } from "./media";
 import { withdrawFailed, type OutboxItem } from "./outbox";
@@ -31,6 +32,8 @@ export function discardFailed(local: Local, item: OutboxItem): Promise<void> {
   return writeAndSweep(local, ["outbox", "submissions"], async (sql) => {
     if (item.kind === submissionKind.name) await withdrawSubmission(sql, item);
     else await withdrawFailed(sql, item.id);
+    if (item.kind === completionKind.name)
+      await sql.run("delete from completions where id = ?", [item.refId]);
     return releaseMediaOf(sql, item.ownerId);
   });
 }

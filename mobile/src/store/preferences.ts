@@ -3,11 +3,16 @@ import type { Sql } from "../device/storage";
 import type { Local } from "./store";
 
 /** What a member chose on this phone. They outlast signing out. */
-export type Preferences = { wifiOnlyMedia: boolean; cacheLimitBytes: number };
+export type Preferences = {
+  wifiOnlyMedia: boolean;
+  cacheLimitBytes: number;
+  reminders: boolean;
+};
 
 const DEFAULTS: Preferences = {
   wifiOnlyMedia: false,
   cacheLimitBytes: 500 * MEGABYTE,
+  reminders: true,
 };
 
 export async function getPreferences(sql: Sql): Promise<Preferences> {

@@ -1,6 +1,13 @@
 /** The server's lists that the phone holds a copy of. They share the table `mirrored`. */
 export type MirrorName =
-  "templates" | "colleagues" | "standings" | "tasks" | "sites";
+  | "templates"
+  | "colleagues"
+  | "standings"
+  | "tasks"
+  | "sites"
+  | "actions"
+  | "site_actions"
+  | "action_standings";
 
 /** What a screen can watch. */
 export type Table =
@@ -8,6 +15,7 @@ export type Table =
   | "versions"
   | "drafts"
   | "submissions"
+  | "completions"
   | "media"
   | "outbox"
   | "preferences"
@@ -58,6 +66,17 @@ export const MIGRATIONS = [
     submitted_at text not null,
     request text not null
   );
+
+  create table completions (
+    id text primary key,
+    action_id text not null,
+    title text not null,
+    revision integer not null,
+    state text not null default 'draft',
+    saved_at text not null,
+    note text not null default ''
+  );
+  create unique index one_draft_an_action on completions (action_id) where state = 'draft';
 
   create table media (
     id text primary key,

@@ -1,4 +1,5 @@
 import type { Sql } from "../device/storage";
+import { FINDING_PHOTOS } from "./actions";
 import type { Table } from "./schema";
 import type { Local } from "./store";
 
@@ -15,7 +16,9 @@ const NOT_SUBMITTED = `
   )`;
 
 const UNUSED = `${NOT_SUBMITTED}
-  and not exists (select 1 from drafts where submission_id = media.owner_id)`;
+  and not exists (select 1 from drafts where submission_id = media.owner_id)
+  and not exists (select 1 from completions where completions.id = media.owner_id)
+  and media.id not in (${FINDING_PHOTOS})`;
 
 export function releaseIfNeverSubmitted(
   sql: Sql,
@@ -27,7 +30,7 @@ export function releaseIfNeverSubmitted(
   );
 }
 
-/** Forgets this owner's media that no draft, submission or outbox item uses. */
+/** Forgets this owner's media that no draft, submission, action or outbox item uses. */
 export function releaseMediaOf(sql: Sql, ownerId: string): Promise<Released> {
   return sql.all(
     `delete from media where owner_id = ? and ${UNUSED} returning path`,

@@ -42,7 +42,10 @@ export async function downloadMedia(
       await download(parts, item);
 }
 
-async function download(parts: SyncParts, item: MediaItem): Promise<void> {
+export async function download(
+  parts: SyncParts,
+  item: MediaItem,
+): Promise<void> {
   const { device, store } = parts;
   const path = pathFor(parts, { id: device.newId(), mime: item.mime });
   await device.files.download(item.url, path);

@@ -1,3 +1,4 @@
+import { actionsMirror, siteActionsMirror } from "../store/actions";
 import { colleaguesMirror } from "../store/colleagues";
 import type { Mirror } from "../store/mirror";
 import { sitesMirror } from "../store/sites";
@@ -6,6 +7,8 @@ import { tasksMirror } from "../store/tasks";
 /** The lists that need nothing but copying. */
 export const PLAIN_MIRRORS: Mirror[] = [
   tasksMirror,
+  actionsMirror,
   sitesMirror,
+  siteActionsMirror,
   colleaguesMirror,
 ];

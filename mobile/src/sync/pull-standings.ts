@@ -1,9 +1,7 @@
 import type { Standing } from "@fieldwork/core/api/standings";
 import { submission } from "@fieldwork/core/api/submissions";
 import { Refusal, Unreachable } from "../api/http";
-import { listResendable, markUploaded } from "../store/media";
 import { listMirrored } from "../store/mirror";
-import { enqueueMedia } from "../store/outbox";
 import { adopt, forget, queueAgain, takeReview } from "../store/reconcile";
 import { standingsMirror } from "../store/standings";
 import {
@@ -13,6 +11,7 @@ import {
 import type { SyncParts } from "./parts";
 import { pullMirror } from "./pull-mirror";
 import { pullVersions } from "./pull-templates";
+import { resendLostFiles } from "./resend-lost-files";
 
 /** Brings the member's own submissions in step with the server's, in both directions. */
 export async function pullStandings(parts: SyncParts): Promise<void> {
@@ -62,8 +61,7 @@ async function reconcile(
     standing.review_comment !== own.reviewComment
   )
     await takeReview(parts, own, standing);
-  if (standing.missing_media.length > 0)
-    await resendLostFiles(parts, own, standing.missing_media);
+  await resendLostFiles(parts, own.templateName, standing.missing_media);
 }
 
 async function fetchCopy(
@@ -91,21 +89,4 @@ async function forgetOrResend(
   if (storedRevision < own.revision)
     await queueAgain(parts, own, storedRevision + 1);
   else await forget(parts, own);
-}
-
-async function resendLostFiles(
-  { store }: SyncParts,
-  own: OwnSubmissionSummary,
-  missing: string[],
-): Promise<void> {
-  const mediaIds = await store.read((sql) => listResendable(sql, missing));
-  if (mediaIds.length === 0) return;
-  await store.write(["outbox", "media"], async (sql) => {
-    await markUploaded(sql, mediaIds, false);
-    await enqueueMedia(sql, {
-      mediaIds,
-      title: own.templateName,
-      afterId: null,
-    });
-  });
 }

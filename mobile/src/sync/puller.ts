@@ -5,6 +5,10 @@ import { templatesMirror } from "../store/templates";
 import { isServerUp } from "./is-server-up";
 import { PLAIN_MIRRORS } from "./mirrors";
 import type { SyncParts } from "./parts";
+import {
+  actionStandingsMirror,
+  pullActionStandings,
+} from "./pull-action-standings";
 import { pullMirror } from "./pull-mirror";
 import { pullStandings } from "./pull-standings";
 import { pullTemplates } from "./pull-templates";
@@ -18,6 +22,7 @@ type Pull = { mirror: Mirror; run: (parts: SyncParts) => Promise<void> };
 const PULLS: Pull[] = [
   { mirror: templatesMirror, run: pullTemplates },
   { mirror: standingsMirror, run: pullStandings },
+  { mirror: actionStandingsMirror, run: pullActionStandings },
   ...PLAIN_MIRRORS.map((mirror): Pull => ({
     mirror,
     run: (parts) => pullMirror(parts, mirror),

@@ -12,6 +12,7 @@ import {
 } from "../store/outbox-turns";
 import { getPreferences } from "../store/preferences";
 import { isSyncingAtom } from "./activity";
+import { downloadFindingPhotos } from "./download-finding-photos";
 import { downloadMedia, downloadReturnedMedia } from "./download-media";
 import { oneAtATime } from "./one-at-a-time";
 import type { Atoms, SyncParts } from "./parts";
@@ -44,7 +45,10 @@ export function createSync(parts: SyncParts): Sync {
   const puller = createPuller(parts);
   const passes = oneAtATime(runPass);
   // A download cannot pause between chunks, so it runs beside the rest.
-  const downloads = oneAtATime(() => downloadReturnedMedia(parts));
+  const downloads = oneAtATime(async () => {
+    await downloadReturnedMedia(parts);
+    await downloadFindingPhotos(parts);
+  });
 
   const awaitingPull: (() => void)[] = [];
   let skipBackOff = false;

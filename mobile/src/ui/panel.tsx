@@ -35,6 +35,26 @@ export function Fact({
   );
 }
 
+/** Values by their names, in two columns. Empty ones are left out. */
+export function FactGrid({
+  facts,
+}: {
+  facts: Record<string, string | null>;
+}): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.facts}>
+      {Object.entries(facts).map(([label, value]) =>
+        value ? (
+          <View key={label} style={styles.fact}>
+            <Fact label={label} value={value} />
+          </View>
+        ) : null,
+      )}
+    </View>
+  );
+}
+
 const useStyles = themedStyles((colors) => ({
   panel: {
     gap: space.l,
@@ -45,4 +65,6 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.plate,
   },
   heading: { marginTop: space.s },
+  facts: { flexDirection: "row", flexWrap: "wrap", rowGap: space.m },
+  fact: { width: "50%", paddingRight: space.s },
 }));

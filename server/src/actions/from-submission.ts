@@ -5,10 +5,11 @@ import { actionAllows } from "@fieldwork/core/workflow/action-states";
 import type { Org } from "../db/org";
 import { Problem } from "../http/problem";
 import type { SubmissionRow } from "../submissions/tables";
+import { announceAction } from "./announce";
 import { changeTerms } from "./changes";
 import { namesOf } from "./owners";
 import { answersOf, copyOf, insertActions, newAction } from "./raise";
-import { announceAction, takeStep, type Actor } from "./steps";
+import { takeStep, type Actor } from "./steps";
 import type { ActionRow } from "./tables";
 
 type Raised = { action: RaisedAction; answer: AnswerRow };

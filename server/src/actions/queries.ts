@@ -42,6 +42,12 @@ const SITE_NAME = sql<string | null>`coalesce(
    where s.org_id = actions.org_id and s.id = actions.submission_id)
 )`;
 
+const MISSING_MEDIA = sql<string[]>`array(
+  select id from media
+  where org_id = actions.org_id and id = any(actions.photo_ids) and received_bytes < bytes
+  order by id
+)`;
+
 function outlines(org: Org): Select<ActionOutline> {
   return org.db
     .selectFrom("actions")
@@ -69,6 +75,7 @@ export function selectActions(org: Org): Select<ActionSummary> {
     "answer",
     "note",
     "photo_ids",
+    MISSING_MEDIA.as("missing_media"),
     "reopen_comment",
   ]);
 }

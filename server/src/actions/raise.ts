@@ -11,8 +11,9 @@ import { notify } from "../notices/notify";
 import { compiledVersion } from "../submissions/compiled-versions";
 import { lockSubmission } from "../submissions/lock";
 import type { SubmissionRow } from "../submissions/tables";
+import { announceAction } from "./announce";
 import { requireActiveOwner } from "./owners";
-import { announceAction, lockAction, type Actor } from "./steps";
+import { lockAction, type Actor } from "./steps";
 import type { ActionRow, AnswerCopy } from "./tables";
 
 export async function answersOf(

@@ -5,6 +5,7 @@ import {
 import type { Insertable, Updateable } from "kysely";
 import type { Org } from "../db/org";
 import { notFound } from "../http/problem";
+import { announceAction } from "./announce";
 import type { ActionRow, ActionTables } from "./tables";
 
 /** Who takes a step, and when. */
@@ -51,14 +52,4 @@ export async function takeStep(
     .execute();
   announceAction(org, after);
   return after;
-}
-
-/** Former owners hear so that it leaves their Home, and operators for their list of its site. */
-export function announceAction(org: Org, action: ActionRow): void {
-  org.announce({
-    entity: "action",
-    id: action.id,
-    roles: action.site_id ? ["supervisor", "operator"] : ["supervisor"],
-    members: [action.owner_id, action.raised_by, ...action.former_owner_ids],
-  });
 }

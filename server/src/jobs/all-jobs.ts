@@ -1,5 +1,7 @@
 import { sweepSignInsJob } from "../accounts/sweep-job";
 import { mailJob } from "../mail/mail-job";
+import { sendDigestsJob } from "../notices/digest-job";
+import { sendNoticesJob } from "../notices/send-job";
 import { mailReportJob } from "../reports/mail";
 import { MAKE_REPORT_JOBS } from "../reports/make-job";
 import { planSchedulesJob } from "../schedules/plan-job";
@@ -10,5 +12,7 @@ export const ALL_JOBS: Job<never>[] = [
   mailReportJob,
   ...MAKE_REPORT_JOBS,
   planSchedulesJob,
+  sendDigestsJob,
+  sendNoticesJob,
   sweepSignInsJob,
 ];

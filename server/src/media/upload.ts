@@ -2,6 +2,7 @@ import { createHash } from "node:crypto";
 import { Readable } from "node:stream";
 import { finished } from "node:stream/promises";
 import { MEGABYTE } from "@fieldwork/core/limits";
+import { announcePhotoToActions } from "../actions/announce";
 import type { Org } from "../db/org";
 import { Problem } from "../http/problem";
 import { announceFileArrived } from "../submissions/announce";
@@ -119,6 +120,7 @@ async function finish(
     whilePending,
   );
   announceFileArrived(org, media);
+  await announcePhotoToActions(org, media);
   return uploaded;
 }
 

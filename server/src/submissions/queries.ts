@@ -41,13 +41,13 @@ const LOOKED_UP = [
   )`.as("media_received"),
 ] as const;
 
-/** A supervisor reads every submission, and anyone else only their own. */
-function summaries(
+type Summaries = SelectQueryBuilder<Tables, "submissions", SubmissionSummary>;
+
+export function selectSubmissions(
   org: Org,
-  reader: Member,
   filter: SubmissionFilter,
-): SelectQueryBuilder<Tables, "submissions", SubmissionSummary> {
-  const query = filteredSubmissions(org, filter).select([
+): Summaries {
+  return filteredSubmissions(org, filter).select([
     "id",
     "org_id",
     "revision",
@@ -73,6 +73,15 @@ function summaries(
     sql<number>`cardinality(media_ids)`.as("media_declared"),
     ...LOOKED_UP,
   ]);
+}
+
+/** A supervisor reads every submission, and anyone else only their own. */
+function summaries(
+  org: Org,
+  reader: Member,
+  filter: SubmissionFilter,
+): Summaries {
+  const query = selectSubmissions(org, filter);
   return hasRole(reader, "supervisor")
     ? query
     : query.where("author_id", "=", reader.id);

@@ -29,7 +29,7 @@ const CURRENT_FOR_DAYS = 14;
 const position = z.tuple([instant, id]);
 const eb = expressionBuilder<Tables, "tasks">();
 
-function selectTasks(
+export function selectTasks(
   org: Org,
 ): SelectQueryBuilder<Tables, "tasks" | "templates" | "members", Task> {
   return org.db
@@ -77,7 +77,7 @@ function matching(filter: TaskFilter): Expression<SqlBool> {
   });
 }
 
-function among(
+export function among(
   group: NonNullable<TaskQuery["only"]>,
   now: Date,
 ): Expression<SqlBool> {

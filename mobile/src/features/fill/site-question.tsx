@@ -2,6 +2,7 @@ import type { Site } from "@fieldwork/core/api/sites";
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { Panel } from "../../ui/panel";
+import { SiteActions } from "../actions/site-actions";
 import { SiteField } from "../sites/site-field";
 import type { Sitting } from "./sitting/sitting";
 
@@ -19,6 +20,7 @@ export function SiteQuestion({ sites, sitting }: Props): ReactNode {
         value={siteId ?? undefined}
         onChange={(id) => sitting.setSite(id ?? null)}
       />
+      {siteId && <SiteActions siteId={siteId} />}
     </Panel>
   );
 }

@@ -4,6 +4,8 @@ import { useSession } from "../../account/session-context";
 import { Banner } from "../../ui/banner";
 import { Loaded } from "../../ui/loaded";
 import { Screen } from "../../ui/screen";
+import { ActionsToVerify } from "../actions/actions-to-verify";
+import { ReminderOffer } from "../notices/reminder-offer";
 import { SyncBadge } from "../outbox/sync-badge";
 import { BeforeFirstSync, NoForms } from "./no-forms";
 import { TeamGlance } from "./team-glance";
@@ -33,7 +35,15 @@ export function HomeScreen(): ReactNode {
         {(work) => (
           <WorkList
             work={work}
-            header={header}
+            header={
+              <>
+                {header}
+                {hasRole(member, "supervisor") && <ActionsToVerify />}
+                {work.tasks.length + work.actions.length > 0 && (
+                  <ReminderOffer />
+                )}
+              </>
+            }
             empty={work.hasSynced ? <NoForms /> : <BeforeFirstSync />}
           />
         )}

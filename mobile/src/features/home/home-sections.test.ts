@@ -23,8 +23,17 @@ function draft(id, details = {}) {
 
 function sectionsOf(work) {
   return homeSections(
-    { tasks: [], returned: [], drafts: [], templates: [], ...work },
+    {
+      tasks: [],
+      actions: [],
+      completions: [],
+      returned: [],
+      drafts: [],
+      templates: [],
+      ...work,
+    },
     NOW,
+    "Europe/Rome",
   );
 }
 
@@ -132,4 +141,39 @@ test("forms stay within reach below 1,000 tasks", () => {
     { id: "form" },
   ]);
   expect(homeRows(sections, ["To do"])).toHaveLength(1_004);
+});
+
+function action(id, due_on, details = {}) {
+  return { id, due_on, state: "open", reopen_comment: null, ...details };
+}
+
+test("an action needs attention once its day is over, or if it was reopened", () => {
+  const sections = sectionsOf({
+    actions: [
+      action("today", "2027-03-10"),
+      action("late", "2027-03-09"),
+      action("reopened", "2027-03-20", { reopen_comment: "Still loose" }),
+      action("done", "2027-03-01", { state: "completed" }),
+    ],
+  });
+
+  expect(idsIn(sections)).toEqual([
+    ["Needs attention", "reopened", "late"],
+    ["To do", "today"],
+  ]);
+});
+
+test("a half-written completion is listed by itself once its action has gone", () => {
+  const sections = sectionsOf({
+    actions: [action("mine", "2027-03-20")],
+    completions: [
+      { id: "begun", actionId: "mine" },
+      { id: "stranded", actionId: "reassigned" },
+    ],
+  });
+
+  expect(idsIn(sections)).toEqual([
+    ["To do", "mine"],
+    ["Drafts", "stranded"],
+  ]);
 });

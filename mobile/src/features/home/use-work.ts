@@ -1,5 +1,7 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import type { Sql } from "../../device/storage";
+import { listOwnActions } from "../../store/actions";
+import { listBegunCompletions } from "../../store/completions";
 import { listDrafts } from "../../store/drafts";
 import { getMirroredPages } from "../../store/mirror";
 import { listReturned } from "../../store/submissions";
@@ -10,10 +12,12 @@ import type { Work } from "./home-sections";
 
 export function useWork(): UseQueryResult<Work & { hasSynced: boolean }> {
   return useStored(
-    [...TASK_TABLES, "drafts", "templates"],
+    [...TASK_TABLES, "actions", "completions", "drafts", "templates"],
     ["work"],
     async (sql) => ({
       tasks: await listOwnTasks(sql),
+      actions: await listOwnActions(sql),
+      completions: await listBegunCompletions(sql),
       returned: await listReturned(sql),
       drafts: await listDrafts(sql),
       templates: await listTemplates(sql),

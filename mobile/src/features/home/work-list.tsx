@@ -1,3 +1,5 @@
+import { dateIn } from "@fieldwork/core/calendar";
+import { router } from "expo-router";
 import { useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { useSession } from "../../account/session-context";
 import { Banner } from "../../ui/banner";
@@ -7,6 +9,8 @@ import { Heading } from "../../ui/panel";
 import { MAX_CHOICES_AT_A_GLANCE } from "../../ui/picker-sheet";
 import { Text } from "../../ui/text";
 import { TextBox } from "../../ui/text-field";
+import { CompletionTag } from "../actions/completion-tag";
+import { CorrectiveActionTag } from "../actions/corrective-action-tag";
 import { TaskTag } from "../tasks/task-tag";
 import { useNow } from "../tasks/use-now";
 import { DraftTag } from "./draft-tag";
@@ -26,14 +30,18 @@ type Props = {
 };
 
 export function WorkList({ work, siteId, header, empty }: Props): ReactNode {
-  const { sync } = useSession();
+  const { organization, sync } = useSession();
+  const zone = organization.time_zone;
   const now = useNow();
   const correcting = useCorrect();
   const discarding = useDiscardDraft();
   const [typed, setTyped] = useState("");
   const [unfolded, setUnfolded] = useState<string[]>([]);
 
-  const sections = useMemo(() => homeSections(work, now), [work, now]);
+  const sections = useMemo(
+    () => homeSections(work, now, zone),
+    [work, now, zone],
+  );
   const search = useMemo(() => searchSections(sections), [sections]);
   const count = sections.flatMap(({ entries }) => entries).length;
 
@@ -59,6 +67,16 @@ export function WorkList({ work, siteId, header, empty }: Props): ReactNode {
         );
       case "task":
         return <TaskTag task={row.task} now={now} />;
+      case "action":
+        return (
+          <CorrectiveActionTag
+            action={row.action}
+            today={dateIn(now, zone)}
+            onPress={() => router.navigate(`/actions/${row.id}`)}
+          />
+        );
+      case "completion":
+        return <CompletionTag draft={row.draft} />;
       case "returned":
         return (
           <ReturnedTag

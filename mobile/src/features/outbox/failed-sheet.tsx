@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useSession } from "../../account/session-context";
+import { completionKind } from "../../store/completions";
 import { discardFailed, reopenFailed } from "../../store/failed-work";
 import type { OutboxItem } from "../../store/outbox";
 import { submissionKind } from "../../store/submissions";
@@ -10,6 +11,7 @@ import { Sheet } from "../../ui/sheet";
 import { Text } from "../../ui/text";
 import { useToast } from "../../ui/toast";
 import { useAction } from "../../ui/use-action";
+import { EditFailedCompletion } from "../actions/edit-failed-completion";
 
 type Props = { item: OutboxItem; onClose: () => void };
 
@@ -65,6 +67,9 @@ export function FailedSheet({ item, onClose }: Props): ReactNode {
             onPress={editing.run}
           />
         </>
+      )}
+      {item.kind === completionKind.name && (
+        <EditFailedCompletion id={item.refId} onLeave={onClose} />
       )}
       <Button kind="danger" label="Discard" onPress={discarding.run} />
       <Banner

@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
 import { Screen } from "../../ui/screen";
 import { Text } from "../../ui/text";
+import { MailsPanel } from "../notices/mails-panel";
+import { RemindersPanel } from "../notices/reminders-panel";
 import { AccountPanel } from "./account-panel";
 import { CachePanel } from "./cache-panel";
 import { UploadsPanel } from "./uploads-panel";
@@ -9,6 +11,8 @@ export function SettingsScreen(): ReactNode {
   return (
     <Screen title="Settings">
       <UploadsPanel />
+      <RemindersPanel />
+      <MailsPanel />
       <CachePanel />
       <AccountPanel />
       <Text variant="detail" muted>

@@ -1,11 +1,13 @@
 import { counted } from "@fieldwork/core/wording";
 import type { Sql } from "../../device/storage";
+import { listBegunCompletions } from "../../store/completions";
 import { listDrafts } from "../../store/drafts";
 import { countOutbox } from "../../store/outbox";
 
 /** Such as "Not sent yet: 1 draft and 3 Outbox items." Null with nothing unsent. */
 export async function unsentText(sql: Sql): Promise<string | null> {
-  const drafts = (await listDrafts(sql)).length;
+  const drafts =
+    (await listDrafts(sql)).length + (await listBegunCompletions(sql)).length;
   const { pending, failed } = await countOutbox(sql);
   const unsent = [
     drafts > 0 && counted(drafts, "draft"),

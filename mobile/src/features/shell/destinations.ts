@@ -59,6 +59,13 @@ export const TAB_CANDIDATES: Destination[] = [
 
 const ALWAYS_UNDER_MORE: Destination[] = [
   {
+    path: "/actions",
+    label: "Actions",
+    detail: "What must be put right, and by whom",
+    icon: "wrench",
+    role: "supervisor",
+  },
+  {
     path: "/reports",
     label: "Reports",
     detail: "Files to share or e-mail",
@@ -94,7 +101,7 @@ const ALWAYS_UNDER_MORE: Destination[] = [
   {
     path: "/settings",
     label: "Settings",
-    detail: "Uploads, storage and your account",
+    detail: "Uploads, reminders and your account",
     icon: "cog",
   },
 ];

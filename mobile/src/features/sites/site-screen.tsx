@@ -9,6 +9,7 @@ import { Banner } from "../../ui/banner";
 import { Button } from "../../ui/button";
 import { Loaded } from "../../ui/loaded";
 import { Screen } from "../../ui/screen";
+import { SiteActions } from "../actions/site-actions";
 import { workAtSite } from "../home/home-sections";
 import { useWork } from "../home/use-work";
 import { WorkList } from "../home/work-list";
@@ -68,6 +69,7 @@ function SiteWork({ site }: { site: Site }): ReactNode {
                 />
               )}
               <WayThere label={site.name} lat={site.lat} lng={site.lng} />
+              <SiteActions siteId={site.id} />
               {hasRole(member, "supervisor") && <SiteControls site={site} />}
             </>
           }

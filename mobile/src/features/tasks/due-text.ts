@@ -7,6 +7,11 @@ const NEAR_DAYS = new Map([
   [1, "tomorrow"],
 ]);
 
+/** Such as "tomorrow" and "3 Mar 2027". */
+export function dayText(date: string, today: string, format: Format): string {
+  return NEAR_DAYS.get(daysBetween(today, date)) ?? format.calendarDate(date);
+}
+
 /** Such as "tomorrow, 17:00" and "3 Mar 2027, 17:00", on the clocks of that zone. */
 export function dueText(
   dueAt: string,
@@ -15,6 +20,5 @@ export function dueText(
   format: Format,
 ): string {
   const { date, time } = wallClockIn(dueAt, timeZone);
-  const nearDay = NEAR_DAYS.get(daysBetween(dateIn(now, timeZone), date));
-  return `${nearDay ?? format.calendarDate(date)}, ${time}`;
+  return `${dayText(date, dateIn(now, timeZone), format)}, ${time}`;
 }

@@ -6,21 +6,29 @@ import { space } from "../../ui/tokens";
 import { SiteField } from "../sites/site-field";
 import { useFilterChoices } from "../submissions/filter/use-filter-choices";
 
-type Props = { value: TaskFilter; onChange: (change: TaskFilter) => void };
+type Props = {
+  personLabel?: string;
+  value: TaskFilter;
+  onChange: (filter: TaskFilter) => void;
+};
 
-export function TaskFilters({ value, onChange }: Props): ReactNode {
+export function TaskFilters({
+  personLabel = "Assigned to",
+  value,
+  onChange,
+}: Props): ReactNode {
   const choices = useFilterChoices();
   return (
     <View style={styles.row}>
       <View style={styles.field}>
         <SelectField
-          label="Assigned to"
+          label={personLabel}
           choices={[
             { value: undefined, label: "Anyone" },
             ...choices.author_id,
           ]}
           value={value.assignee_id}
-          onChange={(assignee_id) => onChange({ assignee_id })}
+          onChange={(assignee_id) => onChange({ ...value, assignee_id })}
         />
       </View>
       {choices.site_id.length > 0 && (
@@ -29,7 +37,7 @@ export function TaskFilters({ value, onChange }: Props): ReactNode {
             noneLabel="All sites"
             withArchived
             value={value.site_id}
-            onChange={(site_id) => onChange({ site_id })}
+            onChange={(site_id) => onChange({ ...value, site_id })}
           />
         </View>
       )}

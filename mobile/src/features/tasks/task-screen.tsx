@@ -17,6 +17,7 @@ import { Screen } from "../../ui/screen";
 import { Stamp } from "../../ui/stamp";
 import { Text } from "../../ui/text";
 import { useFormat } from "../../ui/use-format";
+import { SiteActions } from "../actions/site-actions";
 import { SyncBadge } from "../outbox/sync-badge";
 import { WayThere } from "../sites/way-there";
 import { AssigneeButtons } from "./assignee-buttons";
@@ -120,6 +121,9 @@ function TaskDetail({ task }: { task: Task }): ReactNode {
           <Fact label="Site" value={siteLabel} />
           <WayThere label={siteLabel} lat={task.site_lat} lng={task.site_lng} />
         </Panel>
+      )}
+      {task.site_id && isToDo(task.state) && (
+        <SiteActions siteId={task.site_id} />
       )}
       {hasRole(member, "supervisor") && isToDo(task.state) && (
         <TaskControls task={task} />

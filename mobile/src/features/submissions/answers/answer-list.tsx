@@ -9,6 +9,7 @@ import type { Remarks } from "@fieldwork/core/form/remarks";
 import { scoreText } from "@fieldwork/core/form/scoring";
 import { useMemo, type ReactNode } from "react";
 import { View } from "react-native";
+import { IconButton } from "../../../ui/icon-button";
 import { List } from "../../../ui/list";
 import { Heading, Panel } from "../../../ui/panel";
 import { Stamp } from "../../../ui/stamp";
@@ -21,12 +22,16 @@ import { AnswerValue } from "./answer-value";
 import { FilesProvider } from "./files";
 import { RemarkValue } from "./remark-value";
 
+type OnRaise = (row: AnswerRow) => void;
+
 type Props = {
   fields: FieldDef[];
   values: Values;
   remarks?: Remarks;
   media: MediaItem[];
   header?: ReactNode;
+  /** With this, each answer has a button that raises an action. */
+  onRaise?: OnRaise;
   onRefresh?: () => Promise<unknown>;
 };
 
@@ -37,6 +42,7 @@ export function AnswerList({
   remarks,
   media,
   header,
+  onRaise,
   onRefresh,
 }: Props): ReactNode {
   const form = useMemo(() => compileForm(fields), [fields]);
@@ -50,7 +56,7 @@ export function AnswerList({
         items={blocks}
         keyOf={(block) => block.key}
         kindOf={(block) => block.kind}
-        render={(block) => <Block block={block} />}
+        render={(block) => <Block block={block} onRaise={onRaise} />}
         header={header}
         empty={<Text muted>No question was answered.</Text>}
         onRefresh={onRefresh}
@@ -59,7 +65,13 @@ export function AnswerList({
   );
 }
 
-function Block({ block }: { block: AnswerBlock }): ReactNode {
+function Block({
+  block,
+  onRaise,
+}: {
+  block: AnswerBlock;
+  onRaise?: OnRaise;
+}): ReactNode {
   const styles = useStyles();
   if (block.kind === "heading") {
     return (
@@ -85,7 +97,17 @@ function Block({ block }: { block: AnswerBlock }): ReactNode {
       <View>
         {block.rows.map((row, index) => (
           <View key={row.path} style={[styles.row, index > 0 && styles.ruled]}>
-            <Answered row={row} />
+            <View style={styles.answer}>
+              <Answered row={row} />
+            </View>
+            {onRaise && (
+              <IconButton
+                icon="wrench-outline"
+                label={`Raise action: ${row.label}`}
+                muted
+                onPress={() => onRaise(row)}
+              />
+            )}
           </View>
         ))}
       </View>
@@ -119,7 +141,8 @@ const useStyles = themedStyles((colors) => ({
   spread: { flexDirection: "row", alignItems: "center", gap: space.s },
   fill: { flex: 1 },
   score: { marginTop: space.s },
-  row: { gap: space.xs },
+  row: { flexDirection: "row", alignItems: "flex-start" },
+  answer: { flex: 1, gap: space.xs },
   ruled: {
     marginTop: space.m,
     paddingTop: space.m,

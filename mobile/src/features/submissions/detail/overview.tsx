@@ -7,7 +7,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Banner } from "../../../ui/banner";
 import { LinkRow } from "../../../ui/link-row";
-import { Fact, Panel } from "../../../ui/panel";
+import { FactGrid, Panel } from "../../../ui/panel";
 import { ProgressBar } from "../../../ui/progress-bar";
 import { Row } from "../../../ui/row";
 import { Stamp } from "../../../ui/stamp";
@@ -88,7 +88,6 @@ function ScoreBar({ score }: { score: Score }): ReactNode {
 }
 
 function Facts({ submission }: { submission: Submission }): ReactNode {
-  const styles = useStyles();
   const format = useFormat();
   const facts = {
     "Sent by": submission.author_name,
@@ -98,23 +97,11 @@ function Facts({ submission }: { submission: Submission }): ReactNode {
     "Time spent": durationText(submission.duration_s),
     Received: format.moment(submission.received_at),
   };
-  return (
-    <View style={styles.facts}>
-      {Object.entries(facts).map(([label, value]) =>
-        value ? (
-          <View key={label} style={styles.fact}>
-            <Fact label={label} value={value} />
-          </View>
-        ) : null,
-      )}
-    </View>
-  );
+  return <FactGrid facts={facts} />;
 }
 
 const useStyles = themedStyles((colors) => ({
   score: { gap: space.s },
-  facts: { flexDirection: "row", flexWrap: "wrap", rowGap: space.m },
-  fact: { width: "50%", paddingRight: space.s },
   links: {
     marginBottom: -space.s,
     paddingTop: space.s,

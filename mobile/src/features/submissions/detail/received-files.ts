@@ -19,10 +19,14 @@ export function viewableFiles({
   media,
   earlier_media,
 }: Submission): MediaItem[] {
-  return [...media, ...earlier_media].map((file) => ({
+  return [...media, ...earlier_media].map(viewableFile);
+}
+
+export function viewableFile(file: Submission["media"][number]): MediaItem {
+  return {
     id: file.id,
     kind: file.kind,
     uri: file.upload_state === "uploaded" ? file.url : undefined,
     thumbnailUri: file.thumbnail_url ?? undefined,
-  }));
+  };
 }

@@ -1,3 +1,4 @@
+import type { AnswerRow } from "@fieldwork/core/form/read-submission";
 import { hasRole } from "@fieldwork/core/workflow/roles";
 import { submissionAllows } from "@fieldwork/core/workflow/submission";
 import { useLocalSearchParams } from "expo-router";
@@ -5,6 +6,8 @@ import { useState, type ReactNode } from "react";
 import { useSession } from "../../../account/session-context";
 import { Loaded } from "../../../ui/loaded";
 import { Screen } from "../../../ui/screen";
+import { RaiseSheet } from "../../actions/raise-sheet";
+import { SubmissionActions } from "../../actions/submission-actions";
 import { AnswerList } from "../answers/answer-list";
 import { AuditSheet } from "./audit-sheet";
 import { Overview } from "./overview";
@@ -19,12 +22,12 @@ export function SubmissionScreen(): ReactNode {
   const query = useSubmission(id);
   const [sheet, setSheet] = useState<"audit" | "return">();
   const closeSheet = (): void => setSheet(undefined);
+  const [raisingFrom, setRaisingFrom] = useState<AnswerRow>();
 
   const { data } = query;
+  const isSupervisor = hasRole(member, "supervisor");
   const canReview =
-    data &&
-    hasRole(member, "supervisor") &&
-    submissionAllows(data.state, "approve");
+    data && isSupervisor && submissionAllows(data.state, "approve");
 
   return (
     <Screen
@@ -48,11 +51,15 @@ export function SubmissionScreen(): ReactNode {
             remarks={submission.remarks}
             media={viewableFiles(submission)}
             header={
-              <Overview
-                submission={submission}
-                onOpenAudit={() => setSheet("audit")}
-              />
+              <>
+                <Overview
+                  submission={submission}
+                  onOpenAudit={() => setSheet("audit")}
+                />
+                <SubmissionActions id={submission.id} />
+              </>
             }
+            onRaise={isSupervisor ? setRaisingFrom : undefined}
             onRefresh={query.refetch}
           />
         )}
@@ -62,6 +69,13 @@ export function SubmissionScreen(): ReactNode {
       )}
       {data && sheet === "return" && (
         <ReturnSheet submission={data} onClose={closeSheet} />
+      )}
+      {data && raisingFrom && (
+        <RaiseSheet
+          submission={data}
+          answer={raisingFrom}
+          onClose={() => setRaisingFrom(undefined)}
+        />
       )}
     </Screen>
   );

@@ -1,0 +1,43 @@
+import type { Action } from "@fieldwork/core/api/actions";
+import type { ReactNode } from "react";
+import { useSession } from "../../account/session-context";
+import { Banner } from "../../ui/banner";
+import { Button } from "../../ui/button";
+import { Row } from "../../ui/row";
+import { useToast } from "../../ui/toast";
+import { useAction } from "../../ui/use-action";
+import { sendStep } from "./send-step";
+
+type Props = { action: Action; onReopen: () => void };
+
+export function VerifyButtons({ action, onReopen }: Props): ReactNode {
+  const session = useSession();
+  const toast = useToast();
+  const { id, revision } = action;
+  const verifying = useAction(async () => {
+    await sendStep(session, "POST", `/actions/${id}/verify`, { revision });
+    toast({ message: "Action verified." });
+  });
+
+  return (
+    <>
+      <Banner tone="stop" message={verifying.error} />
+      <Row>
+        <Button
+          grow
+          kind="secondary"
+          label="Reopen"
+          disabled={verifying.busy}
+          onPress={onReopen}
+        />
+        <Button
+          grow
+          icon="check-decagram"
+          label="Verify"
+          busy={verifying.busy}
+          onPress={verifying.run}
+        />
+      </Row>
+    </>
+  );
+}
