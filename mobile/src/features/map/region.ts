@@ -4,7 +4,7 @@ const FULL_CIRCLE_DEGREES = 360;
 const WORLD: Region = { lat: 20, lng: 0, latSpan: 120, lngSpan: 300 };
 
 /** About 500 m: a single place is shown with its surroundings. */
-const MIN_SPAN_DEGREES = 0.005;
+export const MIN_SPAN_DEGREES = 0.005;
 
 /** Keeps the outermost pins clear of the edges. */
 const MARGIN = 1.2;

@@ -1,0 +1,1 @@
+export { ChooseFormScreen as default } from "../../features/analytics/choose-form-screen";

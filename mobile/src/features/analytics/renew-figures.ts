@@ -1,0 +1,32 @@
+import type { Entity } from "@fieldwork/core/api/events";
+import type { QueryKey } from "@tanstack/react-query";
+import { coalesce } from "../../coalesce";
+import type { Unsubscribe } from "../../device/system";
+import type { Queries } from "../../queries";
+
+const QUIET_MS = 10_000;
+
+/**
+ * Reads figures again when one of `entities` changes. The server counts every
+ * submission for them, so a crew's sync causes one read each ten seconds.
+ */
+export function renewFigures(
+  { client, onRemoteChange }: Queries,
+  entities: Entity[],
+  queryKey: QueryKey,
+): Unsubscribe {
+  async function readAgain(): Promise<void> {
+    await client.cancelQueries({ queryKey });
+    await client.invalidateQueries({ queryKey });
+  }
+
+  const reads = coalesce(QUIET_MS, () => void readAgain());
+  const stopListening = onRemoteChange((changed) => {
+    if (changed.some((entity) => entities.includes(entity)))
+      reads.add(["figures"]);
+  });
+  return () => {
+    stopListening();
+    reads.stop();
+  };
+}

@@ -1,0 +1,32 @@
+import { useState, type ComponentProps, type ReactNode } from "react";
+import { List } from "../../ui/list";
+import { MAX_CHOICES_AT_A_GLANCE } from "../../ui/picker-sheet";
+import { searchOver } from "../../ui/search";
+import { Text } from "../../ui/text";
+import { SearchBar } from "../builder/search-bar";
+
+type Props<Item> = ComponentProps<typeof List<Item>> & {
+  searchLabel: string;
+  textOf: (item: Item) => string;
+};
+
+/** A list that has a search box once it is long. */
+export function SearchableList<Item>({
+  searchLabel,
+  textOf,
+  ...list
+}: Props<Item>): ReactNode {
+  const [typed, setTyped] = useState("");
+  if (list.items.length <= MAX_CHOICES_AT_A_GLANCE) return <List {...list} />;
+
+  return (
+    <>
+      <SearchBar label={searchLabel} value={typed} onChange={setTyped} />
+      <List
+        {...list}
+        items={searchOver(list.items, textOf)(typed)}
+        empty={<Text muted>Nothing matches. Try fewer letters.</Text>}
+      />
+    </>
+  );
+}
