@@ -75,10 +75,12 @@ export const analytics = z.object({
 });
 export type Analytics = z.infer<typeof analytics>;
 
+export const DEEPEST_ZOOM = 30;
+
 export const pinsQuery = analyticsFilter.extend({
   bbox: bboxText.optional(),
   /** As on web maps: at 0 the world is 256 pixels wide, and each step doubles that. */
-  zoom: z.coerce.number().min(0).max(30).optional(),
+  zoom: z.coerce.number().min(0).max(DEEPEST_ZOOM).optional(),
 });
 export type PinsQuery = z.infer<typeof pinsQuery>;
 

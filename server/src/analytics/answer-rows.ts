@@ -27,10 +27,11 @@ export function answerRows(
   }
 
   // Long answers are stored compressed, and each read would unpack them again.
-  // `||` unpacks them, and `offset 0` keeps that from being copied into each read.
+  // `||` unpacks them, and the offset keeps that from being copied into each read.
+  // Without its quotes the offset is no constant, which rules out parallel workers.
   const whole = sql`(
     select "values" || '{}' as answers
-    from ${submissions.select("values")} as stored offset 0)`;
+    from ${submissions.select("values")} as stored offset '0')`;
   const entries = sql`(
     select jsonb_array_elements(answers -> unnest(${[...repeats]}::text[])) as answers
     from ${whole} as whole)`;

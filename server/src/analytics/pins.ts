@@ -1,4 +1,8 @@
-import type { PinsQuery, SubmissionPin } from "@fieldwork/core/api/analytics";
+import {
+  DEEPEST_ZOOM,
+  type PinsQuery,
+  type SubmissionPin,
+} from "@fieldwork/core/api/analytics";
 import type { Bbox } from "@fieldwork/core/api/bbox";
 import { sql } from "kysely";
 import type { Org } from "../db/org";
@@ -12,7 +16,6 @@ const MAX_SINGLE_PINS = 200;
 
 /** 64 pixels at zoom 0, which leaves room between clusters for a thumb. */
 const WIDEST_CELL_DEGREES = 90;
-const DEEPEST_ZOOM = 22;
 
 /** Keeps the answer small, whatever the zoom. */
 const MAX_CELLS_ACROSS = 13;

@@ -2,8 +2,8 @@ import { useState, type ComponentProps, type ReactNode } from "react";
 import { List } from "../../ui/list";
 import { MAX_CHOICES_AT_A_GLANCE } from "../../ui/picker-sheet";
 import { searchOver } from "../../ui/search";
+import { SearchBox } from "../../ui/search-box";
 import { Text } from "../../ui/text";
-import { SearchBar } from "../builder/search-bar";
 
 type Props<Item> = ComponentProps<typeof List<Item>> & {
   searchLabel: string;
@@ -21,7 +21,7 @@ export function SearchableList<Item>({
 
   return (
     <>
-      <SearchBar label={searchLabel} value={typed} onChange={setTyped} />
+      <SearchBox pinned label={searchLabel} value={typed} onChange={setTyped} />
       <List
         {...list}
         items={searchOver(list.items, textOf)(typed)}

@@ -1,11 +1,13 @@
-import type { SubmissionPin } from "@fieldwork/core/api/analytics";
+import {
+  DEEPEST_ZOOM,
+  type SubmissionPin,
+} from "@fieldwork/core/api/analytics";
 import type { Bbox } from "@fieldwork/core/api/bbox";
 import type { Point, Region } from "../../../device/place";
 import { MIN_SPAN_DEGREES, regionAround } from "../../map/region";
 
 /** The width of the world at zoom 0. */
 const WORLD_PIXELS = 256;
-const DEEPEST_ZOOM = 22;
 
 /** About 3 metres. Closer pins cover each other at any zoom. */
 const SAME_SPOT_DEGREES = 0.00003;
@@ -24,18 +26,17 @@ function cornersOf([west, south, east, north]: Bbox): Point[] {
   ];
 }
 
-/** What to ask the server for. It takes longitudes past 180 degrees. */
-export function viewQuery(
-  { lat, lng, latSpan, lngSpan }: Region,
-  widthPixels: number,
-): { bbox: string; zoom: number } {
-  // A map stretches toward the poles, so its centre is not midway between its edges.
-  const latReach = latSpan * (0.5 + Math.min(latSpan, 90) / 360);
+/** Its longitudes may pass 180 degrees, which the server understands. */
+export function boxOf(region: Region): Bbox {
+  const { latSpan, lngSpan } = region;
+  // A map stretches toward the poles, so a wide view's centre is not midway between its edges.
+  const latReach = latSpan * (0.5 + latSpan / 360);
+  return boxAround(region, latReach, lngSpan / 2);
+}
+
+export function zoomOf({ lngSpan }: Region, widthPixels: number): number {
   const zoom = Math.log2((360 * widthPixels) / (lngSpan * WORLD_PIXELS));
-  return {
-    bbox: boxAround({ lat, lng }, latReach, lngSpan / 2).join(),
-    zoom: Math.min(Math.max(Math.floor(zoom), 0), DEEPEST_ZOOM),
-  };
+  return Math.min(Math.max(Math.floor(zoom), 0), DEEPEST_ZOOM);
 }
 
 function boxAround(
@@ -46,7 +47,7 @@ function boxAround(
   return [lng - lngReach, lat - latReach, lng + lngReach, lat + latReach];
 }
 
-export type PinAction = { open: string } | { zoomTo: Region } | { list: Bbox };
+type PinAction = { open: string } | { zoomTo: Region } | { list: Bbox };
 
 /** What a tap does, on the map or in its list of places. What zooming would not part is listed. */
 export function actionOf(

@@ -16,13 +16,12 @@ import { Button } from "../../../ui/button";
 import { EmptyState } from "../../../ui/empty-state";
 import type { Format } from "../../../ui/format";
 import { Loaded } from "../../../ui/loaded";
-import { Text } from "../../../ui/text";
 import { themedStyles } from "../../../ui/theme";
-import { size, space } from "../../../ui/tokens";
+import { space } from "../../../ui/tokens";
 import { useFormat } from "../../../ui/use-format";
 import { PlacesMap } from "../../map/places-map";
 import { useFigures } from "../use-figures";
-import { actionOf, regionOfPins, viewQuery } from "./pin-rules";
+import { actionOf, boxOf, regionOfPins, zoomOf } from "./pin-rules";
 import { SpotSheet } from "./spot-sheet";
 
 const PLACED: Entity[] = ["submission"];
@@ -36,7 +35,8 @@ export function SubmissionsMap({ templateId, filter }: Props): ReactNode {
   const [spot, setSpot] = useState<Bbox>();
   const path = withQuery(`/templates/${templateId}/pins`, {
     ...filter,
-    ...(view && viewQuery(view, width)),
+    bbox: view && boxOf(view).join(),
+    zoom: view && zoomOf(view, width),
   });
   const { data, error, refetch } = useFigures(PLACED, path, submissionPins);
 
@@ -119,9 +119,14 @@ function PinsMap({ pins, onMove, onList }: PinsMapProps): ReactNode {
         />
       </View>
       <View style={styles.legend}>
-        <Text variant="label" style={styles.fill}>
-          {`${counted(total, "submission")} in view`}
-        </Text>
+        <Button
+          kind="plain"
+          icon="format-list-bulleted"
+          label={`${total} in view`}
+          spokenLabel={`List ${counted(total, "submission")} in view`}
+          disabled={total === 0}
+          onPress={() => onList(boxOf(region))}
+        />
         <Button
           kind="plain"
           label="Show all"
@@ -148,10 +153,9 @@ const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
   places: { padding: space.l },
   legend: {
-    minHeight: size.target,
     flexDirection: "row",
-    alignItems: "center",
-    paddingLeft: space.l,
+    flexWrap: "wrap",
+    justifyContent: "space-between",
     backgroundColor: colors.surface,
   },
 }));
