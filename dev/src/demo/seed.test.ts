@@ -45,6 +45,14 @@ test("the demo has overdue tasks", async () => {
   );
 });
 
+test("the demo has a corrective action at each step", async () => {
+  const actions = await supervisorReads("/actions");
+
+  expect(new Set(actions.map(({ state }) => state))).toEqual(
+    new Set(["open", "completed", "verified"]),
+  );
+});
+
 test("every photo of the demo has arrived", async () => {
   const submissions = await supervisorReads("/submissions?limit=200");
 

@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+import { seedActions } from "./actions";
 import { dateOfDay, dayAt, minutesAfter } from "./moments";
 import { approve, assign, correct, sendBack, submit, type Demo } from "./work";
 
@@ -7,6 +9,7 @@ export async function seedThisWeek(demo: Demo): Promise<void> {
   await seedReturnedWork(demo);
   await seedCorrectedWork(demo);
   await seedWorkToReview(demo);
+  await seedActions(demo);
 }
 
 async function seedTasksToDo(demo: Demo): Promise<void> {
@@ -111,6 +114,7 @@ async function seedWorkToReview(demo: Demo): Promise<void> {
     minutesAfter(now, -170),
     {
       warnings: {
+        id: randomUUID(),
         title: "Replace the reversing alarm",
         owner_id: team.founder.id,
         due_on: dateOfDay(3),
@@ -126,6 +130,7 @@ async function seedWorkToReview(demo: Demo): Promise<void> {
   );
   await submit(demo, inspection, minutesAfter(now, -25), {
     guard_rails: {
+      id: randomUUID(),
       title: "Fit a toe board above the entrance",
       owner_id: team.operator.id,
       due_on: dateOfDay(1),

@@ -29,7 +29,7 @@ export type Duty = {
 };
 
 /** By the key of a check that fails, the corrective action that is raised on it. */
-type Actions = Record<string, Omit<RaisedAction, "id">>;
+type Actions = Record<string, RaisedAction>;
 
 type Sent = { path: string; operator: DemoMember; request: SubmissionRequest };
 
@@ -59,9 +59,22 @@ export async function assign(
   return { ...duty, taskId: id };
 }
 
+export function pickPhoto(
+  { album, dice }: Demo,
+  subject: Subject,
+): { file: Blob; declared: Omit<DeclaredMedia, "field_key" | "kind"> } {
+  const { file, sha256 } = dice.pick(
+    album.filter((photo) => photo.subject === subject),
+  );
+  return {
+    file,
+    declared: { id: randomUUID(), mime: file.type, bytes: file.size, sha256 },
+  };
+}
+
 /** Does what a phone does: sends the answers, then each photo. */
 export async function submit(
-  { album, dice }: Demo,
+  demo: Demo,
   { form, site, operator, taskId }: Duty,
   at: Date,
   actions: Actions = {},
@@ -69,36 +82,23 @@ export async function submit(
   const files = new Map<DeclaredMedia, Blob>();
 
   function takePhoto(field_key: string, subject: Subject): string {
-    const { file, sha256 } = dice.pick(
-      album.filter((photo) => photo.subject === subject),
-    );
-    const id = randomUUID();
-    files.set(
-      {
-        id,
-        field_key,
-        kind: "photo",
-        mime: file.type,
-        bytes: file.size,
-        sha256,
-      },
-      file,
-    );
-    return id;
+    const { file, declared } = pickPhoto(demo, subject);
+    files.set({ ...declared, field_key, kind: "photo" }, file);
+    return declared.id;
   }
 
   const { values, remarks } = form.fillIn({
     authorName: operator.name,
     site,
     at,
-    dice,
+    dice: demo.dice,
     failing: Object.keys(actions),
     takePhoto,
   });
   for (const [key, action] of Object.entries(actions))
-    remarks[key] = { ...remarks[key], action: { ...action, id: randomUUID() } };
+    remarks[key] = { ...remarks[key], action };
 
-  const minutes = form.usualMinutes * dice.between(0.6, 1.5);
+  const minutes = form.usualMinutes * demo.dice.between(0.6, 1.5);
   const request = {
     revision: 1,
     template_version_id: form.version.id,
