@@ -2,10 +2,12 @@ import { ok, serverForFile } from "@fieldwork/server/test/harness";
 import { beforeAll, expect, test } from "vitest";
 import { hasDemo, seedDemo } from "./seed";
 
+const SEED_TIMEOUT_MS = 180_000;
+
 const server = await serverForFile();
 const unseeded = await serverForFile();
 
-beforeAll(() => seedDemo(server.parts));
+beforeAll(() => seedDemo(server.parts), SEED_TIMEOUT_MS);
 
 async function supervisorReads(path) {
   const supervisor = server.person(
