@@ -10,8 +10,13 @@ import { testSystem } from "./device/system";
 const running = new Set();
 
 /** A phone with the app installed but not running. It needs no screens. */
-export function newPhone({ locale, shortcutKind, ...deviceChanges } = {}) {
-  const network = testNetwork();
+export function newPhone({
+  locale,
+  shortcutKind,
+  serverUrl,
+  ...deviceChanges
+} = {}) {
+  const network = testNetwork(serverUrl);
   const storage = testStorage(network.parts.fetch);
   const system = testSystem(locale);
   const capture = testCapture(storage.control.cache);

@@ -25,6 +25,10 @@ export async function createThrowawayDatabase() {
   return {
     name,
     url: urlOf(name),
+    cutConnections: () =>
+      administer(
+        `select pg_terminate_backend(pid) from pg_stat_activity where datname = '${name}' and usename = current_user`,
+      ),
     drop: () => administer(`drop database ${name}`),
   };
 }

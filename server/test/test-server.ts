@@ -10,8 +10,8 @@ import { startServer } from "../src/start-server";
 import { createThrowawayDatabase } from "./database";
 import { openInbox } from "./inbox";
 
-/** The real server on loopback, with a database, a folder and an inbox of its own. */
-export async function startTestServer({ env = {}, onMail } = {}) {
+/** A database, a folder and an inbox for one server, and the settings that name them. */
+export async function openServices({ env = {}, onMail } = {}) {
   const database = await createThrowawayDatabase();
   const inbox = await openInbox(onMail);
   const storageDir = await mkdtemp(path.join(tmpdir(), "fieldwork-storage-"));
@@ -26,6 +26,17 @@ export async function startTestServer({ env = {}, onMail } = {}) {
     TRUSTED_PROXIES: "1",
     ...env,
   };
+  async function close() {
+    await inbox.close();
+    await database.drop();
+    await rm(storageDir, { recursive: true });
+  }
+  return { database, inbox, variables, close };
+}
+
+/** The real server on loopback, inside this process. */
+export async function startTestServer(options?) {
+  const { inbox, variables, close } = await openServices(options);
   const settings = readSettings(variables);
 
   const logLines = [];
@@ -51,9 +62,7 @@ export async function startTestServer({ env = {}, onMail } = {}) {
     clock,
     async stop() {
       await running.stop();
-      await inbox.close();
-      await database.drop();
-      await rm(storageDir, { recursive: true });
+      await close();
     },
   };
 }

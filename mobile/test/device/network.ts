@@ -17,7 +17,7 @@ export function cutOff() {
 }
 
 /** Real HTTP to the test server, over a connection that a test can change. */
-export function testNetwork() {
+export function testNetwork(serverUrl = server.url) {
   const listeners = new Set();
   const address = `phone-${Math.random()}`;
   let state = "wifi";
@@ -71,7 +71,7 @@ export function testNetwork() {
 
   async function fetch(url, request) {
     if (state === "offline") cutOff();
-    const path = url.slice(server.url.length);
+    const path = url.slice(serverUrl.length);
     control.requests.push(`${request.method} ${path}`);
 
     const pass = (changes) => reachServer(url, { ...request, ...changes });
@@ -85,5 +85,5 @@ export function testNetwork() {
       return () => listeners.delete(listener);
     },
   };
-  return { control, parts: { serverUrl: server.url, fetch, network } };
+  return { control, parts: { serverUrl, fetch, network } };
 }
