@@ -15,7 +15,7 @@ type Finding = {
 };
 type Raised = { path: string; owner: DemoMember };
 
-/** One corrective action is verified, one waits to be, and one is overdue. */
+/** One corrective action is verified, one waits to be, one was reopened, and one is overdue. */
 export async function seedActions(demo: Demo): Promise<void> {
   const { sites, team } = demo;
 
@@ -45,6 +45,20 @@ export async function seedActions(demo: Demo): Promise<void> {
     board,
     dayAt(-1, "10:40"),
     "Fitted a new board, and checked the rest of the lift.",
+  );
+
+  const platform = await raise(demo, {
+    day: -3,
+    site: sites.school,
+    check: "loading",
+    title: "Clear the blocks and offcuts from the platform",
+    owner: team.operator,
+  });
+  await complete(demo, platform, dayAt(-2, "14:15"), "Cleared the top lift.");
+  await team.supervisor.post(
+    `${platform.path}/reopen`,
+    { revision: 2, comment: "The lift below is blocked too. Please clear it." },
+    dayAt(-1, "08:50"),
   );
 
   await raise(demo, {

@@ -3,7 +3,7 @@ import { listen } from "@fieldwork/server/http/listen";
 import type { Parts } from "@fieldwork/server/parts";
 
 export type Call = {
-  method: "POST" | "PUT";
+  method: "POST" | "PUT" | "PATCH";
   path: string;
   body?: object;
   /** The moment at which the server takes the call to arrive. The default is now. */

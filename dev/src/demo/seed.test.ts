@@ -53,6 +53,7 @@ test("the demo has a corrective action at each step", async () => {
   expect(new Set(actions.map(({ state }) => state))).toEqual(
     new Set(["open", "completed", "verified"]),
   );
+  expect(actions.filter((action) => action.reopen_comment)).toHaveLength(1);
 });
 
 test("every photo of the demo has arrived", async () => {

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { invitation, signIn } from "@fieldwork/core/api/accounts";
+import { NOTICE_KINDS } from "@fieldwork/core/api/notices";
 import { SIGNUP_TOKEN } from "@fieldwork/server/accounts/tokens";
 import type { Parts } from "@fieldwork/server/parts";
 import type { BackdatedApi } from "./backdated-api";
@@ -10,7 +11,9 @@ type Send = (path: string, body?: object, at?: Date) => Promise<unknown>;
 export type DemoMember = DemoPerson & { id: string; post: Send; put: Send };
 export type Team = Record<keyof typeof PEOPLE, DemoMember>;
 
-/** Everyone joins under a throwaway address, until `giveRealAddresses`. */
+const NO_MAILS = Object.fromEntries(NOTICE_KINDS.map((kind) => [kind, false]));
+
+/** Everyone joins under a throwaway address and gets no mail, until `giveRealAddresses`. */
 export async function seedTeam(parts: Parts, api: BackdatedApi): Promise<Team> {
   async function signUp(
     person: DemoPerson,
@@ -22,6 +25,10 @@ export async function seedTeam(parts: Parts, api: BackdatedApi): Promise<Team> {
     const body = { ...details, signup_token, display_name: person.name };
     const { member, access_token } = signIn.parse(
       await api.send({ method: "POST", path, body }),
+    );
+    await api.send(
+      { method: "PATCH", path: "/notice-settings", body: NO_MAILS },
+      access_token,
     );
     return {
       ...person,
@@ -71,5 +78,12 @@ export function giveRealAddresses(parts: Parts, team: Team): Promise<void> {
         .set({ email })
         .where("id", "=", id)
         .execute();
+
+    const demoOrg = db
+      .selectFrom("members")
+      .select("org_id")
+      .where("id", "=", team.founder.id);
+    for (const table of ["notices", "muted_notices"] as const)
+      await db.deleteFrom(table).where("org_id", "=", demoOrg).execute();
   });
 }

@@ -7,8 +7,8 @@ import { Button } from "../../ui/button";
 import { List } from "../../ui/list";
 import { Heading } from "../../ui/panel";
 import { MAX_CHOICES_AT_A_GLANCE } from "../../ui/picker-sheet";
+import { SearchBox } from "../../ui/search-box";
 import { Text } from "../../ui/text";
-import { TextBox } from "../../ui/text-field";
 import { CompletionTag } from "../actions/completion-tag";
 import { CorrectiveActionTag } from "../actions/corrective-action-tag";
 import { TaskTag } from "../tasks/task-tag";
@@ -107,12 +107,10 @@ export function WorkList({ work, siteId, header, empty }: Props): ReactNode {
           <Banner tone="stop" message={correcting.error ?? discarding.error} />
           {header}
           {(count > MAX_CHOICES_AT_A_GLANCE || typed !== "") && (
-            <TextBox
-              label="Search"
-              placeholder="Search tasks and forms"
-              autoCorrect={false}
+            <SearchBox
+              label="Search tasks and forms"
               value={typed}
-              onChangeText={setTyped}
+              onChange={setTyped}
             />
           )}
         </>
