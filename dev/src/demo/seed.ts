@@ -1,6 +1,5 @@
 import type { Parts } from "@fieldwork/server/parts";
 import { createDice } from "../dice";
-import { seedActions } from "./actions";
 import { drawAlbum } from "./album";
 import { openBackdatedApi } from "./backdated-api";
 import { seedForms } from "./forms";
@@ -42,7 +41,6 @@ export async function seedDemo(parts: Parts): Promise<void> {
     };
     await seedHistory(demo);
     await seedThisWeek(demo);
-    await seedActions(demo);
     await seedSchedules(demo);
     await seedReports(parts, demo);
     await giveRealAddresses(parts, team);

@@ -1,5 +1,6 @@
 import type { Sql } from "../device/storage";
 import { FINDING_PHOTOS } from "./actions";
+import { dropUntouchedCompletions } from "./completions";
 import type { Local } from "./store";
 import { releaseAllUnusedMedia, sweepFolder, writeAndSweep } from "./sweep";
 import { dropUnneededVersions } from "./templates";
@@ -48,6 +49,7 @@ export async function trimCache(
 export async function tidy(local: Local): Promise<void> {
   await local.store.write([], async (sql) => {
     await dropUnneededVersions(sql);
+    await dropUntouchedCompletions(sql);
     await releaseAllUnusedMedia(sql);
   });
   await sweepFolder(local);

@@ -30,6 +30,9 @@ const SELECT = `
   select id, action_id as actionId, title, revision, note, state, saved_at as savedAt
   from completions`;
 
+const IS_BEGUN =
+  "(note <> '' or exists (select 1 from media where owner_id = completions.id))";
+
 export const completionKind: OutboxKind<Outgoing, CompletionReceipt> = {
   name: "completion",
   label: "Action completed",
@@ -57,10 +60,12 @@ export async function getCompletion(
 
 /** The drafts that hold a note or a photo. */
 export function listBegunCompletions(sql: Sql): Promise<Completion[]> {
-  return sql.all(
-    `${SELECT} where state = 'draft'
-       and (note <> '' or exists (select 1 from media where owner_id = completions.id))`,
-  );
+  return sql.all(`${SELECT} where state = 'draft' and ${IS_BEGUN}`);
+}
+
+/** Only while no form is open. */
+export async function dropUntouchedCompletions(sql: Sql): Promise<void> {
+  await sql.run(`delete from completions where not ${IS_BEGUN}`);
 }
 
 export function listSentCompletions(sql: Sql): Promise<Completion[]> {
