@@ -23,3 +23,8 @@ export function bytesText(bytes: number): string {
 export function capitalized(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+/** Joins the parts that are there, as in "North yard · 1 Mar 2027". */
+export function dotted(...parts: (string | null | undefined)[]): string {
+  return parts.filter(Boolean).join(" · ");
+}

@@ -44,3 +44,15 @@ export async function sceneWith(server, fields) {
   };
   return scene;
 }
+
+/** Stores more copies of a submission, far faster than sending them. */
+export async function storeCopies(server, { id }, copies) {
+  await server.parts.pool.query(
+    `insert into submissions
+     select copy.* from submissions original,
+       (select gen_random_uuid() as id from generate_series(1, $2)) fresh,
+       jsonb_populate_record(original, jsonb_build_object('id', fresh.id)) copy
+     where original.id = $1`,
+    [id, copies],
+  );
+}

@@ -10,6 +10,7 @@ import { TextField } from "../../ui/text-field";
 import { useToast } from "../../ui/toast";
 import { useAction } from "../../ui/use-action";
 import { useAskBeforeLeaving } from "../../ui/unsaved";
+import { LogoPanel } from "../reports/logo-panel";
 import { LeavePanel } from "./leave-panel";
 
 export function OrganizationScreen(): ReactNode {
@@ -56,6 +57,7 @@ export function OrganizationScreen(): ReactNode {
           autoCorrect={false}
         />
       </Panel>
+      <LogoPanel />
       <LeavePanel />
     </Screen>
   );

@@ -5,11 +5,14 @@ import type {
   AnswerSection,
 } from "@fieldwork/core/form/read-submission";
 import { scoreOf, scoreText } from "@fieldwork/core/form/scoring";
+import { dotted } from "@fieldwork/core/wording";
 import type { ReportedSubmission } from "../model/submissions";
-import { dotted, rowsWhere } from "../model/wording";
+import { rowsWhere } from "../model/wording";
 import type { Attach } from "./attachments";
 import type { Block, Row } from "./blocks";
 import { signatureSvg } from "./signature";
+
+const MAX_SHORT_ANSWER_CHARACTERS = 160;
 
 /** Every answer, section by section. */
 export async function answerBlocks(
@@ -45,11 +48,14 @@ async function rowOf(row: AnswerRow, attach: Attach): Promise<Row> {
     ? await attach(field.type, itemsOf(answer))
     : [];
   const photos = remark ? await attach("photo", remark.photos) : [];
+  const isLong = text.length > MAX_SHORT_ANSWER_CHARACTERS;
+  const paragraphs = isLong ? [text] : [];
+  if (remark?.note) paragraphs.push(`Note: ${remark.note}`);
   return {
     label,
-    text,
+    text: isLong ? "" : text,
     verdict: verdictOf(row),
-    note: remark?.note ?? null,
+    paragraphs,
     signature: isSignature(answer) ? signatureSvg(answer) : null,
     attachments: [...files, ...photos],
   };

@@ -10,18 +10,22 @@ export type Attach = (
   mediaIds?: string[],
 ) => Promise<Attachment[]>;
 
-/** For the files of one submission and of its actions. */
+/** For the files of one submission and of its actions. Each appears once, where it is first asked for. */
 export function attacherFor(
   { linkTo }: ReportModel,
   pictureOf: PictureOf,
   submissionId: string,
 ): Attach {
-  return (kind, mediaIds = []) =>
-    Promise.all(
-      mediaIds.map(async (id, index) => ({
+  const shown = new Set<string>();
+  return (kind, mediaIds = []) => {
+    const ids = mediaIds.filter((id) => !shown.has(id));
+    for (const id of ids) shown.add(id);
+    return Promise.all(
+      ids.map(async (id, index) => ({
         label: `${capitalized(MEDIA_NOUNS[kind])} ${index + 1}`,
         url: linkTo(id),
         picture: kind === "photo" ? await pictureOf(submissionId, id) : null,
       })),
     );
+  };
 }

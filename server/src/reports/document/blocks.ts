@@ -23,7 +23,8 @@ export type Row = {
   text: string;
   /** Set for a finding, and for an answer that earned full marks. */
   verdict: "finding" | "pass" | null;
-  note: string | null;
+  /** Set below, across the page: a long answer, and the note. */
+  paragraphs: string[];
   /** As SVG. */
   signature: string | null;
   attachments: Attachment[];

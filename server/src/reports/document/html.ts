@@ -87,7 +87,7 @@ function drawRow({
   label,
   text,
   verdict,
-  note,
+  paragraphs,
   signature,
   attachments,
 }: Row): Markup {
@@ -97,7 +97,7 @@ function drawRow({
     signature && raw(signature),
   ];
   const below = [
-    note && html`<p class="muted">${typed(note)}</p>`,
+    ...paragraphs.map((words) => html`<p>${typed(words)}</p>`),
     drawAttachments(attachments),
   ];
   return html`<tbody class="${verdict}">

@@ -1,6 +1,6 @@
 import { positionText } from "@fieldwork/core/form/answer-text";
 import { shortScoreText } from "@fieldwork/core/form/scoring";
-import { counted, durationText } from "@fieldwork/core/wording";
+import { counted, durationText, dotted } from "@fieldwork/core/wording";
 import {
   FLAG_TEXTS,
   SUBMISSION_STATE_NAMES,
@@ -9,7 +9,7 @@ import {
 import type { FollowUp } from "../model/follow-ups";
 import type { ReportModel } from "../model/model";
 import type { ReportedSubmission } from "../model/submissions";
-import { dotted, momentText } from "../model/wording";
+import { momentText } from "../model/wording";
 import type { Tone } from "../palette";
 import type { Block, Fact, Stamp } from "./blocks";
 import { scoreTone } from "./figures";

@@ -1,5 +1,5 @@
+import { dotted } from "@fieldwork/core/wording";
 import type { ReportModel } from "../model/model";
-import { dotted } from "../model/wording";
 import { PALETTE, TONES } from "../palette";
 import type { Attachment, Block, Fact, Figure, Row } from "./blocks";
 import { documentOf } from "./document";
@@ -149,7 +149,7 @@ async function drawRow({
   label,
   text,
   verdict,
-  note,
+  paragraphs,
   signature,
   attachments,
 }: Row): Promise<string> {
@@ -168,7 +168,7 @@ async function drawRow({
   ];
 
   const below = lines(
-    note && span(note, { colour: muted }),
+    ...paragraphs.map((words) => span(words)),
     drawAttachments(attachments),
   );
   return below

@@ -16,11 +16,6 @@ export function momentText(instant: string, timeZone: string): string {
   return `${dayText(date)}, ${time}`;
 }
 
-/** Joins the parts that are there. */
-export function dotted(...parts: (string | null | undefined)[]): string {
-  return parts.filter(Boolean).join(" · ");
-}
-
 /** An answer away from its section, with where it was: "Access", or "Extinguishers 2". */
 export type PlacedRow = AnswerRow & { where: string };
 

@@ -1,9 +1,10 @@
 import { wallClockIn } from "@fieldwork/core/calendar";
 import type { Score } from "@fieldwork/core/form/scoring";
 import { SUBMISSION_STATE_NAMES } from "@fieldwork/core/workflow/submission";
+import { dotted } from "@fieldwork/core/wording";
 import type { ReportModel } from "../model/model";
 import type { ReportedSubmission } from "../model/submissions";
-import { dotted, rowsWhere, type PlacedRow } from "../model/wording";
+import { rowsWhere, type PlacedRow } from "../model/wording";
 import { linksCell, type Cell, type Column } from "./cells";
 
 export type RecordColumn = Column<ReportedSubmission>;

@@ -30,6 +30,7 @@
 // Users' text takes its direction from its first letter, as in a browser, and
 // a word that is too long for a line may break.
 #let typed(words) = {
+  let words = words.replace("\t", " ")
   let shown = if words.contains(long-word) {
     show long-word: word => word.text.clusters().chunks(12).map(array.join).join(box())
     words
@@ -64,23 +65,42 @@
   }
 }
 
-#let row-cells(row) = {
-  let fill = if row.verdict == "finding" { tones.stop.wash }
-  (grid.cell(fill: fill, typed(row.label)), grid.cell(fill: fill, answer(row)))
-  if row.note != none or row.attachments.len() > 0 {
-    (grid.cell(colspan: 2, fill: fill, inset: (top: 0pt), {
-      if row.note != none { block(text(fill: palette.muted, typed(row.note))) }
-      attachments(row.attachments)
-    }),)
-  }
-  (grid.hline(stroke: 0.5pt + palette.line),)
-}
-
 // Stays on one page unless it is tall, since what cannot break is cut off.
 #let kept-together(body) = layout(page => {
   let is-tall = measure(body, width: page.width).height > page.height / 2
   block(breakable: is-tall, body)
 })
+
+#let answer-grid = grid.with(columns: (56fr, 44fr), inset: (x: 6pt, y: 5.5pt))
+
+#let row-cells(row) = {
+  let fill = if row.verdict == "finding" { tones.stop.wash }
+  let cells = (grid.cell(fill: fill, typed(row.label)), grid.cell(fill: fill, answer(row)))
+  let rule = grid.hline(stroke: 0.5pt + palette.line)
+  if row.paragraphs == () and row.attachments == () { return (..cells, rule) }
+
+  let below = grid.cell(colspan: 2, fill: fill, inset: (top: 0pt), {
+    for words in row.paragraphs { block(typed(words)) }
+    attachments(row.attachments)
+  })
+  (grid.cell(colspan: 2, inset: 0pt, kept-together(answer-grid(..cells, below))), rule)
+}
+
+// A lone photo stands beside the words, and several below them.
+#let tag-body(it) = {
+  let words = {
+    grid(
+      columns: (auto, 1fr),
+      gutter: 7pt,
+      stamp(it.stamp),
+      pad(top: 1.5pt, text(size: 10.5pt, weight: 600, typed(it.title))),
+    )
+    block(text(size: 8.5pt, fill: palette.muted, typed(it.detail)))
+    for line in it.lines { block(typed(line)) }
+  }
+  let files = attachments(it.attachments)
+  if it.attachments.len() == 1 { grid(columns: (1fr, auto), gutter: 12pt, words, files) } else { words + files }
+}
 
 #let draw = (
   title: it => {
@@ -129,7 +149,7 @@
     }),
   ),
 
-  facts: it => block(above: 14pt, below: 12pt, breakable: false, grid(
+  facts: it => block(above: 14pt, below: 12pt, sticky: true, grid(
     columns: (1fr,) * 3,
     column-gutter: 7pt,
     row-gutter: 11pt,
@@ -161,11 +181,7 @@
 
   entry: it => block(width: 100%, spacing: 0pt, sticky: true, fill: palette.ground, inset: (x: 6pt, y: 5pt), caption(it.text)),
 
-  rows: it => block(spacing: 0pt, grid(
-    columns: (56fr, 44fr),
-    inset: (x: 6pt, y: 5.5pt),
-    ..it.rows.map(row-cells).flatten(),
-  )),
+  rows: it => block(spacing: 0pt, answer-grid(..it.rows.map(row-cells).flatten())),
 
   tag: it => block(above: 8pt, kept-together(block(
     stroke: 0.6pt + palette.line,
@@ -174,20 +190,7 @@
     grid(
       columns: (10pt, 1fr),
       grid.cell(fill: tones.at(it.stamp.tone).band, none),
-      grid.cell(inset: 10pt, {
-        grid(
-          columns: (1fr, auto),
-          gutter: 12pt,
-          stack(
-            spacing: 4pt,
-            text(size: 10.5pt, weight: 600, typed(it.title)),
-            text(size: 8.5pt, fill: palette.muted, typed(it.detail)),
-          ),
-          stamp(it.stamp),
-        )
-        for line in it.lines { block(typed(line)) }
-        attachments(it.attachments)
-      }),
+      grid.cell(inset: 10pt, tag-body(it)),
     ),
   ))),
 )

@@ -34,8 +34,8 @@ function weightOf(block: Block): number {
     case "rows":
       return sum(
         block.rows.map(
-          ({ label, text, note, signature, attachments }) =>
-            contentWeight([label, text, note ?? ""], attachments) +
+          ({ label, text, paragraphs, signature, attachments }) =>
+            contentWeight([label, text, ...paragraphs], attachments) +
             (signature?.length ?? 0) / SIGNATURE_CHARACTERS_A_WEIGHT,
         ),
       );

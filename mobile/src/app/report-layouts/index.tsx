@@ -1,0 +1,1 @@
+export { LayoutsScreen as default } from "../../features/reports/layouts/layouts-screen";

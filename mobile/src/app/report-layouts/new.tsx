@@ -1,0 +1,1 @@
+export { NewLayoutScreen as default } from "../../features/reports/layouts/layout-screen";
