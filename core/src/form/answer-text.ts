@@ -1,4 +1,4 @@
-import { daysOf, formatDays } from "../formula/calendar";
+import { dayText } from "../formula/calendar";
 import { decimalText } from "../formula/value";
 import { MAX_LABEL_CHARACTERS } from "../limits";
 import {
@@ -51,9 +51,7 @@ export function answerText(
   if (typeof answer === "boolean") return answer ? "Yes" : "No";
   if (typeof answer === "number") return decimalText(answer);
   if (typeof answer === "string") {
-    return field.type === "date"
-      ? formatDays(daysOf(answer), "%e %b %Y")
-      : answer;
+    return field.type === "date" ? dayText(answer) : answer;
   }
   if (isGps(answer)) return positionText(answer);
   if (isSignature(answer)) return "Signed";

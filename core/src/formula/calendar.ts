@@ -68,3 +68,9 @@ export function formatDays(days: number, format: string): string {
 export function dateOfDays(days: number): string {
   return formatDays(days, "%Y-%m-%d");
 }
+
+/** "2027-03-01" as "1 Mar 2027", which no reader takes for the third of January. */
+export function dayText(date: string): string {
+  const month = MONTHS[Number(date.slice(5, 7)) - 1];
+  return `${Number(date.slice(8, 10))} ${month} ${date.slice(0, 4)}`;
+}

@@ -2,13 +2,14 @@ import { randomUUID } from "node:crypto";
 import type { ReportFilter, ReportRequest } from "@fieldwork/core/api/reports";
 import { MAX_REPORT_SUBMISSIONS } from "@fieldwork/core/limits";
 import { SUBMISSION_STATE_NAMES } from "@fieldwork/core/workflow/submission";
+import { dayText } from "@fieldwork/core/formula/calendar";
 import { dotted } from "@fieldwork/core/wording";
 import type { Org } from "../db/org";
 import { notFound, Problem } from "../http/problem";
 import { AUTHOR_NAME, SITE_NAME } from "../submissions/queries";
 import { questionnaireOf } from "./model/questions";
 import { selectedSubmissions, type Selection } from "./model/submissions";
-import { dayText, momentText } from "./model/wording";
+import { momentText } from "./model/wording";
 import type { ReportOrder } from "./tables";
 
 /** Checks a request against the organization's data, and settles what the report will be. */

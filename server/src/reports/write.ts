@@ -16,6 +16,21 @@ const WRITERS: Record<ReportFormat, Writer> = {
   xlsx: writeXlsx,
 };
 
-/** The report's file, a piece at a time. */
-export const writeReport: Writer = (model) =>
-  WRITERS[model.order.format](model);
+const CHUNK_BYTES = 256 * 1024;
+
+/** The report's file. Small pieces are joined, since each write to storage costs a wait. */
+export async function* writeReport(
+  model: ReportModel,
+): AsyncIterable<Uint8Array> {
+  const pieces: Uint8Array[] = [];
+  let bytes = 0;
+  for await (const piece of WRITERS[model.order.format](model)) {
+    pieces.push(piece);
+    bytes += piece.length;
+    if (bytes >= CHUNK_BYTES) {
+      yield Buffer.concat(pieces.splice(0));
+      bytes = 0;
+    }
+  }
+  yield Buffer.concat(pieces);
+}

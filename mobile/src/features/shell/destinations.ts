@@ -73,6 +73,13 @@ const ALWAYS_UNDER_MORE: Destination[] = [
     role: "supervisor",
   },
   {
+    path: "/report-layouts",
+    label: "Report layouts",
+    detail: "Saved titles and fields for reports",
+    icon: "page-layout-header",
+    role: "admin",
+  },
+  {
     path: "/organization",
     label: "Organization",
     detail: "Its name, time zone and logo",

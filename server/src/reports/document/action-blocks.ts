@@ -1,5 +1,6 @@
 import { dateIn } from "@fieldwork/core/calendar";
 import { splitPath } from "@fieldwork/core/form/path";
+import { dayText } from "@fieldwork/core/formula/calendar";
 import { capitalized, dotted } from "@fieldwork/core/wording";
 import {
   ACTION_STATE_NAMES,
@@ -8,7 +9,7 @@ import {
 } from "@fieldwork/core/workflow/action-states";
 import type { ReportedAction } from "../model/follow-ups";
 import type { ReportModel } from "../model/model";
-import { dayText, momentText } from "../model/wording";
+import { momentText } from "../model/wording";
 import type { Tone } from "../palette";
 import type { Attach } from "./attachments";
 import type { Block, Stamp } from "./blocks";

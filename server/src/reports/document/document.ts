@@ -1,11 +1,11 @@
 import { dateIn } from "@fieldwork/core/calendar";
+import { dayText } from "@fieldwork/core/formula/calendar";
 import { dotted } from "@fieldwork/core/wording";
 import { shortened } from "../../import/shortened";
 import { readFollowUps, type FollowUp } from "../model/follow-ups";
 import type { ReportModel } from "../model/model";
 import type { ReportedSubmission } from "../model/submissions";
 import { readTotals } from "../model/totals";
-import { dayText } from "../model/wording";
 import { actionBlocks } from "./action-blocks";
 import { answerBlocks, findingBlocks } from "./answer-blocks";
 import { attacherFor, type Attach } from "./attachments";

@@ -117,7 +117,9 @@ export async function readBatch(
   const submissions: ReportedSubmission[] = [];
   for (const row of rows) {
     const { form } = await compiledVersion(org, row.template_version_id);
-    submissions.push({ ...row, sections: readSubmission(form, row) });
+    submissions.push(
+      Object.assign(row, { sections: readSubmission(form, row) }),
+    );
   }
   return submissions;
 }

@@ -3,12 +3,7 @@ import type {
   AnswerRow,
   AnswerSection,
 } from "@fieldwork/core/form/read-submission";
-import { daysOf, formatDays } from "@fieldwork/core/formula/calendar";
-
-/** Such as "1 Mar 2027", which no reader takes for the third of January. */
-export function dayText(date: string): string {
-  return formatDays(daysOf(date), "%e %b %Y");
-}
+import { dayText } from "@fieldwork/core/formula/calendar";
 
 /** Such as "1 Mar 2027, 08:14". */
 export function momentText(instant: string, timeZone: string): string {
@@ -23,10 +18,12 @@ export function rowsWhere(
   sections: AnswerSection[],
   isWanted: (row: AnswerRow) => boolean,
 ): PlacedRow[] {
-  return sections.flatMap(({ title, repeats, entries }) =>
-    entries.flatMap(({ rows }, index) => {
+  const found: PlacedRow[] = [];
+  for (const { title, repeats, entries } of sections) {
+    for (const [index, { rows }] of entries.entries()) {
       const where = repeats ? `${title} ${index + 1}` : title;
-      return rows.filter(isWanted).map((row) => ({ ...row, where }));
-    }),
-  );
+      for (const row of rows) if (isWanted(row)) found.push({ where, ...row });
+    }
+  }
+  return found;
 }

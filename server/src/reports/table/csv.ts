@@ -45,13 +45,14 @@ function answerCells(
   sections: AnswerSection[],
   cellsOf: (rows: AnswerRow[]) => Cell[],
 ): Cell[] {
-  const cells = cellsOf(unrepeatedRows(sections)).map(plain);
+  const cells = cellsOf(unrepeatedRows(sections));
   for (const { entries } of sections.filter(({ repeats }) => repeats)) {
     for (const [index, { rows }] of entries.entries()) {
       for (const [place, cell] of cellsOf(rows).entries()) {
         if (cell === null || cell === "") continue;
         const line = `${index + 1}: ${plain(cell)}`;
-        cells[place] = cells[place] ? `${cells[place]}\n${line}` : line;
+        const above = cells[place];
+        cells[place] = above ? `${plain(above)}\n${line}` : line;
       }
     }
   }

@@ -15,6 +15,7 @@ import { Text } from "../../../ui/text";
 import { themedStyles } from "../../../ui/theme";
 import { border, space } from "../../../ui/tokens";
 import { useFormat } from "../../../ui/use-format";
+import { SharePdfButton } from "../../reports/share-pdf-button";
 import { resultStamps } from "../submission-look";
 import { latestEventText } from "./audit-rows";
 import { receivedText } from "./received-files";
@@ -73,6 +74,7 @@ export function Overview({ submission, onOpenAudit }: Props): ReactNode {
           )}
         </View>
       </Panel>
+      <SharePdfButton submission={submission} />
     </>
   );
 }

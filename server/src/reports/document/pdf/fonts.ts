@@ -9,10 +9,11 @@ const WITH_BOLD = [...REGULAR, "600SemiBold"];
 /** A character is set in the first of these that has it. */
 const FONTS = {
   "Public Sans": [...WITH_BOLD, "800ExtraBold"],
+  // Also has Greek, Cyrillic and Devanagari.
   "Noto Sans": WITH_BOLD,
-  "Noto Sans Arabic": WITH_BOLD,
+  // Noto's Arabic sets a letter's dots apart, which garbles searching and copying.
+  "IBM Plex Sans Arabic": WITH_BOLD,
   "Noto Sans Hebrew": WITH_BOLD,
-  "Noto Sans Devanagari": WITH_BOLD,
   "Noto Sans Thai": WITH_BOLD,
   // Each weight of these takes up to 10 MB. The first also has Japanese and traditional Chinese.
   "Noto Sans SC": REGULAR,

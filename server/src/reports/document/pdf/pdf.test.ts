@@ -1,4 +1,3 @@
-import { getDocumentProxy } from "unpdf";
 import { beforeAll, describe, expect, test } from "vitest";
 import { readReport } from "../../../../test/document-readers";
 import { serverForFile } from "../../../../test/harness";
@@ -7,34 +6,30 @@ import { REPEAT, sceneWith, storeCopies, TEXT } from "../../../../test/reports";
 const server = await serverForFile();
 
 describe("scripts", () => {
-  const WORDS = [
-    "Łódź",
-    "Έξοδος",
-    "Выход",
-    "مخرج",
-    "יציאה",
-    "बाहर",
-    "ทางออก",
-    "緊急出口",
-    "ひなん",
-    "비상구",
+  const SAMPLES = [
+    ["Łódź", "PublicSans"],
+    ["Έξοδος", "NotoSans"],
+    ["Выход", "NotoSans"],
+    ["बाहर", "NotoSans"],
+    ["مخرج", "IBMPlexSansArabic"],
+    ["יציאה", "NotoSansHebrew"],
+    ["ทางออก", "NotoSansThai"],
+    ["緊急出口ひなん", "NotoSansSC"],
+    ["비상구", "NotoSansKR"],
   ];
-  let text, raw;
+  let letters, fonts;
   beforeAll(async () => {
     const scene = await sceneWith(server, [REPEAT, TEXT]);
-    await scene.submit({ units: WORDS.map((text) => ({ text })) });
-    ({ text } = await readReport(scene, "pdf"));
-    raw = (await scene.file("pdf")).toString("latin1");
+    await scene.submit({ units: SAMPLES.map(([text]) => ({ text })) });
+    letters = (await readReport(scene, "pdf")).text.replaceAll(" ", "");
+    fonts = String(await scene.file("pdf")).match(/(?<=FontName \/\w+\+)\w+/g);
   });
 
-  test.each(WORDS)("%s can be read back", (word) => {
-    expect(text).toContain(word);
-  });
-
-  test.each(["Arabic", "Hebrew", "Devanagari", "Thai", "SC", "KR"])(
-    "the font Noto Sans %s is embedded",
-    (script) => {
-      expect(raw.match(/FontName \S+/g).join()).toContain(`NotoSans${script}`);
+  test.each(SAMPLES)(
+    "%s can be read back, and its font %s is embedded",
+    (word, font) => {
+      expect(letters).toContain(word);
+      expect(fonts).toContain(font);
     },
   );
 });
@@ -43,9 +38,15 @@ test("Arabic in an English line is ordered as in a browser, with its number to i
   const scene = await sceneWith(server, [TEXT]);
   await scene.submit({ text: "Exit B: مخرج الطوارئ 12" });
 
-  const pdf = await getDocumentProxy(new Uint8Array(await scene.file("pdf")));
-  const { items } = await (await pdf.getPage(1)).getTextContent();
-  console.log(items.map((i) => [i.str, i.transform[4]]).slice(-12));
+  const { pages } = await readReport(scene, "pdf");
+
+  const line = pages[0].runs.filter(({ text }) =>
+    /Exit|^12$|\p{Script=Arabic}/u.test(text),
+  );
+  const leftToRight = line
+    .toSorted((a, b) => a.x - b.x)
+    .map(({ text }) => text);
+  expect(leftToRight).toEqual(["Exit B:", "12", "الطوارئ", "مخرج"]);
 });
 
 test("a report that is typeset in parts has every submission in order, on pages numbered through", async () => {
@@ -56,7 +57,7 @@ test("a report that is typeset in parts has every submission in order, on pages 
 
   const numbers = text.match(/(?<=Submission )\d+(?= of 300)/g).map(Number);
   expect(numbers).toEqual(Array.from({ length: 300 }, (_, index) => index + 1));
-  expect(pages.map((page) => page.match(/Page \d+ of \d+/g))).toEqual(
+  expect(pages.map((page) => page.text.match(/Page \d+ of \d+/g))).toEqual(
     pages.map((_, index) => [`Page ${index + 1} of ${pages.length}`]),
   );
 });
