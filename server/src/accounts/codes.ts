@@ -40,9 +40,9 @@ const WRONG_TRIES: RateLimit = {
 export async function sendCode(
   parts: Parts,
   email: string,
-  networkAddress: string,
+  network: string,
 ): Promise<void> {
-  await spend(parts, CODES_PER_NETWORK, networkAddress);
+  await spend(parts, CODES_PER_NETWORK, network);
   await spend(parts, CODES_PER_EMAIL, email);
 
   const code = randomInt(1_000_000).toString().padStart(6, "0");

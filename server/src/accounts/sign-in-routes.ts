@@ -9,9 +9,9 @@ import {
 } from "@fieldwork/core/api/accounts";
 import { idParam, nothing } from "@fieldwork/core/api/common";
 import { Hono } from "hono";
-import { clientAddress } from "../http/client-address";
+import { clientNetwork } from "../http/client-network";
 import type { PublicEnv } from "../http/env";
-import { describe } from "../http/openapi";
+import { describeOpen } from "../http/openapi";
 import { validate } from "../http/validate";
 import { redeemCode, sendCode } from "./codes";
 import { acceptInvitation, foundOrganization } from "./joining";
@@ -22,17 +22,17 @@ export { routes as signInRoutes };
 
 routes.post(
   "/auth/code",
-  describe("E-mail a sign-in code", nothing, 202),
+  describeOpen("E-mail a sign-in code", nothing, 202),
   validate("json", codeRequest),
   async (c) => {
-    await sendCode(c.var.parts, c.req.valid("json").email, clientAddress(c));
+    await sendCode(c.var.parts, c.req.valid("json").email, clientNetwork(c));
     return c.json({}, 202);
   },
 );
 
 routes.post(
   "/auth/verify",
-  describe("Redeem a sign-in code", verification),
+  describeOpen("Redeem a sign-in code", verification),
   validate("json", verifyRequest),
   async (c) => {
     const { email, code } = c.req.valid("json");
@@ -43,7 +43,7 @@ routes.post(
 
 routes.post(
   "/auth/refresh",
-  describe("Renew a sign-in", signIn),
+  describeOpen("Renew a sign-in", signIn),
   validate("json", refreshRequest),
   async (c) => {
     return c.json(
@@ -54,7 +54,7 @@ routes.post(
 
 routes.post(
   "/auth/sign-out",
-  describe("End a sign-in", nothing),
+  describeOpen("End a sign-in", nothing),
   validate("json", refreshRequest),
   async (c) => {
     await signOut(c.var.parts, c.req.valid("json").refresh_token);
@@ -64,7 +64,7 @@ routes.post(
 
 routes.post(
   "/organizations",
-  describe("Found an organization", signIn),
+  describeOpen("Found an organization", signIn),
   validate("json", foundingRequest),
   async (c) => {
     return c.json(await foundOrganization(c.var.parts, c.req.valid("json")));
@@ -73,7 +73,7 @@ routes.post(
 
 routes.post(
   "/invitations/:id/accept",
-  describe("Join an organization", signIn),
+  describeOpen("Join an organization", signIn),
   validate("param", idParam),
   validate("json", acceptRequest),
   async (c) => {

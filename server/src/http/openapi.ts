@@ -1,8 +1,29 @@
 import { errorBody } from "@fieldwork/core/api/errors";
 import type { Hono, MiddlewareHandler } from "hono";
-import { describeRoute, openAPIRouteHandler, resolver } from "hono-openapi";
+import {
+  describeRoute,
+  openAPIRouteHandler,
+  resolver,
+  type DescribeRouteOptions,
+} from "hono-openapi";
 import type { z } from "zod";
 import type { PublicEnv } from "./env";
+
+function responsesOf(
+  answer: z.ZodType,
+  status: number,
+): DescribeRouteOptions["responses"] {
+  return {
+    [status]: {
+      description: "Success",
+      content: { "application/json": { schema: resolver(answer) } },
+    },
+    default: {
+      description: "A refusal",
+      content: { "application/json": { schema: resolver(errorBody) } },
+    },
+  };
+}
 
 /** Puts a route and its answer in the OpenAPI document. `validate` adds its input. */
 export function describe(
@@ -10,19 +31,23 @@ export function describe(
   answer: z.ZodType,
   status = 200,
 ): MiddlewareHandler {
-  return describeRoute({
-    summary,
-    responses: {
-      [status]: {
-        description: "Success",
-        content: { "application/json": { schema: resolver(answer) } },
-      },
-      default: {
-        description: "A refusal",
-        content: { "application/json": { schema: resolver(errorBody) } },
-      },
-    },
-  });
+  return describeRoute({ summary, responses: responsesOf(answer, status) });
+}
+
+/** The same, for a route that needs no access token. */
+export function describeOpen(
+  summary: string,
+  answer: z.ZodType,
+  status = 200,
+): MiddlewareHandler {
+  const responses = responsesOf(answer, status);
+  return describeRoute({ summary, responses, security: [] });
+}
+
+/** For an HTML page that anyone may open. */
+export function describePage(summary: string): MiddlewareHandler {
+  const responses = { 200: { description: "The page" } };
+  return describeRoute({ summary, responses, security: [] });
 }
 
 export function openApiDocument(

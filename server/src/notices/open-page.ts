@@ -3,6 +3,7 @@ import { Hono } from "hono";
 import { z } from "zod";
 import { appPage } from "../http/app-page";
 import type { PublicEnv } from "../http/env";
+import { describePage } from "../http/openapi";
 import { validate } from "../http/validate";
 
 const screenParam = idParam.extend({
@@ -14,11 +15,16 @@ export type AppScreen = z.infer<typeof screenParam>;
 
 export const openPageRoutes = new Hono<PublicEnv>();
 
-openPageRoutes.get("/open/:screen/:id", validate("param", screenParam), (c) => {
-  const { screen, id } = c.req.valid("param");
-  return appPage(c, {
-    title: "Open this in Fieldwork",
-    text: "It opens in the app, on the phone where you are signed in.",
-    path: `/${screen}/${id}`,
-  });
-});
+openPageRoutes.get(
+  "/open/:screen/:id",
+  describePage("Open a screen of the app from an e-mail"),
+  validate("param", screenParam),
+  (c) => {
+    const { screen, id } = c.req.valid("param");
+    return appPage(c, {
+      title: "Open this in Fieldwork",
+      text: "It opens in the app, on the phone where you are signed in.",
+      path: `/${screen}/${id}`,
+    });
+  },
+);
