@@ -2,6 +2,18 @@ import { z } from "zod";
 
 const required = z.string("is missing");
 
+const NOT_DOMAINS = "must list e-mail domains, such as example.com,example.org";
+const domains = z
+  .string()
+  .toLowerCase()
+  .transform((list) => list.match(/[^\s,;]+/g) ?? [])
+  .transform((names) => names.map((name) => name.replace(/^@/, "")))
+  .refine(
+    (names) =>
+      names.length > 0 && names.every((name) => z.regexes.domain.test(name)),
+    NOT_DOMAINS,
+  );
+
 const environment = z.object({
   DATABASE_URL: required.pipe(
     z.string().regex(/^postgres(ql)?:\/\//, "must be a postgres:// address"),
@@ -20,6 +32,7 @@ const environment = z.object({
   PORT: wholeNumberUpTo(65_535).default(3000),
   STORAGE_DIR: required,
   TRUSTED_PROXIES: wholeNumberUpTo(10).default(0),
+  FOUNDER_DOMAINS: domains.optional(),
   LOG_LEVEL: z
     .enum(
       ["info", "warn", "error", "silent"],

@@ -55,6 +55,8 @@ export const newcomer = z.object({
   status: z.literal("new"),
   signup_token: z.string(),
   invitations: z.array(z.object({ id, organization_name: z.string() })),
+  /** False where the server lets only other e-mail domains found an organization. */
+  may_found: z.boolean(),
 });
 export type Newcomer = z.infer<typeof newcomer>;
 

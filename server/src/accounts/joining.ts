@@ -6,6 +6,7 @@ import type {
 import { ROLES } from "@fieldwork/core/workflow/roles";
 import { notFound, Problem } from "../http/problem";
 import type { Parts } from "../parts";
+import { mayFound } from "./founder-domains";
 import { explainSecondMembership } from "./members";
 import { knownTimeZone } from "./organization";
 import { signInMember } from "./sign-ins";
@@ -27,6 +28,11 @@ export async function foundOrganization(
   request: FoundingRequest,
 ): Promise<SignIn> {
   const email = await provenEmail(parts, request.signup_token);
+  if (!mayFound(parts.settings, email))
+    throw new Problem(
+      "forbidden",
+      "This address cannot start an organization here. Ask your team's admin to invite it.",
+    );
   const timeZone = await knownTimeZone(parts.db, request.time_zone);
 
   const founder = await parts.db.transaction().execute(async (db) => {

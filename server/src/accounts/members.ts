@@ -20,6 +20,8 @@ const COLLEAGUE_COLUMNS = [
 ] as const;
 const PRIVATE_COLUMNS = ["email", "auth_subject"] as const;
 
+const IS_ACTIVE_ADMIN = sql<boolean>`active and 'admin' = any(roles)`;
+
 export async function listMembers(
   org: Org,
   reader: Member,
@@ -41,11 +43,12 @@ export async function listMembers(
 
 export function changeMember(
   org: Org,
+  admin: Member,
   memberId: string,
   change: MemberChange,
 ): Promise<Member> {
   return org.transaction(async (org) => {
-    await lockTeam(org);
+    await lockTeam(org, admin);
     const member = await org.db
       .updateTable("members")
       .set((eb) => ({
@@ -57,27 +60,69 @@ export function changeMember(
       .executeTakeFirstOrThrow(() => notFound("member"))
       .catch(explainSecondMembership);
     await requireAnActiveAdmin(org);
+    if (change.active !== undefined) await dropInvitationOf(org, member);
 
     org.announce({ entity: "member", id: memberId, roles: ROLES });
     return member;
   });
 }
 
-/** One change to a team at a time, or two admins could demote each other. */
-export async function lockTeam(org: Org): Promise<void> {
+/** An invitation left open would let a member back in after a deactivation. */
+async function dropInvitationOf(org: Org, { email }: Member): Promise<void> {
+  const dropped = await org.db
+    .deleteFrom("invitations")
+    .where("email", "=", email)
+    .returning("id")
+    .executeTakeFirst();
+  if (dropped)
+    org.announce({ entity: "invitation", id: dropped.id, roles: ["admin"] });
+}
+
+/** For a lost phone. An access token that it holds lasts out its 15 minutes. */
+export async function signOutEverywhere(
+  org: Org,
+  memberId: string,
+): Promise<void> {
+  await org.transaction(async (org) => {
+    // Waits for a renewal under way, whose new token would otherwise be missed.
+    await org.db
+      .selectFrom("members")
+      .select("id")
+      .where("id", "=", memberId)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow(() => notFound("member"));
+    await org.db
+      .deleteFrom("refresh_tokens")
+      .where("member_id", "=", memberId)
+      .execute();
+  });
+}
+
+/**
+ * One change to a team at a time, or two admins could demote each other. It
+ * refuses an admin who lost the role while their request was on its way.
+ */
+export async function lockTeam(org: Org, admin: Member): Promise<void> {
   await org.db
     .selectFrom("organizations")
     .select("id")
     .forNoKeyUpdate()
     .execute();
+  await org.db
+    .selectFrom("members")
+    .select("id")
+    .where("id", "=", admin.id)
+    .where(IS_ACTIVE_ADMIN)
+    .executeTakeFirstOrThrow(
+      () => new Problem("forbidden", "You are no longer an admin."),
+    );
 }
 
 async function requireAnActiveAdmin(org: Org): Promise<void> {
   const admin = await org.db
     .selectFrom("members")
     .select("id")
-    .where("active", "=", true)
-    .where(sql<boolean>`'admin' = any(roles)`)
+    .where(IS_ACTIVE_ADMIN)
     .executeTakeFirst();
   if (!admin) {
     throw new Problem(

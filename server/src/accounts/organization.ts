@@ -52,7 +52,7 @@ export async function changeOrganization(
 /** For someone who founded an organization when they meant to join one. */
 export function leaveOrganization(org: Org, member: Member): Promise<void> {
   return org.transaction(async (org) => {
-    await lockTeam(org);
+    await lockTeam(org, member);
     // First, so that an invitation accepted just now shows up as a member below.
     await org.db.deleteFrom("invitations").execute();
     const colleague = await org.db

@@ -50,6 +50,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       foreign key (org_id, member_id) references members (org_id, id)
     );
     create index on refresh_tokens (chain_id);
+    create index on refresh_tokens (member_id);
 
     -- The layout that rate-limiter-flexible expects.
     create table rate_limits (
