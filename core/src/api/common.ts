@@ -4,14 +4,16 @@ import { MAX_NAME_CHARACTERS, MAX_PAGE_ITEMS } from "../limits";
 /** Lower-cased, as PostgreSQL returns it, so that ids compare as strings. */
 export const id = z.guid().toLowerCase();
 
-// ISO 8601 has a year 0000 and offsets up to 23:59. PostgreSQL has neither.
+// ISO 8601 has a year 0000, offsets up to 23:59 and endless decimals. PostgreSQL has not.
 const AFTER_YEAR_ZERO = /^(?!0000)/;
 const REAL_OFFSET = /(Z|[+-](0\d|1[0-5]):\d\d)$/;
+const UP_TO_NANOSECONDS = /^(?!.*\d{10})/;
 
 export const instant = z.iso
   .datetime({ offset: true })
   .regex(AFTER_YEAR_ZERO, "There is no year 0000.")
-  .regex(REAL_OFFSET, "No time zone has this offset.");
+  .regex(REAL_OFFSET, "No time zone has this offset.")
+  .regex(UP_TO_NANOSECONDS, "Give the seconds at most 9 decimals.");
 
 export const calendarDate = z.iso
   .date("Write the date as YYYY-MM-DD.")

@@ -2,13 +2,15 @@ import { messagesByField } from "@fieldwork/core/api/errors";
 import { MAX_REQUEST_BYTES, MEGABYTE } from "@fieldwork/core/limits";
 import type { Context, Env, MiddlewareHandler } from "hono";
 import { validator } from "hono-openapi";
-import type { z } from "zod";
+import { z } from "zod";
 import { Problem } from "./problem";
 import { parseStorableJson, storableText } from "./storable-text";
 
 type Target = "json" | "query" | "param";
 
 const MAX_REPORTED_FIELDS = 50;
+/** A fault is named in a body of up to one value for this much of its size limit. */
+const BYTES_PER_EXPLAINED_VALUE = 40;
 
 /**
  * Parses one part of a request for `c.req.valid(target)`, and puts its schema
@@ -20,7 +22,11 @@ export function validate<T extends Target, Output>(
   maxBytes = MAX_REQUEST_BYTES,
 ): MiddlewareHandler<Env, string, { out: Record<T, Output> }> {
   const parse: MiddlewareHandler = async (c, next) => {
-    const result = schema.safeParse(await inputOf(c, target, maxBytes));
+    const input =
+      target === "json"
+        ? await readJson(c, schema, maxBytes)
+        : readTexts(c, target);
+    const result = schema.safeParse(input);
     if (!result.success) throw malformed(result.error);
 
     c.req.addValidatedData(target, result.data as object);
@@ -30,15 +36,28 @@ export function validate<T extends Target, Output>(
   return Object.assign(parse, validator(target, schema));
 }
 
-async function inputOf(
+async function readJson(
   c: Context,
-  target: Target,
+  schema: z.ZodType,
   maxBytes: number,
 ): Promise<unknown> {
-  if (target === "json") {
-    const body = await readBody(c, maxBytes);
-    return parseStorableJson(new TextDecoder().decode(body));
-  }
+  const text = new TextDecoder().decode(await readBody(c, maxBytes));
+  const json = parseStorableJson(text);
+
+  // Parsing gathers every fault, and millions of them would fill the memory.
+  // `z.validate` stops at the first, but cannot say where it is.
+  const maxValues = Math.floor(maxBytes / BYTES_PER_EXPLAINED_VALUE);
+  const isCrowded =
+    text.length > maxValues && text.split(",", maxValues).length === maxValues;
+  if (isCrowded && !z.validate(schema, json))
+    throw new Problem(
+      "malformed_request",
+      "Something in this request has the wrong shape or passes a limit. It has too many values to say which.",
+    );
+  return json;
+}
+
+function readTexts(c: Context, target: Target): Record<string, string> {
   const texts: Record<string, string> =
     target === "query" ? c.req.query() : c.req.param();
   return Object.fromEntries(
@@ -52,6 +71,17 @@ export async function readBody(
   c: Context,
   maxBytes: number,
 ): Promise<Uint8Array> {
+  try {
+    return await readUpTo(c, maxBytes);
+  } catch (error) {
+    // Phones lose their signal all day, and that is no failure of the server's.
+    if (c.req.raw.signal.aborted)
+      throw new Problem("malformed_request", "The request was cut off.");
+    throw error;
+  }
+}
+
+async function readUpTo(c: Context, maxBytes: number): Promise<Uint8Array> {
   const declaredBytes = c.req.header("content-length");
   if (declaredBytes !== undefined) {
     if (Number(declaredBytes) > maxBytes) throw tooLarge(maxBytes);
