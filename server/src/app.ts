@@ -35,7 +35,7 @@ export function createApp(parts: Parts): Hono<PublicEnv> {
   app.use((c, next) => {
     c.set("parts", parts);
     // A phone's HTTP cache would keep answers and tokens on disk past sign-out.
-    c.header("cache-control", "no-store");
+    c.env.outgoing.setHeader("cache-control", "no-store");
     return next();
   });
   app.use(logRequest);

@@ -2,6 +2,7 @@ import type { Member, Organization } from "@fieldwork/core/api/accounts";
 import { hasRole, type Role } from "@fieldwork/core/workflow/roles";
 import type { MiddlewareHandler } from "hono";
 import { createMiddleware } from "hono/factory";
+import { batched } from "../db/batched";
 import { openOrg } from "../db/org";
 import type { MemberEnv } from "../http/env";
 import { Problem } from "../http/problem";
@@ -16,24 +17,32 @@ export function accountInactive(): Problem {
   return new Problem("account_inactive", "Account inactive");
 }
 
+const activeMembers = batched((pool, memberIds: string[]) =>
+  pool.query<MembershipRow>({
+    name: "active-members",
+    // The subquery hides how many there are, so that one plan serves every call.
+    text: `
+      select m.id, m.org_id, m.auth_subject, m.email, m.display_name, m.roles, m.active,
+             o.name, o.time_zone, o.created_at
+      from members m join organizations o on o.id = m.org_id
+      where m.id = any(array(select unnest($1::uuid[]))) and m.active`,
+    values: [memberIds],
+  }),
+);
+
 /** Runs on every request, so that a change of roles or a deactivation holds at once. */
 export async function activeMembership(
   parts: Parts,
   orgId: string,
   memberId: string,
 ): Promise<Membership> {
-  const { rows } = await parts.pool.query<MembershipRow>({
-    name: "active-membership",
-    text: `
-      select m.id, m.org_id, m.auth_subject, m.email, m.display_name, m.roles, m.active,
-             o.name, o.time_zone, o.created_at
-      from members m join organizations o on o.id = m.org_id
-      where m.org_id = $1 and m.id = $2 and m.active`,
-    values: [orgId, memberId],
-  });
-  if (!rows[0]) throw accountInactive();
+  const { rows } = await activeMembers(parts.pool, memberId);
+  const row = rows.find(
+    ({ org_id, id }) => org_id === orgId && id === memberId,
+  );
+  if (!row) throw accountInactive();
 
-  const { name, time_zone, created_at, ...member } = rows[0];
+  const { name, time_zone, created_at, ...member } = row;
   return { member, organization: { id: orgId, name, time_zone, created_at } };
 }
 

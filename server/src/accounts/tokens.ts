@@ -1,6 +1,9 @@
 import { createHmac, subtle } from "node:crypto";
 import { errors, jwtVerify, SignJWT, type JWTPayload } from "jose";
+import { LRUCache } from "lru-cache";
 import { z } from "zod";
+
+const REMEMBERED_TOKENS = 5_000;
 
 /** Each kind has its own audience, so that none can stand in for another. */
 export type TokenKind<Claims> = {
@@ -48,6 +51,27 @@ export async function createTokens(
     ["sign", "verify"],
   );
 
+  // A phone sends one token many times over, and only its expiry can change.
+  const verified = new LRUCache<string, JWTPayload>({ max: REMEMBERED_TOKENS });
+
+  async function payloadOf(
+    token: string,
+    audience: string,
+  ): Promise<JWTPayload> {
+    const currentDate = now();
+    const known = verified.get(token);
+    if (
+      known?.aud === audience &&
+      (known.exp ?? 0) * 1000 > currentDate.getTime()
+    )
+      return known;
+
+    const checks = { algorithms: ["HS256"], audience, currentDate };
+    const { payload } = await jwtVerify(token, key, checks);
+    verified.set(token, payload);
+    return payload;
+  }
+
   return {
     sign(kind, claims) {
       return new SignJWT(claims)
@@ -58,11 +82,7 @@ export async function createTokens(
     },
     async verify(kind, token) {
       try {
-        const { payload } = await jwtVerify(token, key, {
-          algorithms: ["HS256"],
-          audience: kind.audience,
-          currentDate: now(),
-        });
+        const payload = await payloadOf(token, kind.audience);
         return kind.claims.safeParse(payload).data;
       } catch (error) {
         if (error instanceof errors.JOSEError) return undefined;

@@ -1,7 +1,7 @@
 import type { Bbox } from "@fieldwork/core/api/bbox";
 import type { SubmissionFilter } from "@fieldwork/core/api/submissions";
 import { addDays, instantAt } from "@fieldwork/core/calendar";
-import type { SelectQueryBuilder } from "kysely";
+import { sql, type RawBuilder, type SelectQueryBuilder } from "kysely";
 import type { Org } from "../db/org";
 import type { Tables } from "../db/tables";
 
@@ -40,6 +40,19 @@ export function filteredSubmissions(
       startOfDay(org, filter.to, 1),
     );
   return filter.bbox ? within(query, filter.bbox) : query;
+}
+
+/**
+ * Splits those filed up to a day in two: the few that arrived over a day after
+ * it, and the rest. With these, a list of an old month passes over no newer one.
+ */
+export function lateThenOnTime(org: Org, to: string): RawBuilder<boolean>[] {
+  const limit = sql`${startOfDay(org, to, 1)}::timestamptz + interval '24 hours'`;
+  return [
+    // The second half follows from the first, and names the index of late arrivals.
+    sql`received_at >= ${limit} and received_at - filed_at > interval '24 hours'`,
+    sql`received_at < ${limit}`,
+  ];
 }
 
 function within(

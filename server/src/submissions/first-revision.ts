@@ -1,51 +1,17 @@
 import { DAY_MS } from "@fieldwork/core/calendar";
-import { CompiledQuery } from "kysely";
 import type { Pool } from "pg";
 import type { Org } from "../db/org";
 import { Problem } from "../http/problem";
-import type { MediaRow } from "../media/tables";
 import type { Arrival } from "./arrival";
 import { checkRevision } from "./check-revision";
 import { compiledVersion } from "./compiled-versions";
 import { followUp, needsFollowUp } from "./follow-up";
+import { insertAlone, insertWithOthers, type NewRows } from "./insert";
 import type { SubmissionRow } from "./tables";
 import { forTask, lockTask } from "./task-rules";
 
 const MAX_CLOCK_AHEAD_MS = DAY_MS;
 const MAX_TIME_OFFLINE_MS = 365 * DAY_MS;
-
-// The record, its files, its audit event and a notice of any findings, in one
-// round trip. If the id is taken, it writes nothing and gives no row.
-const INSERT = `
-  with flagged as (
-    select case state
-      when 'archived' then jsonb_insert($1, '{flags,0}', '"template_archived"')
-      else $1
-    end as submission
-    from templates where id = $3
-  ), stored as (
-    insert into submissions
-    select sent.* from flagged, jsonb_populate_record(null::submissions, submission) sent
-    on conflict (org_id, id) do nothing
-    returning org_id, id, author_id, received_at, findings
-  ), files as (
-    insert into media
-    select sent.* from stored, jsonb_populate_recordset(null::media, $2) sent
-  ), notice as (
-    insert into notices (org_id, subject_id, actor_id, kind)
-    select org_id, id, author_id, 'findings' from stored where findings <> '[]'
-  )
-  insert into audit_events (org_id, submission_id, actor_id, at, revision, action)
-  select org_id, id, author_id, received_at, 1, 'submitted' from stored
-  returning submission_id`;
-
-function insertValues(submission: SubmissionRow, media: MediaRow[]): string[] {
-  return [
-    JSON.stringify(submission),
-    JSON.stringify(media),
-    submission.template_id,
-  ];
-}
 
 function idTaken(): Problem {
   return new Problem(
@@ -59,38 +25,23 @@ export async function storeFirstRevision(
   org: Org,
   arrival: Arrival,
 ): Promise<void> {
-  const { submission, media } = await newRows(org, arrival);
-  if (needsFollowUp(submission))
-    return org.transaction((org) => insertAndFollowUp(org, submission, media));
-
-  // Prepared, which kysely cannot do: planning it takes longer than running it.
-  const { rows } = await pool.query({
-    name: "insert-submission",
-    text: INSERT,
-    values: insertValues(submission, media),
-  });
-  if (rows.length === 0) throw idTaken();
+  const rows = await newRows(org, arrival);
+  if (needsFollowUp(rows.submission))
+    return org.transaction((org) => insertAndFollowUp(org, rows));
+  if (!(await insertWithOthers(pool, org, rows))) throw idTaken();
 }
 
 async function insertAndFollowUp(
   org: Org,
-  sent: SubmissionRow,
-  media: MediaRow[],
+  { submission: sent, media }: NewRows,
 ): Promise<void> {
   const task = sent.task_id ? await lockTask(org, sent.task_id) : undefined;
   const submission = task ? forTask(task, sent) : sent;
-
-  const { rows } = await org.db.executeQuery(
-    CompiledQuery.raw(INSERT, insertValues(submission, media)),
-  );
-  if (rows.length === 0) throw idTaken();
+  if (!(await insertAlone(org, { submission, media }))) throw idTaken();
   await followUp(org, submission, task);
 }
 
-async function newRows(
-  org: Org,
-  arrival: Arrival,
-): Promise<{ submission: SubmissionRow; media: MediaRow[] }> {
+async function newRows(org: Org, arrival: Arrival): Promise<NewRows> {
   const { templateId, form } = await compiledVersion(
     org,
     arrival.template_version_id,

@@ -7,7 +7,13 @@ import {
   submit,
   upload,
 } from "../../../core/test/submissions";
-import { ok, publish, refusalOf, serverForFile } from "../../test/harness";
+import {
+  DAY_MS,
+  ok,
+  publish,
+  refusalOf,
+  serverForFile,
+} from "../../test/harness";
 
 const server = await serverForFile();
 const FIELDS = [{ key: "photos", label: "Photos", type: "photo" }];
@@ -97,6 +103,24 @@ test("a phone whose clock is 23 hours fast files under its own day", async () =>
   await submit(fran, form, {}, { submitted_at: "2027-04-02T00:00:00Z" });
 
   expect(await idsIn(fran, "from=2027-04-02")).toHaveLength(1);
+});
+
+test("an old day's pages go from its late arrivals on to the rest", async () => {
+  const { fran, form } = await organization({ time_zone: "UTC" });
+  const submitted_at = new Date(Date.now() - 10 * DAY_MS).toISOString();
+  server.clock.aheadMs = -10 * DAY_MS;
+  const first = await submit(fran, form, {}, { submitted_at });
+  const second = await submit(fran, form, {}, { submitted_at });
+  server.clock.aheadMs = 0;
+  const late = await submit(fran, form, {}, { submitted_at });
+
+  const filter = `to=${submitted_at.slice(0, 10)}&limit=2`;
+  const page = await ok(fran.get(`/submissions?${filter}`));
+
+  expect(page.items).toMatchObject([{ id: late.id }, { id: second.id }]);
+  expect(await idsIn(fran, `${filter}&cursor=${page.next_cursor}`)).toEqual([
+    first.id,
+  ]);
 });
 
 test("the widest range of dates finds everything", async () => {

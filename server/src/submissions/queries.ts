@@ -16,7 +16,7 @@ import { readCursor, toPage } from "../http/paging";
 import { notFound } from "../http/problem";
 import { findLinkedMedia } from "../media/links";
 import type { Parts } from "../parts";
-import { filteredSubmissions } from "./filter";
+import { filteredSubmissions, lateThenOnTime } from "./filter";
 
 const position = z.tuple([instant, id]);
 
@@ -97,11 +97,19 @@ export async function listSubmissions(
   if (after)
     query = query.where(sql<boolean>`(received_at, id) < (${sql.join(after)})`);
 
-  const rows = await query
-    .orderBy("received_at", "desc")
-    .orderBy("id", "desc")
-    .limit(request.limit + 1)
-    .execute();
+  const stretches = request.to
+    ? lateThenOnTime(org, request.to).map((stretch) => query.where(stretch))
+    : [query];
+  const rows: SubmissionSummary[] = [];
+  for (const stretch of stretches) {
+    if (rows.length > request.limit) break;
+    const found = await stretch
+      .orderBy("received_at", "desc")
+      .orderBy("id", "desc")
+      .limit(request.limit + 1 - rows.length)
+      .execute();
+    rows.push(...found);
+  }
   return toPage(rows, request, (row) => [row.received_at, row.id]);
 }
 

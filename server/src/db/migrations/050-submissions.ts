@@ -33,7 +33,6 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       fingerprint text not null,
       remarks jsonb not null,
       "values" jsonb not null,
-      primary key (org_id, id),
       foreign key (org_id, template_version_id) references template_versions (org_id, id),
       foreign key (org_id, author_id) references members (org_id, id),
       foreign key (org_id, task_id) references tasks (org_id, id),
@@ -48,6 +47,14 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index on submissions (org_id, author_id, received_at, filed_at);
     create index on submissions (org_id, site_id, received_at, filed_at)
       where site_id is not null;
+    -- The few that arrived or were corrected long after they were filed.
+    create index on submissions (org_id, received_at, filed_at)
+      where received_at - filed_at > interval '24 hours';
+
+    -- Last, because while the table is small all indexes look equally good and
+    -- PostgreSQL takes the newest. With another, each check of a foreign key
+    -- would read all of the organization's submissions.
+    alter table submissions add primary key (org_id, id);
 
     alter table tasks add foreign key (org_id, submission_id) references submissions;
 
@@ -98,6 +105,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       uploader_id uuid not null,
       bytes integer not null,
       received_bytes integer not null,
+      last_part_at timestamptz,
       field_key text not null,
       kind text not null,
       mime text not null,
@@ -106,5 +114,6 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       foreign key (org_id, submission_id) references submissions,
       foreign key (org_id, uploader_id) references members (org_id, id)
     );
+    create index on media (last_part_at) where last_part_at is not null;
   `.execute(db);
 }
