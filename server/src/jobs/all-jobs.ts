@@ -1,5 +1,6 @@
 import { sweepSignInsJob } from "../accounts/sweep-job";
 import { mailJob } from "../mail/mail-job";
+import { sweepUploadsJob } from "../media/sweep-job";
 import { sendDigestsJob } from "../notices/digest-job";
 import { sendNoticesJob } from "../notices/send-job";
 import { mailReportJob } from "../reports/mail";
@@ -15,4 +16,5 @@ export const ALL_JOBS: Job<never>[] = [
   sendDigestsJob,
   sendNoticesJob,
   sweepSignInsJob,
+  sweepUploadsJob,
 ];

@@ -17,5 +17,5 @@ export function pendingMedia(file: DeclaredMedia, owners: Owners): MediaRow {
     const message = `Each ${kind} file can be at most ${bytesText(MAX_MEDIA_BYTES[kind])}.`;
     throw new Problem("too_large", message, { [field_key]: message });
   }
-  return { ...file, ...owners, received_bytes: 0 };
+  return { ...file, ...owners, received_bytes: 0, last_part_at: null };
 }

@@ -25,7 +25,8 @@ export async function withLinks(
   { tokens, settings }: Parts,
   media: MediaRow,
 ): Promise<MediaItem> {
-  const { org_id, uploader_id, received_bytes, ...declared } = media;
+  const { org_id, uploader_id, received_bytes, last_part_at, ...declared } =
+    media;
   const { id, submission_id, mime, kind } = declared;
   const token = await tokens.sign(VIEW_TOKEN, {
     org_id,

@@ -1,4 +1,5 @@
 import type { UploadProgress } from "@fieldwork/core/api/media";
+import { sql } from "kysely";
 import type { Org } from "../db/org";
 import { notFound } from "../http/problem";
 import type { MediaRow } from "./tables";
@@ -47,7 +48,10 @@ export async function setReceivedBytes(
 ): Promise<MediaRow> {
   const updated = await org.db
     .updateTable("media")
-    .set({ received_bytes: bytes })
+    .set({
+      received_bytes: bytes,
+      last_part_at: sql`case when ${bytes} < bytes then now() else last_part_at end`,
+    })
     .where("id", "=", id)
     .where("received_bytes", ">=", from)
     .where("received_bytes", "<", below)

@@ -7,6 +7,8 @@ export type MediaRow = DeclaredMedia & {
   uploader_id: string;
   /** Reaches `bytes` only once the whole file is checked and stored. */
   received_bytes: number;
+  /** Set from the first part until the sweep has made sure that none is left. */
+  last_part_at: string | null;
 };
 
 export type MediaTables = { media: MediaRow };
