@@ -1,6 +1,6 @@
 import { pino } from "pino";
 import { createSmtpMailer } from "./mail/mailer";
-import { openDiskStore } from "./media/disk-store";
+import { openMediaStore } from "./media/open-store";
 import { readSettings } from "./settings";
 import { startServer } from "./start-server";
 
@@ -11,7 +11,7 @@ async function main(): Promise<void> {
     settings,
     log,
     mailer: createSmtpMailer(settings),
-    mediaStore: await openDiskStore(settings.STORAGE_DIR),
+    mediaStore: await openMediaStore(settings),
     now: () => new Date(),
   });
   log.info({ host: settings.HOST, port: server.port }, "listening");

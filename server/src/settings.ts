@@ -14,14 +14,17 @@ const domains = z
     NOT_DOMAINS,
   );
 
+const webAddress = z.url({
+  protocol: /^https?$/,
+  error: "must be an http(s):// address",
+});
+
 const environment = z.object({
   DATABASE_URL: required.pipe(
     z.string().regex(/^postgres(ql)?:\/\//, "must be a postgres:// address"),
   ),
   PUBLIC_URL: required
-    .pipe(
-      z.url({ protocol: /^https?$/, error: "must be an http(s):// address" }),
-    )
+    .pipe(webAddress)
     .transform((url) => url.replace(/\/+$/, "")),
   SECRET_KEY: required.min(32, "must have 32 characters or more"),
   SMTP_URL: required.pipe(
@@ -30,7 +33,9 @@ const environment = z.object({
   MAIL_FROM: required.includes("@", "must hold an e-mail address"),
   HOST: z.string().default("127.0.0.1"),
   PORT: wholeNumberUpTo(65_535).default(3000),
-  STORAGE_DIR: required,
+  STORAGE_DIR: z.string().optional(),
+  S3_BUCKET: z.string().optional(),
+  S3_ENDPOINT: webAddress.optional(),
   TRUSTED_PROXIES: wholeNumberUpTo(10).default(0),
   FOUNDER_DOMAINS: domains.optional(),
   LOG_LEVEL: z
@@ -41,6 +46,11 @@ const environment = z.object({
     .default("info"),
 });
 export type Settings = z.infer<typeof environment>;
+
+const withStorage = environment.refine(
+  ({ STORAGE_DIR, S3_BUCKET }) => STORAGE_DIR ?? S3_BUCKET,
+  { path: ["STORAGE_DIR"], error: "or S3_BUCKET is missing", when: () => true },
+);
 
 function wholeNumberUpTo(max: number): z.ZodType<number> {
   const message = `must be a whole number from 0 to ${max}`;
@@ -56,7 +66,7 @@ export function readSettings(
   variables: Record<string, string | undefined>,
 ): Settings {
   const filled = Object.entries(variables).filter(([, value]) => value !== "");
-  const result = environment.safeParse(Object.fromEntries(filled));
+  const result = withStorage.safeParse(Object.fromEntries(filled));
   if (result.success) return result.data;
 
   const faults = result.error.issues.map(

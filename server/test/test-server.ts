@@ -4,7 +4,7 @@ import path from "node:path";
 import { pino } from "pino";
 import { peopleOf } from "../../core/test/people";
 import { createSmtpMailer } from "../src/mail/mailer";
-import { openDiskStore } from "../src/media/disk-store";
+import { openMediaStore } from "../src/media/open-store";
 import { readSettings } from "../src/settings";
 import { startServer } from "../src/start-server";
 import { createThrowawayDatabase } from "./database";
@@ -23,6 +23,9 @@ export async function openServices({ env = {}, onMail } = {}) {
     SMTP_URL: inbox.url,
     MAIL_FROM: "Fieldwork <fieldwork@example.com>",
     STORAGE_DIR: storageDir,
+    // Set only by `npm run check:s3`, so that no test reaches a real bucket.
+    S3_BUCKET: process.env.TEST_S3_BUCKET,
+    S3_ENDPOINT: process.env.TEST_S3_ENDPOINT,
     TRUSTED_PROXIES: "1",
     ...env,
   };
@@ -44,7 +47,7 @@ export async function startTestServer(options?) {
   const running = await startServer({
     settings,
     mailer: createSmtpMailer(settings),
-    mediaStore: await openDiskStore(settings.STORAGE_DIR),
+    mediaStore: await openMediaStore(settings),
     log: pino({}, { write: (line) => logLines.push(line) }),
     now: () => new Date(Date.now() + clock.aheadMs),
   });

@@ -4,7 +4,7 @@ import { mkdir, readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { createApp } from "@fieldwork/server/app";
 import type { PublicEnv } from "@fieldwork/server/http/env";
-import { openDiskStore } from "@fieldwork/server/media/disk-store";
+import { openMediaStore } from "@fieldwork/server/media/open-store";
 import { readSettings } from "@fieldwork/server/settings";
 import {
   startServer,
@@ -48,7 +48,7 @@ export async function startDevServer(
     {
       settings,
       mailer: consoleMailer,
-      mediaStore: await openDiskStore(settings.STORAGE_DIR),
+      mediaStore: await openMediaStore(settings),
       log: pino({ level: "warn" }),
       now: () => new Date(),
     },

@@ -1,0 +1,15 @@
+import { defineConfig } from "vitest/config";
+import base from "../../../vitest.config";
+
+export default defineConfig({
+  test: {
+    ...base.test,
+    projects: undefined,
+    globalSetup: "server/test/s3/seaweed.ts",
+    include: [
+      "server/test/s3/*.check.ts",
+      // Their server keeps its files in the bucket, once there is one.
+      "server/src/media/{sweep,upload,view}.test.ts",
+    ],
+  },
+});
