@@ -10,6 +10,7 @@ import {
 } from "./answer";
 import { hasOptions, isMediaKind, type FieldDef } from "./field";
 import { optionOf } from "./options";
+import { fillPlaceholders } from "./placeholders";
 
 export const MEDIA_NOUNS = {
   photo: "photo",
@@ -67,10 +68,7 @@ export function entriesText(count: number): string {
 }
 
 /** One field's answers from several entries of a repeat, as one text for a label. */
-export function answersText(
-  field: FieldDef,
-  answers: (Answer | undefined)[],
-): string {
+function answersText(field: FieldDef, answers: (Answer | undefined)[]): string {
   const texts: string[] = [];
   let characters = 0;
   for (const answer of answers) {
@@ -80,4 +78,24 @@ export function answersText(
     characters += text.length;
   }
   return texts.join(", ");
+}
+
+/** A field, and its answers as seen from some place in the form. */
+type Source = { def: FieldDef; answers: (Answer | undefined)[] };
+
+/** Puts answers in place of each `${key}`, also in the label of a chosen option. */
+export function fillAnswers(
+  text: string,
+  sourceOf: (key: string) => Source | undefined,
+): string {
+  function textOf(key: string): string | undefined {
+    const source = sourceOf(key);
+    return source && answersText(source.def, source.answers);
+  }
+  return fillPlaceholders(text, (key) => {
+    const source = sourceOf(key);
+    if (!source) return undefined;
+    const shown = answersText(source.def, source.answers);
+    return hasOptions(source.def) ? fillPlaceholders(shown, textOf) : shown;
+  });
 }

@@ -1,5 +1,5 @@
 import type { Field } from "./compile";
-import { optionsWithPlaceholders } from "./options";
+import { keysInOptions } from "./options";
 import { placeholderKeys } from "./placeholders";
 
 /** Enters a field as a dependant or a watcher of each field that it reads. */
@@ -11,19 +11,26 @@ export function linkField(field: Field, byKey: Map<string, Field>): void {
     if (source[as].at(-1) !== field) source[as].push(field);
   }
 
-  for (const [use, { reads }] of Object.entries(field.formulas)) {
+  /** An option's label may show an answer, which whoever reads the label reads too. */
+  function behindOptionsOf(key: string): string[] {
+    const source = byKey.get(key);
+    return source ? keysInOptions(source.def) : [];
+  }
+
+  for (const [use, { reads, optionLists }] of Object.entries(field.formulas)) {
     // A default is worked out once, and does not follow later changes.
     if (use === "default") continue;
     const onlyJudges = use === "required" || use === "constraint";
-    for (const { key } of reads)
-      link(key, onlyJudges ? "watchers" : "dependants");
+    const keys = [
+      ...reads.map(({ key }) => key),
+      ...optionLists.flatMap(({ key }) => behindOptionsOf(key)),
+    ];
+    for (const key of keys) link(key, onlyJudges ? "watchers" : "dependants");
   }
   const { label, hint, constraint } = field.def;
-  const optionLabels = optionsWithPlaceholders(field.def).map(
-    (option) => option.label,
-  );
-  const wording = [label, hint, constraint?.message, ...optionLabels].join(" ");
-  for (const key of placeholderKeys(wording)) link(key, "watchers");
+  const shown = placeholderKeys([label, hint, constraint?.message].join(" "));
+  const inOptions = [field.def.key, ...shown].flatMap(behindOptionsOf);
+  for (const key of [...shown, ...inOptions]) link(key, "watchers");
 }
 
 /** The fields that must wait for this one. A section decides whether its fields show. */

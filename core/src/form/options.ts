@@ -1,18 +1,19 @@
 import type { FieldDef, Option } from "./field";
+import { placeholderKeys } from "./placeholders";
 
 const indexes = new WeakMap<Option[], Map<string, Option>>();
 
-const naming = new WeakMap<Option[], Option[]>();
+const keysShown = new WeakMap<Option[], string[]>();
 
-/** The options whose label shows an answer, as `${key}`. */
-export function optionsWithPlaceholders({ options }: FieldDef): Option[] {
+/** The keys of the answers that a field's option labels show, as `${key}`. */
+export function keysInOptions({ options }: FieldDef): string[] {
   if (!options) return [];
-  let found = naming.get(options);
-  if (!found) {
-    found = options.filter(({ label }) => label.includes("${"));
-    naming.set(options, found);
+  let keys = keysShown.get(options);
+  if (!keys) {
+    keys = [...new Set(options.flatMap(({ label }) => placeholderKeys(label)))];
+    keysShown.set(options, keys);
   }
-  return found;
+  return keys;
 }
 
 /** Finds an option by its value, at the same cost in a list of any length. */

@@ -1,9 +1,8 @@
 import { entriesOf, isBlank, own, type Answer, type Values } from "./answer";
-import { answersText, answerText } from "./answer-text";
+import { answerText, fillAnswers } from "./answer-text";
 import type { Field, Form, Page } from "./compile";
 import { hasOptions, isRepeat, type FieldDef } from "./field";
 import { pathOf, splitPath, type EntryPlace, type Path } from "./path";
-import { fillPlaceholders } from "./placeholders";
 import type { Remark, Remarks } from "./remarks";
 import { addScore, isFinding, scoreOf, type Score } from "./scoring";
 
@@ -67,10 +66,13 @@ function withAnswers(
   text: string,
   place?: EntryPlace,
 ): string {
-  return fillPlaceholders(text, (key) => {
+  return fillAnswers(text, (key) => {
     const field = form.byKey.get(key);
     return (
-      field && answersText(field.def, answersSeenFrom(values, field, place))
+      field && {
+        def: field.def,
+        answers: answersSeenFrom(values, field, place),
+      }
     );
   });
 }

@@ -4,7 +4,8 @@
 const DAY_SECONDS = 86_400;
 const DAY_MILLISECONDS = DAY_SECONDS * 1000;
 
-const DATE = /^\d{4}-\d\d-\d\d$/;
+/** Formulas put dates together from numbers, which have no leading zeros. */
+const DATE = /^(\d{4})-(\d\d?)-(\d\d?)$/;
 const TIME =
   /^([01]\d|2[0-3]):([0-5]\d)(?::([0-5]\d(?:\.\d+)?))?(?:Z|[+-]\d\d(?::?\d\d)?)?$/;
 
@@ -12,10 +13,13 @@ const MONTHS = "Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec".split(" ");
 const WEEKDAYS = "Sun Mon Tue Wed Thu Fri Sat".split(" ");
 
 function daysOfDate(text: string): number {
-  if (!DATE.test(text)) return NaN;
-  const date = new Date(`${text}T00:00:00Z`);
+  const [, year, month = "", day = ""] = DATE.exec(text) ?? [];
+  if (!year) return NaN;
+  const date = new Date(
+    `${year}-${month.padStart(2, "0")}-${day.padStart(2, "0")}T00:00:00Z`,
+  );
   // JavaScript rolls 30 February over into March.
-  const exists = date.getUTCDate() === Number(text.slice(8));
+  const exists = date.getUTCDate() === Number(day);
   return exists ? date.getTime() / DAY_MILLISECONDS : NaN;
 }
 
@@ -29,8 +33,9 @@ function daysOfTime(text: string): number {
   );
 }
 
+/** Whether a text is a real date, written as `YYYY-MM-DD`. */
 export function isCalendarDate(text: string): boolean {
-  return !Number.isNaN(daysOfDate(text)) && !text.startsWith("0000");
+  return text !== "" && dateOfDays(daysOfDate(text)) === text;
 }
 
 /** A date, an instant or a time of day, in days. NaN for any other text. */

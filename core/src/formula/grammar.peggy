@@ -55,7 +55,7 @@ Start
   / ".." { return path({ kind: "context", at: offset() }, [{ kind: "parent" }]); }
   / "." { return { kind: "context", at: offset() }; }
   / "current" _ "(" _ ")" { return { kind: "current", at: offset() }; }
-  / name:Name _ "(" _ args:Arguments ")" { return { kind: "call", name, args, at: offset() }; }
+  / name:Name _ "(" _ args:Arguments ")" { return { kind: "call", name: name.toLowerCase(), args, at: offset() }; }
   / name:Name { return { kind: "name", name, at: offset() }; }
   // Keys are unique in a form, so the last name of /data/group/key says it all.
   / names:(Slash @Name)+ { return { kind: "reference", key: names.pop(), at: offset() }; }

@@ -140,6 +140,8 @@ function visitCall(call: Call, focus: Focus, into: Inspection): void {
       visit(arg, focus, into);
     }
   });
+  if (name.startsWith("choice-") && args[0]?.kind === "reference")
+    into.formula.optionLists.push(args[0]);
 }
 
 function callProblem(

@@ -42,7 +42,9 @@ function excess(left: Scalar, right: Scalar): number {
   );
   const measure = (value: Scalar): number =>
     toNumber(byClock ? String(value).replace(/^[\d-]{10}T/, "") : value);
-  return measure(left) - measure(right);
+  const difference = measure(left) - measure(right);
+  // What is equal is not also above or below.
+  return Math.abs(difference) < TOLERANCE ? 0 : difference;
 }
 
 const COMPARISONS = {

@@ -17,7 +17,7 @@ function compile(source: string): Pattern {
   if (source.length > MAX_PATTERN_CHARACTERS)
     return { ok: false, size: 0, message: TOO_LARGE };
   try {
-    const program = RE2JS.compile(source);
+    const program = RE2JS.compile(RE2JS.translateRegExp(source));
     const size = program.programSize();
     if (size > MAX_PROGRAM_INSTRUCTIONS)
       return { ok: false, size, message: TOO_LARGE };

@@ -36,3 +36,31 @@ test("an option's label follows the answer that it names", () => {
 
   expect(session.field("lead").options).toEqual([{ value: "1", label: "Ann" }]);
 });
+
+const CREW = [
+  field("text", "name"),
+  field("choice", "lead", { options: [{ value: "1", label: "${name}" }] }),
+];
+
+test("a label shows the answer behind a chosen option's label", () => {
+  const session = open(
+    [...CREW, field("note", "ask", { label: "Ask ${lead}" })],
+    { lead: "1" },
+  );
+  expect(session.field("ask").label).toBe("Ask ");
+
+  session.setAnswer("name", "Ann");
+
+  expect(session.field("ask").label).toBe("Ask Ann");
+});
+
+test("a formula reads the answer behind an option's label", () => {
+  const formula = "jr:choice-name(${lead}, '${lead}')";
+  const session = open([field("calculated", "who", { formula }), ...CREW], {
+    lead: "1",
+  });
+
+  session.setAnswer("name", "Ann");
+
+  expect(session.field("who").answer).toBe("Ann");
+});

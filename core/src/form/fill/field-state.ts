@@ -1,7 +1,7 @@
 import { FormulaLimit } from "../../formula/scope";
 import type { Answer } from "../answer";
 import type { FieldDef, Option } from "../field";
-import { optionsWithPlaceholders } from "../options";
+import { keysInOptions } from "../options";
 import type { Path } from "../path";
 import type { Remark } from "../remarks";
 import { pathOfCell, type Cell, type Sheet } from "../sheet/cells";
@@ -53,7 +53,7 @@ function offeredOptions(sheet: Sheet, cell: Cell): Option[] {
 
 function shownOptions(sheet: Sheet, cell: Cell): Option[] {
   const offered = offeredOptions(sheet, cell);
-  if (optionsWithPlaceholders(cell.field.def).length === 0) return offered;
+  if (keysInOptions(cell.field.def).length === 0) return offered;
   return offered.map((option) => ({
     ...option,
     label: fillIn(sheet, cell.entry, option.label).trim() || option.value,

@@ -83,11 +83,15 @@ function withoutNul(text: string): string {
   return text.replaceAll("\0", "");
 }
 
-/** Opens a saved draft or, without one, a new form with its defaults. */
+/**
+ * Opens a saved draft or, without one, a new form with its defaults. Time stands
+ * still at `context` unless `contextNow` gives it anew for each edit.
+ */
 export function openSession(
   form: Form,
   context: FormContext,
   draft?: Draft,
+  contextNow?: () => FormContext,
 ): FillSession {
   const sheet = draft
     ? sheetFromDraft(form, draft, context)
@@ -116,6 +120,7 @@ export function openSession(
     const cell = cellAt(sheet, path);
     // A camera or a GPS fix may answer after its entry was removed.
     if (!cell) return;
+    if (contextNow) sheet.context = contextNow();
     change(cell);
     update([cell]);
     notify(editListeners);

@@ -56,7 +56,12 @@ function constraintProblem(sheet: Sheet, cell: Cell): Problem | undefined {
   if (!formulas.constraint) return undefined;
   if (toBoolean(run(sheet, cell, formulas.constraint, cell.answer)))
     return undefined;
-  const message = fillIn(sheet, cell.entry, def.constraint?.message ?? "");
+  const message = fillIn(
+    sheet,
+    cell.entry,
+    def.constraint?.message ?? "",
+    sheet.budget,
+  );
   return invalid(message.trim() || "This answer is not allowed.");
 }
 

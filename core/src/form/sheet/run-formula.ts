@@ -12,6 +12,7 @@ import { isGps, isSignature, itemsOf, own, type Answer } from "../answer";
 import { hasOptions, isRepeat, type Option } from "../field";
 import { optionOf } from "../options";
 import { cellsSeenFrom, type Cell, type Entry, type Sheet } from "./cells";
+import { fillIn } from "./fill-in";
 
 /** An answer as ODK writes it: lists and positions are words with spaces between. */
 function scalarOf(answer: Answer | undefined): Scalar {
@@ -76,7 +77,9 @@ function scopeOf(
     optionColumn: (key, value, column) => {
       const field = sheet.form.byKey.get(key);
       const option = field && optionOf(field.def, value);
-      return option ? columnOf(option, column) : "";
+      return option
+        ? fillIn(sheet, cell.entry, columnOf(option, column), sheet.budget)
+        : "";
     },
   };
 }

@@ -85,7 +85,12 @@ function uuid({ context }: Scope, length?: Value): string {
 }
 
 export const textFunctions: FormulaFunctions = {
-  string: ofOne((text) => text),
+  // XLSForms find a sum with an empty term by `string(...) = 'NaN'`.
+  string: {
+    takes: [0, 1],
+    run: ({ focus }, value = focus.value) =>
+      Number.isNaN(value) ? "NaN" : toText(value),
+  },
   "string-length": ofOne((text) => [...text].length),
   "normalize-space": ofOne((text) => text.trim().replace(/\s+/g, " ")),
   trim: ofOne((text) => text.trim()),
