@@ -3,7 +3,8 @@ import { shortened } from "../shortened";
 import { cellAt, type Row } from "../workbook/sheet";
 import { isBlankOrMark } from "./options";
 import { holdsWording, isWording, type Column, type Table } from "./table";
-import { mentions, wordsOf } from "./words";
+import { listsOptions } from "./vocabulary";
+import { isAsked, mentions, shareOf, wordsOf } from "./words";
 
 const SAMPLES = 3;
 const MAX_SAMPLE_CHARACTERS = 80;
@@ -14,9 +15,12 @@ const MIN_VARIETY = 0.6;
 const isEnglish = mentions("en,english");
 const namesQuestions = mentions("question,pregunta,pergunta,domanda,frage");
 
-/** How many different wordings a column holds. */
-function varietyOf({ texts }: Column): number {
-  return new Set(texts.filter(isWording)).size;
+/** How many different wordings a column holds. Items count again where they come round again, as for each room. */
+function varietyOf({ texts, role }: Column): number {
+  const wordings = texts.filter(isWording);
+  return role === "item"
+    ? wordings.filter((text, place) => text !== wordings[place - 1]).length
+    : new Set(wordings).size;
 }
 
 export function nameOf({ heading, number }: Column): string {
@@ -57,6 +61,7 @@ export function itemCandidates({ columns }: Table): Column[] {
   const ranks = [
     items.filter(({ heading }) => namesQuestions(heading)),
     items,
+    varied.filter(({ texts }) => shareOf(texts, isAsked) > 0.5),
     varied.filter(({ role }) => role !== "section"),
   ];
   const best = ranks.find((rank) => rank.length > 0) ?? varied;
@@ -129,6 +134,8 @@ export type List = {
   sections: Column | undefined;
   hints: Column[];
   answers: Column[];
+  /** Where each row lists options of its own. */
+  options: Column | undefined;
 };
 
 /** Blank, or the same prompt on every row. */
@@ -150,12 +157,14 @@ function listOf(table: Table, items: Column): List {
     .slice(0, 1)
     .filter((column) => column.role !== "remark" && isUniform(column));
   const answers = [...named, ...beside];
+  const options = after.find(({ heading }) => listsOptions(heading));
   return {
     table,
     items,
     sections,
     answers,
-    hints: hintColumns(table, items, [sections, ...answers]),
+    options,
+    hints: hintColumns(table, items, [sections, options, ...answers]),
   };
 }
 

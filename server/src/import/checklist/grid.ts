@@ -10,7 +10,7 @@ import { repeatsHeader } from "./header";
 import { typeOf } from "./margins";
 import { isBlankOrMark, labelsIn } from "./options";
 import { holdsWording, type Column, type Table } from "./table";
-import { identifies, isPeriod } from "./vocabulary";
+import { asksForDetail, identifies, isPeriod } from "./vocabulary";
 import { isAsked, mentions, shareOf, wordCount } from "./words";
 
 const MAX_IDENTITY_WORDS = 3;
@@ -21,7 +21,16 @@ const statesCondition = mentions(
 );
 
 const isMeasured = mentions(
-  "qty,quantity,weight,reading,temperature,psi,bar,kg",
+  "qty,quantity,weight,reading,temperature,psi,bar,kg,odometer,mileage",
+);
+
+/** Heads the wording of checks, which a grid has across its top instead. */
+const namesChecks = mentions(
+  "question,check,checklist,checkpoint,task,requirement,criteria",
+);
+
+const namesEquipment = mentions(
+  "extinguisher,kit,ladder,harness,sling,vehicle,machine,equipment",
 );
 
 function isCheck(column: Column): boolean {
@@ -35,9 +44,9 @@ function isCheck(column: Column): boolean {
     /^no \p{L}{3}/iu.test(heading)
   )
     return true;
-  return (
-    role === undefined && !identifies(heading) && detailType(column) === "text"
-  );
+  const isDetail =
+    identifies(heading) || (wordCount(heading) === 1 && asksForDetail(heading));
+  return role === undefined && !isDetail && detailType(column) === "text";
 }
 
 /** The checks that each stand over tick columns of their own. */
@@ -63,9 +72,15 @@ export function isGrid(table: Table): boolean {
 
   const checks = groups + rest.filter(isCheck).length;
   const worded = table.columns.filter(holdsWording);
+  if (
+    worded.some(
+      ({ heading, role }) => role !== "remark" && namesChecks(heading),
+    )
+  )
+    return false;
   const hasIdentity = table.columns.some(
     (column) =>
-      identifies(column.heading) &&
+      (identifies(column.heading) || namesEquipment(column.heading)) &&
       wordCount(column.heading) <= MAX_IDENTITY_WORDS &&
       column.role === undefined &&
       !isCheck(column),

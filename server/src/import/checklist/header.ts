@@ -9,9 +9,10 @@ import {
   isAnswerWord,
   isBlankOrMark,
   isOptionLabel,
+  isOptionList,
   labelsIn,
 } from "./options";
-import { identifies, isPeriod, roleOf } from "./vocabulary";
+import { identifies, isPeriod, listsOptions, roleOf } from "./vocabulary";
 import { isAsked, shareOf, wordCount, wordsOf } from "./words";
 
 const ROWS_SEARCHED = 40;
@@ -29,6 +30,7 @@ function isItemHeading(text: string): boolean {
 function isKnown({ text }: Cell): boolean {
   return (
     roleOf(text) !== undefined ||
+    listsOptions(text) ||
     isOptionLabel(text) ||
     labelsIn(text) !== undefined
   );
@@ -42,7 +44,7 @@ function isBlankToFill({ text }: Cell): boolean {
 /** Whether two cells of a column are alike in the way of rows, not of a heading and its row. */
 function areAlike({ text }: Cell, other: Cell | undefined): boolean {
   const isAnswer = (word: string): boolean =>
-    /\p{L}/u.test(word) && isAnswerWord(word);
+    /\p{L}/u.test(word) && (isAnswerWord(word) || isOptionList(word));
   return (
     other !== undefined &&
     (other.text === text || (isAnswer(text) && isAnswer(other.text)))
@@ -116,14 +118,10 @@ function looksLikeHeader(
   );
 }
 
-function isLoneHeading({ cells }: Row): boolean {
+/** A row of short cells that opens with a word such as “Item”. */
+function opensWithItemHeading({ cells }: Row): boolean {
   const [cell] = cells;
-  if (
-    !cell ||
-    cells.length > 2 ||
-    !cells.every(isShort) ||
-    cells.some(({ text }) => isAsked(text))
-  )
+  if (!cell || !cells.every(isShort) || cells.some(({ text }) => isAsked(text)))
     return false;
   const name = wordsOf(cell.text).replace(
     /^(checklist|inspection|check|audit) (?=item|question|point)/,
@@ -153,10 +151,12 @@ function subdivides(upper: Row, lower: Row): boolean {
 
 function mainRow(rows: Row[], formatting: Formatting): Row | undefined {
   const top = rows.slice(0, ROWS_SEARCHED);
-  // The last row has nothing below it, so it is held against the one above.
+  // The last row has nothing below it, so it is held against the last full one above.
   const below = (place: number): Row[] =>
     place === rows.length - 1
-      ? rows.slice(-2, -1)
+      ? top
+          .filter((row) => row !== rows[place] && row.cells.length > 1)
+          .slice(-1)
       : rows.slice(place + 1, place + 1 + ROWS_SEARCHED);
   const scores = top.map((row, place) => scoreOf(row, below(place)));
   // A title block may name a heading or two, and a later table may name more than the first.
@@ -168,7 +168,7 @@ function mainRow(rows: Row[], formatting: Formatting): Row | undefined {
         place <= rows.length / 2 &&
         looksLikeHeader(row, below(place), formatting),
     ) ??
-    top.slice(0, 5).findLast(isLoneHeading)
+    top.slice(0, 5).findLast(opensWithItemHeading)
   );
 }
 

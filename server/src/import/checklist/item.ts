@@ -9,7 +9,8 @@ import type { Draft } from "./draft";
 import { isOptionLabel, isOptionList, labelsIn, splitAtBoxes } from "./options";
 import type { Line } from "./sections";
 import { isWording } from "./table";
-import { wordsOf } from "./words";
+import { namesType } from "./vocabulary";
+import { oneOf, wordsOf } from "./words";
 
 const OPEN_QUESTION =
   /^(what|which|who|why|how|(when|where) (is|are|was|were|do|does|did|will))\b[^?]*\?/i;
@@ -30,11 +31,32 @@ const NAMED_TYPES = new Map<string, FieldType>([
   ["gps", "gps"],
 ]);
 
+const isYesNoType = oneOf("yes no,yesno,y n,boolean");
+const isMultipleType = oneOf(
+  "multiselect,multi select,select multiple,checkboxes",
+);
+
+/** What the item's row says under a heading such as “Response type”. */
+function typeNames({ row }: Line, { table }: List): string[] {
+  return table.columns
+    .filter(({ heading }) => namesType(heading))
+    .map(({ number }) => wordsOf(textAt(row, number)));
+}
+
+/** Such as `Good; Fair; Poor`. Commas part the options only where nothing else does. */
+function listedOptions({ row }: Line, { options }: List): string[] | undefined {
+  const text = textAt(row, options?.number);
+  const labels = text
+    .split(/[;|\n]/.test(text) ? /[;|\n]/ : /,|(?<!\bN)\//i)
+    .map((label) => label.trim())
+    .filter(Boolean);
+  return labels.length > 1 ? labels : undefined;
+}
+
 /** The options of one item: from its own row if that has any, else from the header. */
-function optionLabels(
-  { row, cell }: Line,
-  { table, answers }: List,
-): string[] | undefined {
+function optionLabels(line: Line, list: List): string[] | undefined {
+  const { row, cell } = line;
+  const { table, answers } = list;
   const ticks = table.columns.filter(({ role }) => role === "tick");
   if (ticks.length > 0) return ticks.map(({ heading }) => heading);
 
@@ -43,7 +65,9 @@ function optionLabels(
     .map(({ text }) => text);
   const toCircle = beside.filter(isOptionLabel);
   const sources = [
+    listedOptions(line, list),
     ...beside.filter(isOptionList).map(labelsIn),
+    typeNames(line, list).some(isYesNoType) ? ["Yes", "No"] : undefined,
     table.header.length === 0 && new Set(toCircle).size > 1
       ? toCircle
       : undefined,
@@ -84,11 +108,11 @@ function isQuestionnaire({ items, answers }: List): boolean {
 }
 
 /** The type of an item that is no check, if it is none. */
-function otherType({ row, wording }: Line, list: List): FieldType | undefined {
-  const typeColumn = list.table.columns.find(({ heading }) =>
-    /\b(type|format)\b/.test(wordsOf(heading)),
+function otherType(line: Line, list: List): FieldType | undefined {
+  const { wording } = line;
+  const [named] = typeNames(line, list).flatMap(
+    (name) => NAMED_TYPES.get(name) ?? [],
   );
-  const named = NAMED_TYPES.get(wordsOf(textAt(row, typeColumn?.number)));
   if (named) return named;
   if (
     OPEN_QUESTION.test(wording) ||
@@ -108,8 +132,12 @@ export function takeItem(line: Line, list: List, draft: Draft): void {
   const hint = hintOf(line, list);
   let type = labels ? undefined : otherType(line, list);
   if (wording.includes("___") || REQUEST.test(wording)) type = "text";
-  if (!type)
-    return draft.take(line.row, [{ ...checkField(wording, labels), hint }]);
+  if (!type) {
+    const check = { ...checkField(wording, labels), hint };
+    if (labels && typeNames(line, list).some(isMultipleType))
+      check.type = "multichoice";
+    return draft.take(line.row, [check]);
+  }
 
   const label = wording.replace(/(?<=[^\s_:]):?\s*_{3,}$/, "");
   draft.take(

@@ -136,7 +136,7 @@ export function takeList(list: List, draft: Draft): void {
     : findSections(worded, table.formatting);
   let sectionName = "";
 
-  function takeLine(line: Line): void {
+  function takeLine(line: Line, next: Line | undefined): void {
     const { row, wording } = line;
     const named = textAt(row, list.sections?.number);
     const opensSection =
@@ -152,7 +152,8 @@ export function takeList(list: List, draft: Draft): void {
         },
       ]);
     if (opensSection) draft.add({ label: readable(named), type: "section" });
-    if (line.isOutdented && !isAsked(wording))
+    const leadsIn = wording.endsWith(":") && next?.number === "a";
+    if (leadsIn || (line.isOutdented && !isAsked(wording)))
       draft.take(row, [{ label: wording, type: "note" }]);
     else takeItem(line, list, draft);
   }
@@ -168,11 +169,12 @@ export function takeList(list: List, draft: Draft): void {
   takeHeader(list, draft);
   rows.forEach((row, place) => {
     const line = lines.get(row);
-    const next = rows[place + 1];
-    if (line) takeLine(line);
+    const nextRow = rows[place + 1];
+    const next = nextRow && lines.get(nextRow);
+    if (line) takeLine(line, next);
     else if (lines.has(row))
       draft.skip(row, "It has no wording in the column of items.");
-    else takeAside(row, next && lines.get(next));
+    else takeAside(row, next);
   });
   draft.notes.push(...columnNotes(list));
 }

@@ -13,7 +13,6 @@ import {
 import { isAsked, oneOf, wordCount } from "./words";
 
 const MAX_LABEL_WORDS = 7;
-const MAX_FOOTER_ROWS = 12;
 const BLANK = /[_…]{2,}[_…/\s:]*|\.{4,}/;
 const INSTRUCTION =
   /^(notes?|instructions?|directions|important|warning|caution|key|legend|nb|nota|instrucciones|hinweis)\s*[:!–-]\s*[^\s_.]/i;
@@ -24,8 +23,8 @@ const SIGNER =
   /\b(inspector|auditor|assessor|supervisor|operator|driver|manager)(['’]s)?\b/i;
 
 const isSignOffWord = oneOf(
-  "signature,signed,date,name,print name,comments,remarks,notes,initials,firma,fecha,observaciones,unterschrift,datum",
-  "additional comments,general comments,inspected by,checked by,completed by,prepared by,reviewed by,approved by",
+  "signature,signed,sign,date,name,print name,designation,job title,comments,remarks,notes,initials,firma,fecha,observaciones,unterschrift,datum",
+  "additional comments,general comments,inspected by,checked by,completed by,prepared by,reviewed by,approved by,verified by",
 );
 
 function isSignOff(label: string): boolean {
@@ -77,7 +76,7 @@ function blanksIn(text: string, expected: boolean): Unkeyed[] {
     .map((label) => ({ label, type: typeOf(label) }));
 }
 
-function blanksOf({ cells }: Row, expected = false): Unkeyed[] {
+export function blanksOf({ cells }: Row, expected = false): Unkeyed[] {
   return cells.flatMap(({ text, column }, place) => {
     const before = cells[place - 1];
     const isAnswer =
@@ -102,7 +101,8 @@ export function isTotalRow({ cells }: Row): boolean {
   return first !== undefined && isTotal(first.text);
 }
 
-function isFooter(row: Row): boolean {
+/** A blank to fill in, an instruction or a total. */
+export function isMarginRow(row: Row): boolean {
   const text = row.cells[0]?.text ?? "";
   const [label = ""] = text.split(/:|__/);
   const isBlank =
@@ -120,19 +120,10 @@ function isFooter(row: Row): boolean {
 }
 
 /** A line of small print, such as a form's number or `Page 1 of 2`. */
-function isSmallPrint({ cells }: Row): boolean {
+export function isSmallPrint({ cells }: Row): boolean {
   return /^(page \d|form \S*\d|rev(ision|\.)? ?\d|version \d|©|copyright|\*\S|source:|generated|exported|printed on)/i.test(
     cells[0]?.text ?? "",
   );
-}
-
-/** Parts the rows under the header into the table's own, and the sign-off below it. */
-export function splitFooter(rows: Row[]): { body: Row[]; footer: Row[] } {
-  const start =
-    rows.findLastIndex((row) => !isFooter(row) && !isSmallPrint(row)) + 1;
-  // So many blanks are the form itself.
-  const end = rows.length - start > MAX_FOOTER_ROWS ? rows.length : start;
-  return { body: rows.slice(0, end), footer: rows.slice(end) };
 }
 
 /** In a sheet without a header, how many rows at the top are its title block. */
@@ -145,9 +136,9 @@ export function titleBlockLength(rows: Row[]): number {
   const hasTitle =
     first.cells.length === 1 &&
     !isAsked(text) &&
-    (TITLE_WORD.test(text) || standsApart || isFooter(second));
+    (TITLE_WORD.test(text) || standsApart || isMarginRow(second));
   const isBlanks = (row: Row): boolean =>
-    isFooter(row) &&
+    isMarginRow(row) &&
     (BLANK.test(rowText(row)) ||
       blanksOf(row).some(({ label }) => namesDetail(label)));
   const length = rows.findIndex(
@@ -171,6 +162,13 @@ export function takeMarginRow(row: Row, blanks: Unkeyed[], draft: Draft): void {
   else draft.skip(row, "It stands outside the table, and asks nothing.");
 }
 
+/** Such as `Inspector: Ana`, or `Project | Riverside`. */
+function opensWithDetail({ cells }: Row): boolean {
+  const [label = ""] = cells[0]?.text.split(":") ?? [];
+  const isBesideAnswer = cells.length > 1 && wordCount(label) <= 2;
+  return isSignOff(label) || (isBesideAnswer && namesDetail(label));
+}
+
 /** Takes the rows above the table, and gives the title if one of them is that. */
 export function takeTitleBlock(rows: Row[], draft: Draft): string | undefined {
   const couldBeTitle = (row: Row): boolean =>
@@ -182,11 +180,7 @@ export function takeTitleBlock(rows: Row[], draft: Draft): string | undefined {
     candidates.find(
       ({ cells }) =>
         TITLE_WORD.test(cells[0]?.text ?? "") && !cells[0]?.text.endsWith("."),
-    ) ??
-    candidates.find(
-      (row) =>
-        row === rows[0] && !isSignOff(row.cells[0]?.text.split(":")[0] ?? ""),
-    );
+    ) ?? candidates.find((row) => row === rows[0] && !opensWithDetail(row));
 
   // Between two blanks, a short text is a blank too.
   const withBlanks = rows
@@ -200,11 +194,4 @@ export function takeTitleBlock(rows: Row[], draft: Draft): string | undefined {
     else takeMarginRow(row, blanksOf(row, isAmongBlanks), draft);
   }
   return titleRow?.cells[0]?.text;
-}
-
-export function takeFooter(rows: Row[], draft: Draft): void {
-  const asks = rows.some((row) => !isTotalRow(row) && !isSmallPrint(row));
-  if (asks && draft.fields.some(({ type }) => type === "section"))
-    draft.add({ label: "Sign-off", type: "section" });
-  for (const row of rows) takeMarginRow(row, blanksOf(row, true), draft);
 }

@@ -11,13 +11,18 @@ const WRITTEN_BOXES =
   /(?<=[\p{L}?.:)] {1,9})(Yes)[ _/☐□]+(No)(?:[ _/☐□]+(N\/A))?[ _☐□]*$/iu;
 const BOX = /[☐☑☒□▢◻○◯❏]|\[ ?\]|\( \)/;
 
+export const isNotApplicable = oneOf(
+  "n/a,na,not applicable,not checked,not inspected,not observed,not seen,n/o,unknown,unsure,don't know",
+  "no aplica,nao se aplica,non applicable,non applicabile,sans objet,s/o,entfallt,nicht zutreffend,n.v.t.,nvt,不适用",
+);
+
 /** What ticking a word means. */
 const MEANINGS: [Meaning, (word: string) => boolean][] = [
   [
     { score: 1 },
     oneOf(
       "yes,y,pass,passed,p,ok,okay,good,very good,excellent,satisfactory,sat,s,safe,compliant,complies,c,conform",
-      "agree,strongly agree,acceptable,adequate,serviceable,done,met,always,true,✓,✔,si,sim,oui,ja,ya,tak,да,是,合格,良",
+      "agree,strongly agree,acceptable,adequate,serviceable,done,met,implemented,fully implemented,fully compliant,fully met,always,true,✓,✔,si,sim,oui,ja,ya,tak,да,是,合格,良",
       "cumple,conforme,bien,bueno,bom,bon,i.O.,io,in ordnung,gut",
     ),
   ],
@@ -26,7 +31,7 @@ const MEANINGS: [Meaning, (word: string) => boolean][] = [
     oneOf(
       "no,n,fail,failed,f,not ok,nok,ng,bad,poor,very poor,unsatisfactory,not satisfactory,unsat,u,unsafe,at risk,nc,n/c",
       "non compliant,noncompliant,not compliant,major,major nc,unacceptable,not acceptable,inadequate,unserviceable,never",
-      "disagree,strongly disagree,defect,defective,deficient,faulty,damaged,missing,repair,replace,needs repair,not done,not met,false,✗,✘",
+      "disagree,strongly disagree,defect,defective,deficient,faulty,damaged,missing,repair,replace,needs repair,not done,not met,not implemented,urgent,false,✗,✘",
       "nao,non,nein,nee,nie,tidak,нет,否,不合格,no cumple,no conforme,nao conforme,non conforme,mal,malo,ruim,mauvais",
       "n.i.O.,nio,nicht i.O.,nicht in ordnung,mangel",
     ),
@@ -34,18 +39,14 @@ const MEANINGS: [Meaning, (word: string) => boolean][] = [
   [
     { score: 0.5, finding: true },
     oneOf(
-      "partial,partly,partially,partially compliant,partially met,minor,minor nc,marginal,sometimes,ofi",
+      "partial,partly,partially,partially compliant,partially met,partially implemented,minor,minor nc,marginal,sometimes,ofi",
       "attention,needs attention,requires attention,needs improvement,needs work,parcial,partiel,teilweise",
     ),
   ],
   [{ score: 0.5 }, oneOf("fair,average,neutral,regular,moyen")],
-  [
-    {},
-    oneOf(
-      "n/a,na,not applicable,not checked,not inspected,not observed,not seen,n/o,unknown,unsure,don't know",
-      "no aplica,nao se aplica,non applicable,non applicabile,sans objet,s/o,entfallt,nicht zutreffend,n.v.t.,nvt,不适用",
-    ),
-  ],
+  // Whether high is good depends on what is rated.
+  [{}, oneOf("low,medium,high")],
+  [{}, isNotApplicable],
 ];
 
 function meaningOf(label: string): Meaning | undefined {

@@ -4,11 +4,13 @@ import { checkSheetSize, MAX_QUESTION_ROWS } from "../sheet-limit";
 import type { Sheet } from "../workbook/sheet";
 import { itemCandidates, listsIn, nameOf, samplesOf } from "./columns";
 import { newDraft } from "./draft";
+import { takeFooter } from "./footer";
 import { isGrid, takeGrid } from "./grid";
 import { takeList } from "./list";
-import { takeFooter, takeTitleBlock } from "./margins";
+import { takeTitleBlock } from "./margins";
 import { readTable, type Column, type Table } from "./table";
-import { isSideSheet } from "./vocabulary";
+import { describesRecord, isSideSheet } from "./vocabulary";
+import { isAsked, wordCount } from "./words";
 
 /** Those of the things that pass a test, or all of them if none does. */
 function preferring<Thing>(
@@ -25,6 +27,24 @@ function hasPlaceForAnswers(table: Table): boolean {
     number > (items?.number ?? Infinity) &&
     (role === "tick" || role === "answer" || role === "period");
   return isGrid(table) || table.columns.some(isForAnswers);
+}
+
+/** Such as an address book or a price list, whose names would otherwise become checks. */
+function holdsRecords(table: Table): boolean {
+  const top = table.header[0] ?? table.sheet.rows[0];
+  const headings = top?.cells.map(({ text }) => text) ?? [];
+  const asksSomething = table.columns.some(
+    ({ role, texts }) => role === "item" || texts.some(isAsked),
+  );
+  return (
+    headings.length > 1 &&
+    headings.some(
+      (text) =>
+        wordCount(text) <= 2 && !text.includes(":") && describesRecord(text),
+    ) &&
+    !asksSomething &&
+    !hasPlaceForAnswers(table)
+  );
 }
 
 function noItems(): Refused {
@@ -76,6 +96,11 @@ function chooseColumn(table: Table, chosen: number | undefined): Column {
       );
     return column;
   }
+  if (holdsRecords(table))
+    throw new Refused(
+      "not_a_form",
+      "This file holds records, such as people or prices, and no questions or items to check.",
+    );
   const columns = itemCandidates(table);
   const [only, second] = columns;
   if (!only) throw noItems();
@@ -106,6 +131,11 @@ export function readChecklist(
   else
     for (const list of listsIn(table, chooseColumn(table, column)))
       takeList(list, draft);
+  for (const row of table.actions)
+    draft.skip(
+      row,
+      "It is part of a table for actions, which are raised from any answer instead.",
+    );
   takeFooter(table.footer, draft);
 
   const { fields, accounts, notes } = draft;

@@ -4,11 +4,18 @@ import {
   type Row,
   type Sheet,
 } from "../workbook/sheet";
+import { actionTable, splitFooter } from "./footer";
 import { findHeader, repeatsHeader } from "./header";
-import { splitFooter, titleBlockLength } from "./margins";
-import { isAnswerWord, isOptionLabel, isOptionList, labelsIn } from "./options";
+import { titleBlockLength } from "./margins";
+import {
+  isAnswerWord,
+  isNotApplicable,
+  isOptionLabel,
+  isOptionList,
+  labelsIn,
+} from "./options";
 import { isPeriod, roleOf, type Role } from "./vocabulary";
-import { shareOf } from "./words";
+import { shareOf, wordsOf } from "./words";
 
 export type Column = {
   number: number;
@@ -29,6 +36,8 @@ export type Table = {
   header: Row[];
   body: Row[];
   footer: Row[];
+  /** A blank table for corrective actions. */
+  actions: Row[];
   /** Where each section has a header of its own, the rows of the body that name them. */
   captions: Row[];
   columns: Column[];
@@ -85,18 +94,29 @@ function readColumns(sheet: Sheet, header: Row[], body: Row[]): Column[] {
 }
 
 /** Neighbouring columns that are headed, hold no wording, and have no other known use. */
-function tickableRuns(columns: Column[]): Column[][] {
+function tickableRuns(columns: Column[], body: Row[]): Column[][] {
   const runs: Column[][] = [[]];
   const firstWording = columns.find(holdsWording)?.number ?? 1;
   for (const column of columns.filter(({ heading }) => heading !== "")) {
-    const { heading, role, number } = column;
+    const { heading, role, number, texts } = column;
     const isFree =
       isOptionLabel(heading) ||
       (number > firstWording && (role === undefined || role === "period"));
-    if (isFree && !holdsWording(column)) runs.at(-1)?.push(column);
+    // A remark that strayed into a tick column does not make it a column of text.
+    const isStray = isOptionLabel(heading) && texts.length < body.length / 2;
+    if (isFree && (isStray || !holdsWording(column))) runs.at(-1)?.push(column);
     else runs.push([]);
   }
   return runs.filter((run) => run.length > 1);
+}
+
+/** Verdicts that we do not know show themselves by an N/A at their end, or by “X” beside “Not X”. */
+function areVerdicts(run: Column[]): boolean {
+  const words = run.map(({ heading }) => wordsOf(heading));
+  return (
+    isNotApplicable(words.at(-1) ?? "") ||
+    (run.length <= 3 && words.includes(`not ${words[0]}`))
+  );
 }
 
 function markTicks(run: Column[]): void {
@@ -120,7 +140,11 @@ function markTicks(run: Column[]): void {
       ({ number }) => number >= first && number <= last,
     ))
       column.role = "tick";
-  } else if (isUnderAnswerHeading || (known[0] === run[0] && run.length <= 3)) {
+  } else if (
+    isUnderAnswerHeading ||
+    areVerdicts(run) ||
+    (known[0] === run[0] && run.length <= 3)
+  ) {
     for (const column of run) column.role = "tick";
   }
 }
@@ -141,19 +165,29 @@ function captionsOf(first: Row | undefined, header: Row[], body: Row[]): Row[] {
 
 export function readTable(sheet: Sheet): Table {
   const formatting = sheet.readFormatting();
-  const header = findHeader(sheet.rows, formatting);
-  const start = header[0]
-    ? sheet.rows.indexOf(header[0])
-    : titleBlockLength(sheet.rows);
-  const above = sheet.rows.slice(0, start);
-  const { body, footer } = splitFooter(sheet.rows.slice(start + header.length));
+  const actions = actionTable(sheet.rows);
+  const rows = sheet.rows.filter((row) => !actions.includes(row));
+  const header = findHeader(rows, formatting);
+  const start = header[0] ? rows.indexOf(header[0]) : titleBlockLength(rows);
+  const above = rows.slice(0, start);
+  const { body, footer } = splitFooter(rows.slice(start + header.length));
   const captions = captionsOf(above.at(-1), header, body);
   if (captions.length > 0) body.unshift(...above.splice(-1));
   const columns = readColumns(sheet, header, body);
-  tickableRuns(columns).forEach(markTicks);
+  tickableRuns(columns, body).forEach(markTicks);
   for (const column of columns) {
     if (labelsIn(column.heading) && !holdsWording(column))
       column.role = "answer";
   }
-  return { sheet, formatting, above, header, body, footer, captions, columns };
+  return {
+    sheet,
+    formatting,
+    above,
+    header,
+    body,
+    footer,
+    actions,
+    captions,
+    columns,
+  };
 }

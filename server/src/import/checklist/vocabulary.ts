@@ -23,7 +23,7 @@ const ROLES: [Role, (heading: string) => boolean][] = [
     (heading) =>
       isNumberHeading(
         heading.replace(
-          /^(item|question|check|control|task|step|requirement|s|sl|sr|q)[\s._/]*(?=#|n|id|ref)/i,
+          /^(item|question|check|control|task|step|requirement|s|si|sl|sr|q)[\s._/]*(?=#|n|id|ref)/i,
           "",
         ),
       ),
@@ -41,14 +41,14 @@ const ROLES: [Role, (heading: string) => boolean][] = [
     mentions(
       "comment,note,remark,observation,finding,evidence,corrective,action required,action taken,action needed,recommendation",
       "responsible,responsibility,owner,assigned,who,whom,when,by,due,date,priority,initial,signature,sign,photo,weight",
-      "comentario,observacion,fecha,responsable,observacao,observacoes,commentaire,remarque,osservazioni",
+      "comentario,observacion,fecha,responsable,responsavel,observacao,observacoes,commentaire,remarque,osservazioni",
       "bemerkung,bemerkungen,kommentar,maßnahme,maßnahmen,datum,opmerkingen,keterangan,uwagi,примечание,备注,備考",
     ),
   ],
   [
     "answer",
     mentions(
-      "answer,response,result,status,rating,score,assessment,checked,done,complete,completed,compliant,tick,reading,value",
+      "answer,response,result,outcome,status,rating,score,assessment,checked,done,complete,completed,compliant,tick,reading,value",
       "y n,yes no,pass fail,respuesta,resultado,estado,resposta,reponse,resultat,esito,risposta,antwort,ergebnis,hasil,结果",
     ),
   ],
@@ -138,3 +138,14 @@ export const isSideSheet = mentions(
   "readme,read me,instruction,guidance,help,cover,about,revision,changelog,history,licence,license",
   "summary,dashboard,lookup,dropdown,lists,legend,key,action plan,instrucciones,anleitung",
 );
+
+/** Heads a column of an address book, a price list or other records. */
+export const describesRecord = mentions(
+  "email,e mail,phone,surname,first name,last name,age,gender,salary,city,country,postcode,latitude",
+  "price,amount,revenue,sales,sku,invoice,customer",
+);
+
+export const listsOptions = oneOf(
+  "options,choices,answer options,response options,possible answers",
+);
+export const namesType = mentions("type,format");

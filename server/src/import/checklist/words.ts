@@ -14,11 +14,12 @@ export function oneOf(...lists: string[]): (text: string) => boolean {
   return (text) => phrases.has(wordsOf(text));
 }
 
-/** A test for whether a text has one of some phrases in it, or its plural. */
+/** A test for whether a text has one of some phrases in it, or its plural. `CheckItem` is two words. */
 export function mentions(...lists: string[]): (text: string) => boolean {
   const phrases = lists.join().split(",").map(wordsOf);
   const pattern = new RegExp(`(^| )(${phrases.join("|")})(e?s)?( |$)`);
-  return (text) => pattern.test(wordsOf(text));
+  return (text) =>
+    pattern.test(wordsOf(text.replace(/(?<=[a-z]{2})(?=[A-Z])/g, " ")));
 }
 
 export function wordCount(text: string): number {

@@ -28,6 +28,8 @@ function momentText(moment: Date): string {
 function textOf({ t: type, v: value = "", w: shown = "" }: CellObject): string {
   if (type === "z") return "";
   if (type === "e") return shown;
+  // An XLSForm's formulas compare an option of this name with 'TRUE'.
+  if (type === "b") return value ? "TRUE" : "FALSE";
   return value instanceof Date ? momentText(value) : cleanText(toText(value));
 }
 

@@ -7,6 +7,7 @@ import { assignKeys, type Names } from "./names";
 
 /** What converting one row needs to know of the whole form. */
 export type Conversion = {
+  items: Item[];
   names: Names;
   lists: Lists;
   /** The columns of choice lists that formulas look up. */
@@ -46,6 +47,7 @@ export function startConversion(items: Item[], lists: Lists): Conversion {
     .flatMap((item) => textsIn(FORMULA_COLUMNS, item))
     .flatMap(lookUpsIn);
   return {
+    items,
     names,
     lists,
     lookedUpColumns: new Set(lookUps.map(({ column }) => column)),

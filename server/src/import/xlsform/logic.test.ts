@@ -237,3 +237,40 @@ test("logic on a kind of row that has no use for it is reported", () => {
     "Its choice_filter cell has no effect on this kind of row.",
   );
 });
+
+test("an option that Excel took for a truth value keeps its capitals", () => {
+  const { fields } = importSurvey(
+    `type          | name | label | relevant
+     select_one tf | leak | Leak?
+     text          | what | What  | \${leak} = 'TRUE'`,
+    [
+      ["list_name", "name", "label"],
+      ["tf", true, "Yes"],
+    ],
+  );
+
+  expect(shows(fields, "what", { leak: fields[0].options[0].value })).toBe(
+    true,
+  );
+});
+
+test("a test of whether a select has any answer is kept when the select becomes text", () => {
+  const { fields } = importSurvey(`
+    type                           | name | label | relevant
+    select_one_from_file towns.csv | town | Town
+    text                           | road | Road  | string-length(\${town}) > 0`);
+
+  expect(shows(fields, "road", {})).toBe(false);
+});
+
+test("a circle through an option's label loses its calculation, not the form", () => {
+  const { row } = importSurvey(
+    `type         | name  | label | relevant        | calculation
+     select_one l | pick  | Pick
+     calculate    | named |       |                 | jr:choice-name(\${pick}, '\${pick}')
+     text         | other | Other | \${named} != ''`,
+    "list_name | name | label \n l | a | ${other}",
+  );
+
+  expect(row(3).logic_lost).toBe(true);
+});

@@ -5,6 +5,7 @@
 import { compileForm } from "@fieldwork/core/form/compile";
 import { fieldsInCycles } from "@fieldwork/core/form/dependencies";
 import type { FieldDef } from "@fieldwork/core/form/field";
+import { keysInOptions } from "@fieldwork/core/form/options";
 import type { FormulaUse } from "@fieldwork/core/formula/inspect";
 import { formulaProblem, parseFormula } from "@fieldwork/core/formula/parse";
 import { explain, loseLogic } from "../account";
@@ -35,6 +36,10 @@ const LOSSES: Record<FormulaUse, { what: string; result: string }> = {
 
 /** The formulas that decide what a field's answer is, and so cannot wait for it. */
 const DECIDING: FormulaUse[] = ["show_if", "formula", "choice_filter", "count"];
+
+/** `${key} != ''`, or `string-length(${key}) > 0`. */
+const IS_ANSWERED =
+  /\$\{[^{}]+\}\s*!?=\s*(''|"")|string-length\(\s*\$\{[^{}]+\}\s*\)\s*(>|!?=)\s*0(?![\d.])/g;
 
 function keysRead(formula: string, use: FormulaUse): string[] {
   const parsed = parseFormula(formula, use);
@@ -106,7 +111,7 @@ function onlyAsksIfAnswered(
   use: FormulaUse,
   source: Item,
 ): boolean {
-  const rest = formula.replace(/\$\{[^{}]+\}\s*!?=\s*(''|"")/g, "true()");
+  const rest = formula.replace(IS_ANSWERED, "true()");
   return (
     !isBlock(source) &&
     hasContent(source) &&
@@ -162,12 +167,18 @@ export function breakCircles(items: Item[], fields: FieldDef[]): void {
       item.fields.map(({ key }) => [key, place] as const),
     ),
   );
+  // A formula that reads an option's label also reads the answers shown in it.
+  const inOptions = new Map(fields.map((def) => [def.key, keysInOptions(def)]));
   items.forEach((item, place) => {
     if (!flatten([item]).some(({ key }) => circling.has(key))) return;
     const closesCircle = (key: string): boolean =>
       circling.has(key) && (places.get(key) ?? -1) >= place;
     for (const [use, formula] of item.logic) {
-      if (DECIDING.includes(use) && keysRead(formula, use).some(closesCircle))
+      const keys = keysRead(formula, use);
+      const shown = formula.includes("choice-")
+        ? keys.flatMap((key) => inOptions.get(key) ?? [])
+        : [];
+      if (DECIDING.includes(use) && [...keys, ...shown].some(closesCircle))
         drop(item, use, "It depends on its own result.");
     }
   });

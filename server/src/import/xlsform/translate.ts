@@ -5,6 +5,7 @@ import { bareWords } from "@fieldwork/core/formula/parse";
 import type { Conversion } from "./conversion";
 import type { Item } from "./item";
 import { lookUpsIn } from "./look-ups";
+import { withoutPaths } from "./paths";
 import { flagOf } from "./table";
 
 /** A formula in our keys, with the slips that were mended in it; or why there is none. */
@@ -17,6 +18,10 @@ const QUOTED_OR_DOT = /'[^']*'|"[^"]*"|\$\{[^{}]*\}|(?<![\w./])\.(?![\w./])/g;
 
 /** The first group is set where a reference stands for a question's options, not its answer. */
 const REFERENCE = /(['"]|choice-(?:column|label)\(\s*)?\$\{([^{}]+)\}/g;
+
+/** `coalesce(., x)` and `if(. = '', x, .)`, the older ways to write `once(x)`. */
+const KEEPS_ITSELF =
+  /^coalesce\(\s*\.\s*,(.+)\)$|^if\(\s*\.\s*=\s*(?:''|"")\s*,(.+),\s*\.\s*\)$/s;
 
 const CHOSEN_LABEL =
   /jr:choice-name\(\s*(\$\{([^{}]+)\})\s*,\s*['"]\s*\1\s*['"]\s*\)/g;
@@ -107,6 +112,7 @@ export function translate(
   if (flag !== undefined) return { formula: formulaLiteral(flag), repairs: [] };
 
   let formula = withLookUps(withStraightQuotes(written), item, form);
+  if (use === "formula") formula = formula.replace(KEEPS_ITSELF, "once($1$2)");
   const strays = bareWords(formula).filter(
     ({ key }) => use !== "choice_filter" || !isColumn(key, item),
   );
@@ -133,7 +139,8 @@ export function translate(
     formula = formula.slice(0, at) + mended + formula.slice(at + word.length);
     repairs.push(`The bare word ${word} is read as ${mended}.`);
   }
-  return { formula: withKeys(formula, item, form), repairs };
+  formula = withKeys(formula, item, form);
+  return { formula: withoutPaths(formula, use, item, form.items), repairs };
 }
 
 /** Also where only one of a pair is curly. Quotes inside a well-quoted text stay. */

@@ -1,0 +1,119 @@
+import { expect, test } from "vitest";
+import { importChecklist } from "../../../test/workbooks";
+
+test("headings that are run together are read as their words", () => {
+  const { fields } = importChecklist(
+    "CheckID | CheckDescription | ExpectedResult \n C1 | Exits are clear | Nothing in the way",
+  );
+
+  expect(fields).toMatchObject([
+    { label: "Exits are clear", hint: "Nothing in the way" },
+  ]);
+});
+
+test("the same few items for each of many rooms are still the items", () => {
+  const { outline } = importChecklist(`
+    Room | Item  | Notes
+    Hall | Walls \n Hall | Floor \n Loft | Walls \n Loft | Floor
+    Bath | Walls \n Bath | Floor \n Shed | Walls \n Shed | Floor`);
+
+  expect(outline.slice(0, 4)).toEqual([
+    "section: Hall",
+    "choice: Walls",
+    "choice: Floor",
+    "section: Loft",
+  ]);
+});
+
+test("a first item with boxes beside it is not the header", () => {
+  const { outline } = importChecklist(
+    "Is the sign current? | ☐ Yes ☐ No ☐ N/A \n Are gloves worn? | ☐ Yes ☐ No",
+  );
+
+  expect(outline).toEqual([
+    "choice: Is the sign current?",
+    "choice: Are gloves worn?",
+  ]);
+});
+
+test("a remark typed in a tick column leaves the options as they are", () => {
+  const { optionLabels } = importChecklist(
+    "Item | Yes | No \n Horn | see below \n Lights \n Brakes",
+  );
+
+  expect(optionLabels("lights")).toEqual(["Yes", "No"]);
+});
+
+test.each([
+  ["Shown | Lacking | N/A", ["Shown", "Lacking", "N/A"]],
+  ["Stocked | Not stocked", ["Stocked", "Not stocked"]],
+  ["Low | Medium | High", ["Low", "Medium", "High"]],
+])("the columns %s are tick columns", (headings, labels) => {
+  const { optionLabels } = importChecklist(
+    `Item | ${headings} | Notes \n Gloves`,
+  );
+
+  expect(optionLabels("gloves")).toEqual(labels);
+});
+
+test("columns of types and options give each question its own", () => {
+  const { optionLabels, field } = importChecklist(`
+    Question | Type        | Options
+    Weather  | dropdown    | Dry; Wet, windy
+    Worn     | multiselect | Helmet, Gloves
+    Tidy     | yes_no`);
+
+  expect(optionLabels("weather")).toEqual(["Dry", "Wet, windy"]);
+  expect(field("worn").type).toBe("multichoice");
+  expect(optionLabels("tidy")).toEqual(["Yes", "No"]);
+});
+
+test("a list of checks with many blank columns is no grid", () => {
+  const { outline } = importChecklist(
+    "Check point | Location | Hourly | Daily | Weekly | Remarks \n Oil level \n Air filter",
+  );
+
+  expect(outline).toEqual(["choice: Oil level", "choice: Air filter"]);
+});
+
+test("a grid's rows may be headed by the name of the equipment", () => {
+  const { outline } = importChecklist(
+    "Ladder | Stiles | Rungs \n Long one \n Step stool",
+  );
+
+  expect(outline).toEqual([
+    "repeat: Items inspected",
+    "choice: Ladder",
+    "choice: Stiles",
+    "choice: Rungs",
+  ]);
+});
+
+test("a grid's driver and odometer are not checks", () => {
+  const { field } = importChecklist(
+    "Date | Driver | Odometer | Brakes | Lights",
+  );
+
+  expect(field("driver").type).toBe("text");
+  expect(field("odometer").type).toBe("number");
+});
+
+test("a detail beside its answer is not the title", () => {
+  const { outline } = importChecklist(
+    "Project | Riverside \n Item | Result \n Edges guarded",
+  );
+
+  expect(outline).toEqual(["text: Project", "choice: Edges guarded"]);
+});
+
+test("a price list is not a form", () => {
+  const { error } = importChecklist(
+    "id | name | price \n 1 | Blue widget | 3 \n 2 | Red widget | 4",
+  );
+
+  expect(error).toMatchObject({
+    code: "not_a_form",
+    message:
+      "This file holds records, such as people or prices, and no questions or items to check.",
+  });
+});

@@ -1,0 +1,84 @@
+// What stands under a checklist's table: a blank table for corrective actions,
+// a declaration, and the sign-off.
+
+import { rowText, type Row } from "../workbook/sheet";
+import type { Draft } from "./draft";
+import {
+  blanksOf,
+  isMarginRow,
+  isSmallPrint,
+  isTotalRow,
+  takeMarginRow,
+} from "./margins";
+import { roleOf } from "./vocabulary";
+import { isAsked, mentions, shareOf } from "./words";
+
+const MAX_FOOTER_ROWS = 12;
+const DECLARATION = /^(I|we) (hereby )?(confirm|certify|declare)\b/i;
+
+const speaksOfForm = mentions(
+  "this form,this checklist,this sheet,completed form,completed checklist",
+);
+const speaksOfActions = mentions(
+  "action,corrective,accion,acao,azione,maßnahme,maßnahmen",
+);
+
+function isClosingRemark(row: Row): boolean {
+  const text = rowText(row);
+  return (
+    row.cells.length === 1 &&
+    !isAsked(text) &&
+    (DECLARATION.test(text) || speaksOfForm(text))
+  );
+}
+
+function isFooter(row: Row): boolean {
+  return isMarginRow(row) || isSmallPrint(row) || isClosingRemark(row);
+}
+
+/** Such as `Hazard | Action | Who | When`. */
+function headsActions({ cells }: Row): boolean {
+  const headings = cells
+    .map(({ text }) => text)
+    .filter((text) => roleOf(text) !== "number");
+  const isFollowUp = (text: string): boolean =>
+    speaksOfActions(text) || roleOf(text) === "remark";
+  return (
+    headings.length >= 3 &&
+    headings.some(speaksOfActions) &&
+    shareOf(headings, isFollowUp) > 0.5
+  );
+}
+
+/** The rows of a blank table for corrective actions, if the sheet ends in one. */
+export function actionTable(rows: Row[]): Row[] {
+  const isBlankLine = (row: Row): boolean => !/\p{L}/u.test(rowText(row));
+  const place = rows.findLastIndex(
+    (row) => headsActions(row) || !(isBlankLine(row) || isFooter(row)),
+  );
+  const header = rows[place];
+  const above = rows[place - 1];
+  if (!header || !above || !headsActions(header)) return [];
+  const table = [header, ...rows.slice(place).filter(isBlankLine)];
+  const isCaption = above.cells.length === 1 && speaksOfActions(rowText(above));
+  return isCaption ? [above, ...table] : table;
+}
+
+/** Parts the rows under the header into the table's own, and the sign-off below it. */
+export function splitFooter(rows: Row[]): { body: Row[]; footer: Row[] } {
+  const start = rows.findLastIndex((row) => !isFooter(row)) + 1;
+  // So many blanks are the form itself.
+  const end = rows.length - start > MAX_FOOTER_ROWS ? rows.length : start;
+  return { body: rows.slice(0, end), footer: rows.slice(end) };
+}
+
+export function takeFooter(rows: Row[], draft: Draft): void {
+  const asks = rows.some((row) => !isTotalRow(row) && !isSmallPrint(row));
+  if (asks && draft.fields.some(({ type }) => type === "section"))
+    draft.add({ label: "Sign-off", type: "section" });
+  for (const row of rows) {
+    if (isClosingRemark(row) && !isMarginRow(row))
+      draft.take(row, [{ label: rowText(row), type: "note" }]);
+    else takeMarginRow(row, blanksOf(row, true), draft);
+  }
+}
