@@ -49,6 +49,12 @@ async function showSupervisor(phone) {
   await phone.app.getByText("To review", { exact: true }).first().click();
   await phone.see("Approve");
   await save(phone, "review");
+
+  await phone.tap("Back");
+  await phone.tap("Analytics");
+  await phone.tap("Scaffold inspection");
+  await phone.see("Score over time");
+  await save(phone, "analytics");
 }
 
 async function showDesigner(phone) {

@@ -6,12 +6,21 @@ const HISTORY_DAYS = 90;
 const LATEST_DAY = -3;
 const DUE_TIME = "14:00";
 
-type Routine = Duty & { everyDays: number; assigned?: boolean };
+type Routine = Duty & {
+  everyDays: number;
+  assigned?: boolean;
+  extras?: number;
+};
 
 function routinesOf({ forms, sites, team }: Demo): Routine[] {
-  const scaffold = { form: forms.scaffold, everyDays: 7, assigned: true };
+  const scaffold = {
+    form: forms.scaffold,
+    everyDays: 7,
+    assigned: true,
+    extras: 4,
+  };
   const forklift = { form: forms.forklift, everyDays: 4 };
-  const incident = { form: forms.incident, everyDays: 45 };
+  const incident = { form: forms.incident, everyDays: 45, extras: 2 };
   return [
     { ...scaffold, site: sites.quays, operator: team.operator },
     { ...scaffold, site: sites.mill, operator: team.marta },
@@ -40,6 +49,16 @@ export async function seedHistory(demo: Demo): Promise<void> {
     const latest = LATEST_DAY - demo.dice.whole(0, routine.everyDays - 1);
     for (let day = latest; day >= -HISTORY_DAYS; day -= routine.everyDays)
       await carryOut(demo, routine, day);
+    await carryOutExtras(demo, routine);
+  }
+}
+
+/** Unplanned visits, as after a storm. They grow more common as the crew takes to the app. */
+async function carryOutExtras(demo: Demo, routine: Routine): Promise<void> {
+  const anyDay = (): number => demo.dice.whole(-HISTORY_DAYS, LATEST_DAY);
+  for (let done = 0; done < (routine.extras ?? 0); done += 1) {
+    const day = Math.max(anyDay(), anyDay());
+    await carryOut(demo, { ...routine, assigned: false }, day);
   }
 }
 

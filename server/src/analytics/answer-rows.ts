@@ -48,8 +48,9 @@ function rowsFrom(
   read: Read,
 ): RawBuilder<unknown> {
   return sql`
-    select
-      unnest(${[...fields.keys()]}::int[]) as field,
-      unnest(array[${sql.join([...fields.values()].map(read))}]) as answer
-    from ${source} as source`;
+    select field, answer
+    from ${source} as source, unnest(
+      ${[...fields.keys()]}::int[],
+      array[${sql.join([...fields.values()].map(read))}]
+    ) as pair (field, answer)`;
 }

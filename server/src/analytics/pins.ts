@@ -33,11 +33,21 @@ export async function findPins(
   const pins = await singlePins(org, placed);
   if (pins.length <= MAX_SINGLE_PINS) return pins;
 
-  const smallestCell = (await spanOf(placed)) / MAX_CELLS_ACROSS;
-  const deepest = Math.log2(WIDEST_CELL_DEGREES / smallestCell);
+  const fitsView =
+    filter.bbox && zoom <= deepestZoomFor(spanOfBox(filter.bbox));
+  const gridZoom = fitsView
+    ? zoom
+    : Math.min(zoom, deepestZoomFor(await spanOf(placed)));
   // With whole zooms the grid stays put, and so do the clusters of a map that is dragged.
-  const cell = WIDEST_CELL_DEGREES / 2 ** Math.floor(Math.min(zoom, deepest));
-  return clusters(placed, cell);
+  return clusters(placed, WIDEST_CELL_DEGREES / 2 ** Math.floor(gridZoom));
+}
+
+function deepestZoomFor(spanDegrees: number): number {
+  return Math.log2((WIDEST_CELL_DEGREES * MAX_CELLS_ACROSS) / spanDegrees);
+}
+
+function spanOfBox([west, south, east, north]: Bbox): number {
+  return Math.max(north - south, east - west + (west > east ? 360 : 0));
 }
 
 /** At most one more than can be shown. */
