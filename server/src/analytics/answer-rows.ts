@@ -47,10 +47,8 @@ function rowsFrom(
   fields: Map<number, FieldDef>,
   read: Read,
 ): RawBuilder<unknown> {
+  const answers = sql.join([...fields.values()].map(read));
   return sql`
-    select field, answer
-    from ${source} as source, unnest(
-      ${[...fields.keys()]}::int[],
-      array[${sql.join([...fields.values()].map(read))}]
-    ) as pair (field, answer)`;
+    select (${[...fields.keys()]}::int[])[ordinality] as field, answer
+    from ${source} as source, unnest(array[${answers}]) with ordinality as answer`;
 }

@@ -19,10 +19,11 @@ const WIDEST_CELL_DEGREES = 90;
 
 /** Keeps the answer small, whatever the zoom. */
 const MAX_CELLS_ACROSS = 13;
+const PHONE_CELLS_ACROSS = 7;
 
 export async function findPins(
   org: Org,
-  { zoom = DEEPEST_ZOOM, ...filter }: PinsQuery & TemplateFilter,
+  { zoom, ...filter }: PinsQuery & TemplateFilter,
 ): Promise<SubmissionPin[]> {
   const placed = filteredSubmissions(org, filter).where(
     "gps_lat",
@@ -33,17 +34,25 @@ export async function findPins(
   const pins = await singlePins(org, placed);
   if (pins.length <= MAX_SINGLE_PINS) return pins;
 
-  const fitsView =
-    filter.bbox && zoom <= deepestZoomFor(spanOfBox(filter.bbox));
-  const gridZoom = fitsView
-    ? zoom
-    : Math.min(zoom, deepestZoomFor(await spanOf(placed)));
   // With whole zooms the grid stays put, and so do the clusters of a map that is dragged.
-  return clusters(placed, WIDEST_CELL_DEGREES / 2 ** Math.floor(gridZoom));
+  const wholeZoom = Math.floor(await gridZoom(placed, zoom, filter.bbox));
+  return clusters(placed, WIDEST_CELL_DEGREES / 2 ** wholeZoom);
 }
 
-function deepestZoomFor(spanDegrees: number): number {
-  return Math.log2((WIDEST_CELL_DEGREES * MAX_CELLS_ACROSS) / spanDegrees);
+async function gridZoom(
+  placed: SubmissionsQuery,
+  zoom: number | undefined,
+  bbox: Bbox | undefined,
+): Promise<number> {
+  if (zoom === undefined)
+    return zoomFor(PHONE_CELLS_ACROSS, await spanOf(placed));
+  if (bbox && zoom <= zoomFor(MAX_CELLS_ACROSS, spanOfBox(bbox))) return zoom;
+  return Math.min(zoom, zoomFor(MAX_CELLS_ACROSS, await spanOf(placed)));
+}
+
+function zoomFor(cells: number, spanDegrees: number): number {
+  const zoom = Math.log2((WIDEST_CELL_DEGREES * cells) / spanDegrees);
+  return Math.min(zoom, DEEPEST_ZOOM);
 }
 
 function spanOfBox([west, south, east, north]: Bbox): number {

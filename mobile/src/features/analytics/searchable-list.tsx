@@ -23,6 +23,8 @@ export function SearchableList<Item>({
     <>
       <SearchBox pinned label={searchLabel} value={typed} onChange={setTyped} />
       <List
+        // Each search starts at its first match.
+        key={typed}
         {...list}
         items={searchOver(list.items, textOf)(typed)}
         empty={<Text muted>Nothing matches. Try fewer letters.</Text>}

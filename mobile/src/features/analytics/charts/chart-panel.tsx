@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { Button } from "../../../ui/button";
 import { IconButton } from "../../../ui/icon-button";
 import { Fact, Panel } from "../../../ui/panel";
 import { Row } from "../../../ui/row";
 import { Stamp } from "../../../ui/stamp";
 import { Text } from "../../../ui/text";
+import { themedStyles } from "../../../ui/theme";
 import { space } from "../../../ui/tokens";
 import { BarChart } from "./bar-chart";
 import { MAX_BARS, type Chart, type Mark } from "./chart";
@@ -14,6 +15,7 @@ import { Plot } from "./plot";
 type Props = { chart: Chart; onShowTable: () => void };
 
 export function ChartPanel({ chart, onShowTable }: Props): ReactNode {
+  const styles = useStyles();
   const { kind, group, title, detail, stamps = [], facts, marks, axis } = chart;
   const drawn = kind === "bars" ? marks.slice(0, MAX_BARS) : marks;
   const hasMarks = marks.length > 0;
@@ -89,11 +91,11 @@ function spoken({ label, text, warning }: Mark): string {
   return warning ? `${label}: ${text}, ${warning}` : `${label}: ${text}`;
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(() => ({
   header: { flexDirection: "row" },
   words: { flex: 1, gap: space.xs },
   corner: { marginTop: -space.m, marginRight: -space.m },
   facts: { flexDirection: "row", flexWrap: "wrap", columnGap: space.xl },
   // Skia does not mirror a drawing, so its labels must not be mirrored either.
   drawing: { direction: "ltr", marginRight: space.s },
-});
+}));
