@@ -103,6 +103,16 @@ describe("with 199 submissions at one spot, one near it and one far away", () =>
   });
 });
 
+test("a deeper zoom parts clusters", async () => {
+  const template = await placed([
+    at(46.5, 9.5),
+    ...Array(200).fill(at(46.1, 9.1)),
+  ]);
+
+  expect(await template.pins("bbox=9,46,10,47&zoom=3")).toHaveLength(1);
+  expect(await template.pins("bbox=9,46,10,47&zoom=9")).toHaveLength(2);
+});
+
 test("over 200 submissions at the very same spot are one cluster", async () => {
   const template = await placed(Array(201).fill(at(45, 9)));
 

@@ -3,6 +3,7 @@ import type {
   FieldAnalytics,
   OptionCount,
 } from "@fieldwork/core/api/analytics";
+import { rangeText } from "@fieldwork/core/form/range-text";
 import { counted } from "@fieldwork/core/wording";
 import type { StampProps } from "../../ui/stamp";
 import {
@@ -79,6 +80,7 @@ function histogram(
     text: format.number(bin.count),
     ...(isUnacceptable(bin, acceptable) && OUT_OF_RANGE),
   }));
+  const range = rangeText(acceptable, format.number);
   const edges = new Set(bins.flatMap(({ from, to }) => [from, to]));
   return {
     kind: "columns",
@@ -89,6 +91,7 @@ function histogram(
       { label: "Minimum", value: format.number(min) },
       { label: "Mean", value: format.number(roundedWithin(max - min, mean)) },
       { label: "Maximum", value: format.number(max) },
+      ...(range ? [{ label: "Acceptable", value: range }] : []),
     ],
   };
 }

@@ -46,6 +46,21 @@ test("the last change of a burst is read in the end", async () => {
   expect(read).toHaveBeenCalledTimes(2);
 });
 
+test("a change during a slow read is read after it", async () => {
+  const { read, change } = openFigures();
+  read.mockReturnValueOnce(
+    new Promise((resolve) => setTimeout(resolve, 25_000, "figures")),
+  );
+  await change("submission");
+  await change("submission");
+
+  await vi.advanceTimersByTimeAsync(23_000);
+  expect(read).toHaveBeenCalledTimes(1);
+
+  await vi.advanceTimersByTimeAsync(10_000);
+  expect(read).toHaveBeenCalledTimes(2);
+});
+
 test("a change to something that is not counted causes no read", async () => {
   const { read, change } = openFigures();
 

@@ -15,12 +15,11 @@ export function renewFigures(
   entities: Entity[],
   queryKey: QueryKey,
 ): Unsubscribe {
-  async function readAgain(): Promise<void> {
-    await client.cancelQueries({ queryKey });
-    await client.invalidateQueries({ queryKey });
-  }
-
-  const reads = coalesce(QUIET_MS, () => void readAgain());
+  const reads = coalesce(QUIET_MS, () => {
+    // A read that is under way may miss the change, so another follows it.
+    if (client.isFetching({ queryKey }) > 0) reads.add(["figures"]);
+    else void client.invalidateQueries({ queryKey });
+  });
   const stopListening = onRemoteChange((changed) => {
     if (changed.some((entity) => entities.includes(entity)))
       reads.add(["figures"]);

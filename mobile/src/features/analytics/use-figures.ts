@@ -6,6 +6,9 @@ import type { z } from "zod";
 import { useSession } from "../../account/session-context";
 import { renewFigures } from "./renew-figures";
 
+/** Half a million submissions can take a busy server longer than the usual wait. */
+const COUNTING_TIMEOUT_MS = 60_000;
+
 /** Like `useRemote`, for an answer that is costly to count. It rests while its screen is covered. */
 export function useFigures<Answer>(
   entities: Entity[],
@@ -19,7 +22,11 @@ export function useFigures<Answer>(
   );
   return useQuery({
     queryKey: ["figures", path],
-    queryFn: () => api.get(path, schema),
+    queryFn: () =>
+      api.request(
+        { method: "GET", path, timeoutMs: COUNTING_TIMEOUT_MS },
+        schema,
+      ),
     enabled: useIsFocused(),
   });
 }

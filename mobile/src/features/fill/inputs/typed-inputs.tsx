@@ -1,4 +1,4 @@
-import type { FieldDef } from "@fieldwork/core/form/field";
+import { rangeText } from "@fieldwork/core/form/range-text";
 import { readNumber, writeNumber } from "@fieldwork/core/form/typed-number";
 import { MAX_NAME_CHARACTERS } from "@fieldwork/core/limits";
 import { useState, type ReactNode } from "react";
@@ -62,7 +62,9 @@ export function NumberInput({
     typeof answer === "number" ? writeNumber(answer, decimalMark) : unreadText,
   );
   const error = useErrorAfterPause(words.error, text);
-  const acceptable = acceptableText(field, decimalMark);
+  const acceptable = rangeText(field.acceptable, (end) =>
+    writeNumber(end, decimalMark),
+  );
 
   function change(typed: string): void {
     setText(typed);
@@ -99,18 +101,6 @@ export function NumberInput({
       ) : null}
     </FieldFrame>
   );
-}
-
-function acceptableText(
-  { acceptable = {} }: FieldDef,
-  decimalMark: string,
-): string | undefined {
-  const [min, max] = [acceptable.min, acceptable.max].map((end) =>
-    end === undefined ? undefined : writeNumber(end, decimalMark),
-  );
-  if (min && max) return `${min} to ${max}`;
-  if (min) return `${min} or more`;
-  return max && `${max} or less`;
 }
 
 const styles = StyleSheet.create({ box: { flex: 1, minWidth: 0 } });
