@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 import { useDevice } from "../runtime-context";
 import { FieldFrame, type FieldWords } from "./field-frame";
 import { IconButton } from "./icon-button";
@@ -27,26 +26,14 @@ export function DateField({
   const [open, setOpen] = useState(false);
   return (
     <FieldFrame {...words}>
-      <View style={styles.row}>
-        <View style={styles.opener}>
-          <Opener
-            label={words.label}
-            value={
-              value && mode === "date" ? format.calendarDate(value) : value
-            }
-            placeholder={`Choose a ${mode}`}
-            icon={mode === "date" ? "calendar-blank-outline" : "clock-outline"}
-            onPress={() => setOpen(true)}
-          />
-        </View>
-        {onClear && value !== undefined && (
-          <IconButton
-            icon="close"
-            label={`Clear ${words.label}`}
-            onPress={onClear}
-          />
-        )}
-      </View>
+      <Opener
+        label={words.label}
+        value={value && mode === "date" ? format.calendarDate(value) : value}
+        placeholder={`Choose a ${mode}`}
+        icon={mode === "date" ? "calendar-blank-outline" : "clock-outline"}
+        onPress={() => setOpen(true)}
+        onClear={onClear}
+      />
       {open && (
         <DatePicker
           mode={mode}
@@ -61,8 +48,3 @@ export function DateField({
     </FieldFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center" },
-  opener: { flex: 1 },
-});

@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 import { check, field } from "../../../../core/test/form-engine";
 import { launchAs, see, tap, type } from "../../../test/app";
 import { publish, server } from "../../../test/server";
@@ -30,6 +31,12 @@ test("acceptance 6: with location denied, a typed position is saved and flagged 
     gps_lng: -70.6693,
     flags: ["manual"],
   });
+});
+
+test("a typed position of 0, 0 is saved", async () => {
+  const scene = await typeCoordinatesWithLocationDenied("0, 0");
+
+  expect(await submitAndFetch(scene)).toMatchObject({ gps_lat: 0, gps_lng: 0 });
 });
 
 test("a typed latitude of 91 is refused on its field", async () => {
@@ -158,6 +165,27 @@ test("a signature is saved in the pad's own coordinates", async () => {
       [50, 0],
     ],
   ]);
+});
+
+test("a signature keeps its shape when the phone is turned back upright", async () => {
+  const scene = await startForm([field("signature", "signed")]);
+  const upright = Dimensions.get("window");
+  await act(() =>
+    Dimensions.set({ window: { ...upright, width: 632, height: 300 } }),
+  );
+  await tap("Sign");
+  await fireEvent(screen.getByLabelText("Signature pad"), "responderGrant", {
+    nativeEvent: { locationX: 590, locationY: 20, pageX: 606, pageY: 120 },
+  });
+
+  await act(() => Dimensions.set({ window: upright }));
+  await tap("Use signature");
+
+  expect((await submitAndFetch(scene)).values.signed).toEqual({
+    width: 600,
+    height: 96,
+    strokes: [[[590, 20]]],
+  });
 });
 
 test("a failed check is submitted with the note and photo that it requires", async () => {

@@ -226,6 +226,42 @@ test("removing an entry leaves the next one's answers in place", async () => {
   expect((await submitAndFetch(scene)).values).toEqual({ kits: [{ tag: 2 }] });
 });
 
+test("the back button leads from an entry to its list, not out of the form", async () => {
+  const { phone } = await startForm(KITS);
+  await tap("Add entry");
+
+  await act(() => phone.system.pressBack());
+
+  expect(await see("Add entry")).toBeOnTheScreen();
+});
+
+const TWO_SECTIONS = [
+  field("text", "gate"),
+  field("section", "Close"),
+  field("text", "note"),
+];
+
+test("a draft reopens in the section where it was left", async () => {
+  await startForm(TWO_SECTIONS);
+  await type("gate", "Locked");
+  await tap("Next");
+  await tap("Back");
+
+  await tap(/Draft/);
+
+  expect(await see("Section 2 of 2")).toBeOnTheScreen();
+});
+
+test("a double tap on Next does not submit", async () => {
+  await startForm(TWO_SECTIONS);
+  jest.useFakeTimers();
+
+  await tap("Next");
+
+  expect(submitButton()).toBeDisabled();
+  jest.useRealTimers();
+});
+
 test("a keystroke renders only its own field and the one that depends on it", async () => {
   await startForm([
     field("text", "name"),

@@ -10,6 +10,7 @@ import { SectionBar } from "./steps/section-bar";
 import { StepFooter } from "./steps/step-footer";
 import { StepQuestions } from "./steps/step-questions";
 import { stepBefore } from "./steps/steps";
+import { useBackToEntries } from "./steps/use-back-to-entries";
 import { useWalk } from "./steps/use-walk";
 
 type ScreenProps = {
@@ -47,20 +48,22 @@ function FormScreen({
   submitting = false,
   onSubmit,
 }: ScreenProps): ReactNode {
-  const { session } = useFilling();
-  const walk = useWalk(session);
+  const filling = useFilling();
+  const walk = useWalk(filling);
+  const backToEntries = useBackToEntries(walk);
   const page = usePages()[walk.step.page];
   const scroller = useRef<KeyboardAwareScrollViewRef>(null);
   const listed = walk.step.entry === undefined ? page?.repeat : undefined;
   const isAtStart =
     !walk.step.entry &&
-    !stepBefore(session, { ...walk.step, entry: undefined });
+    !stepBefore(filling.session, { ...walk.step, entry: undefined });
   const prefaceHere = isAtStart && preface;
 
   return (
     <Screen
       title={title}
       subtitle={subtitle}
+      onBack={backToEntries}
       actions={menu}
       scroll={!listed}
       scrollRef={scroller}

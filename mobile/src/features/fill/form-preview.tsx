@@ -5,7 +5,6 @@ import { useEffect, useState, type ReactNode } from "react";
 import { useSession } from "../../account/session-context";
 import type { Runtime } from "../../runtime";
 import { useRuntime } from "../../runtime-context";
-import { formContextOf } from "../../store/submit";
 import { releaseMediaOf, writeAndSweep } from "../../store/sweep";
 import { goBack } from "../../ui/screen";
 import { useToast } from "../../ui/toast";
@@ -13,9 +12,10 @@ import type { WhileAway } from "../media/permissions";
 import type { Filling } from "./filling";
 import { FormFill } from "./form-fill";
 import { createLocators } from "./position/locator";
+import { runningContext } from "./running-context";
 
 function openPreview({ device, atoms }: Runtime, fields: FieldDef[]): Filling {
-  const context = formContextOf(device, {
+  const context = runningContext(device, {
     firstSubmittedOn: null,
     durationMs: 0,
   });

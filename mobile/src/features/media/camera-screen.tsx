@@ -13,6 +13,7 @@ import { useAction } from "../../ui/use-action";
 import { Countdown } from "./countdown";
 import { FullScreen } from "./full-screen";
 import { takeIn, type Intake } from "./intake";
+import { useStopInBackground } from "./use-stop-in-background";
 
 const SHUTTER_SIZE = 80;
 
@@ -51,12 +52,18 @@ export function CameraScreen({
   });
   const filming = mode === "video" && shoot.busy;
   const stopFilming = (): void => camera.current?.stopVideo();
+  useStopInBackground(() => filming && stopFilming());
+
+  /** Leaving never drops what is being filmed, or a photo that is being stored. */
+  function leave(): void {
+    if (filming) stopFilming();
+    else if (!shoot.busy) onClose();
+  }
 
   return (
     <FullScreen
       title={title}
-      // Leaving in the middle of a video keeps what was filmed.
-      onClose={filming ? stopFilming : onClose}
+      onClose={leave}
       actions={
         <>
           <IconButton
@@ -82,6 +89,7 @@ export function CameraScreen({
               <Image
                 source={{ uri: latestUri }}
                 cachePolicy="memory"
+                enforceEarlyResizing
                 style={styles.latest}
               />
             ) : null}

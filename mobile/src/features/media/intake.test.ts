@@ -56,3 +56,12 @@ test("a video that runs a few frames over 60 s is kept", async () => {
 
   expect(videos.added).toHaveLength(1);
 });
+
+test("a photo that cannot be read does not keep out those after it", async () => {
+  const { device, capture } = newPhone();
+  const photos = fieldFor("photo");
+  capture.gallery = [{ uri: `${capture.photo().uri}-gone` }, capture.photo()];
+
+  await expect(takeFromGallery(device, photos)).rejects.toThrow("no such file");
+  expect(photos.added).toHaveLength(1);
+});

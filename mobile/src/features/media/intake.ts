@@ -42,7 +42,7 @@ function secondsOf(picked: CapturedPhoto | CapturedClip): number {
   return "durationMs" in picked ? Math.round(picked.durationMs / 1000) : 0;
 }
 
-/** Adds what is picked and within the limits. If anything is not, it then throws, naming the limit. */
+/** Adds what is picked and within the limits. If anything is left out, it then throws, saying why. */
 export async function takeFromGallery(
   device: Device,
   intake: Intake,
@@ -54,23 +54,27 @@ export async function takeFromGallery(
     : device.gallery.pickVideos(room));
   if (picked === "cancelled") return;
 
-  const refusals: string[] = [];
+  const refusals = new Set<string>();
   let added = 0;
   for (const item of picked) {
     if (secondsOf(item) > MAX_VIDEO_SECONDS) {
-      refusals.push(
+      refusals.add(
         `A video can last at most ${MAX_VIDEO_SECONDS} s. One of ${secondsOf(item)} s was not added.`,
       );
     } else if (added === room) {
       // Not every Android gallery keeps to the limit that it is given.
-      refusals.push(
+      refusals.add(
         `There is room for at most ${counted(maxItems, MEDIA_NOUNS[kind])}. The rest were not added.`,
       );
       break;
     } else {
-      await takeIn(device, intake, item);
-      added += 1;
+      try {
+        await takeIn(device, intake, item);
+        added += 1;
+      } catch (error) {
+        refusals.add(error instanceof Error ? error.message : String(error));
+      }
     }
   }
-  if (refusals.length > 0) throw new Error(refusals.join(" "));
+  if (refusals.size > 0) throw new Error([...refusals].join(" "));
 }

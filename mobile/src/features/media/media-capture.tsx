@@ -77,8 +77,12 @@ export function MediaCapture({
   async function record(): Promise<void> {
     const started = await device.recorder.start(MAX_AUDIO_SECONDS);
     setRecording(started);
-    const clip = await started.finished.finally(() => setRecording(undefined));
-    await takeIn(device, intake, clip);
+    try {
+      await takeIn(device, intake, await started.finished);
+    } finally {
+      // Only now, so that the form cannot be submitted without it.
+      setRecording(undefined);
+    }
   }
 
   async function capture(): Promise<void> {

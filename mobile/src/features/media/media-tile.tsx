@@ -72,6 +72,8 @@ function Picture({ item }: { item: MediaItem }): ReactNode {
           cacheKey: `tile-${item.id}`,
         }}
         cachePolicy="memory"
+        // A photo on this phone has no thumbnail, so it is decoded at the tile's size.
+        enforceEarlyResizing
         style={StyleSheet.absoluteFill}
       />
     </>

@@ -30,29 +30,41 @@ function within(limit: number, value: number): number {
 export function SignaturePad({ title, onSave, onClose }: Props): ReactNode {
   const styles = useStyles();
   const screen = useWindowDimensions();
-  const width = Math.round(
-    Math.min(screen.width, size.maxContentWidth) - 2 * space.l,
-  );
-  const height = Math.round(screen.height * SHARE_OF_SCREEN_HEIGHT);
-  const [strokes, setStrokes] = useState<Strokes>([]);
+  const room = {
+    width: Math.round(
+      Math.min(screen.width, size.maxContentWidth) - 2 * space.l,
+    ),
+    height: Math.round(screen.height * SHARE_OF_SCREEN_HEIGHT),
+  };
+  const [begun, setBegun] = useState<SignatureAnswer>();
   const corner = useRef({ x: 0, y: 0 });
-  const signature = { width, height, strokes };
-  const blank = strokes.length === 0;
+  const signature = begun ?? { ...room, strokes: [] };
+  const { width, height } = signature;
+  // Once begun, the pad keeps its shape, so that turning the phone cuts nothing off.
+  const scale = Math.min(room.width / width, room.height / height);
+  const blank = !begun;
+
+  function draw(change: (strokes: Strokes) => Strokes): void {
+    setBegun((drawn = signature) => ({
+      ...drawn,
+      strokes: change(drawn.strokes),
+    }));
+  }
 
   function startStroke(event: GestureResponderEvent): void {
     // On Android, `locationX` is relative to whatever the finger is over, so only the first is used.
     const { pageX, pageY, locationX, locationY } = event.nativeEvent;
     corner.current = { x: pageX - locationX, y: pageY - locationY };
-    setStrokes((drawn) => [...drawn, []]);
+    draw((strokes) => [...strokes, []]);
     extendStroke(event);
   }
 
   function extendStroke({ nativeEvent }: GestureResponderEvent): void {
-    const x = within(width, nativeEvent.pageX - corner.current.x);
-    const y = within(height, nativeEvent.pageY - corner.current.y);
-    setStrokes((drawn) => [
-      ...drawn.slice(0, -1),
-      [...(drawn.at(-1) ?? []), [x, y]],
+    const x = within(width, (nativeEvent.pageX - corner.current.x) / scale);
+    const y = within(height, (nativeEvent.pageY - corner.current.y) / scale);
+    draw((strokes) => [
+      ...strokes.slice(0, -1),
+      [...(strokes.at(-1) ?? []), [x, y]],
     ]);
   }
 
@@ -66,7 +78,7 @@ export function SignaturePad({ title, onSave, onClose }: Props): ReactNode {
         onResponderTerminationRequest={() => false}
         onResponderGrant={startStroke}
         onResponderMove={extendStroke}
-        style={[styles.pad, { width, height }]}
+        style={[styles.pad, { width: width * scale, height: height * scale }]}
       >
         <View style={styles.baseline} />
         <Ink signature={signature} />
@@ -76,7 +88,7 @@ export function SignaturePad({ title, onSave, onClose }: Props): ReactNode {
           kind="plain"
           label="Clear"
           disabled={blank}
-          onPress={() => setStrokes([])}
+          onPress={() => setBegun(undefined)}
         />
         <Button
           grow

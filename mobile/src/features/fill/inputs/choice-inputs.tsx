@@ -48,7 +48,8 @@ export function ChoiceInput({ state, words, onAnswer }: InputProps): ReactNode {
           : [...chosen, value],
       );
     setPicking(false);
-    onAnswer(wasChosen ? undefined : value);
+    // In a picker, people press what is chosen to confirm it.
+    onAnswer(wasChosen && !picking ? undefined : value);
   }
 
   function control(): ReactNode {
@@ -81,6 +82,7 @@ export function ChoiceInput({ state, words, onAnswer }: InputProps): ReactNode {
         placeholder="Choose"
         icon="magnify"
         onPress={() => setPicking(true)}
+        onClear={() => onAnswer(undefined)}
       />
     );
   }

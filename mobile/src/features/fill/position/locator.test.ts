@@ -180,3 +180,22 @@ test("leaving the form turns the receiver off", async () => {
 
   await expect.poll(location.isWatched).toBe(false);
 });
+
+test("a typed position is an answer before its place is named", () => {
+  const { locator, answer } = gpsField();
+
+  locator.answer({ source: "manual", lat: 0, lng: 0 });
+
+  expect(answer()).toEqual({ source: "manual", lat: 0, lng: 0 });
+});
+
+test("a place name that comes late does not undo a newer answer", async () => {
+  const { locator, answer } = gpsField();
+
+  await Promise.all([
+    locator.answer({ source: "device", lat: 45.4642, lng: 9.19 }),
+    locator.answer({ source: "manual", address: "Gate 4" }),
+  ]);
+
+  expect(answer()).toEqual({ source: "manual", address: "Gate 4" });
+});

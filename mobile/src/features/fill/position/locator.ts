@@ -1,6 +1,7 @@
 import type { GpsAnswer } from "@fieldwork/core/form/answer";
 import type { FillSession } from "@fieldwork/core/form/fill/session";
 import type { Path } from "@fieldwork/core/form/path";
+import { same } from "@fieldwork/core/form/same";
 import { atom, type Atom } from "jotai/vanilla";
 import type { Fix } from "../../../device/place";
 import type { Unsubscribe } from "../../../device/system";
@@ -49,18 +50,24 @@ function createLocator(
     atoms.set(search, undefined);
   }
 
-  async function answer(position: GpsAnswer): Promise<void> {
-    stopWatching?.();
+  async function nameThePlace(position: GpsAnswer): Promise<void> {
     const { lat, lng } = position;
-    const unnamed = !position.address && lat !== undefined && lng !== undefined;
+    if (position.address || lat === undefined || lng === undefined) return;
     // A position without its place name is still an answer.
-    const address =
-      unnamed &&
-      (await device.geocoder.placeNear({ lat, lng }).catch(() => null));
+    const address = await device.geocoder
+      .placeNear({ lat, lng })
+      .catch(() => null);
     const path = anchor.path();
-    if (path)
-      session.setAnswer(path, address ? { ...position, address } : position);
+    if (address && path && same(session.field(path).answer, position))
+      session.setAnswer(path, { ...position, address });
+  }
+
+  function answer(position: GpsAnswer): Promise<void> {
     cancel();
+    const path = anchor.path();
+    if (path) session.setAnswer(path, position);
+    // Loading the gazetteer takes a while, and Submit should wait for it.
+    return whileAway(() => nameThePlace(position));
   }
 
   const keepFix = (fix: Fix): Promise<void> => answer(positionOf(fix));

@@ -3,6 +3,7 @@ import { read } from "../../../../../core/test/submissions";
 import { keepPhoto, stored, sync } from "../../../../test/steps/fieldwork";
 import { resumeSitting, startSitting } from "../../../../test/steps/sitting";
 import { getDraft, listDrafts } from "../../../store/drafts";
+import { listOwnSubmissions } from "../../../store/submissions";
 
 async function savedValues(phone, draftId) {
   return (await stored(phone, getDraft, draftId))?.content.values;
@@ -94,4 +95,45 @@ test("the duration adds up the sittings, without the night between them", async 
   const { duration_s } = await submitted(second, supervisor);
 
   expect(Math.round(duration_s / 60)).toBe(3);
+});
+
+test("an entry's default time is when it was added, not when the form was opened", async () => {
+  const { phone, session } = await startSitting([
+    { key: "readings", label: "Readings", type: "section", repeat: {} },
+    { key: "at", label: "At", type: "time", default: { formula: "now()" } },
+  ]);
+  phone.system.setClock("2099-03-01T15:40:00+01:00");
+
+  session.addEntry("readings");
+
+  expect(session.field("readings[0].at").answer).toBe("15:40");
+});
+
+test("Submit stops if a photo that it waited for is refused", async () => {
+  const { phone, sitting, whileAway } = await startSitting();
+  const picking = whileAway(() => Promise.reject(new Error("Too large.")));
+
+  const [, submitting] = await Promise.allSettled([picking, sitting.submit()]);
+
+  expect(submitting.reason.message).toBe("Too large.");
+  expect(await stored(phone, listOwnSubmissions)).toEqual([]);
+});
+
+test("a photo that was refused earlier does not stop Submit", async () => {
+  const { phone, sitting, whileAway } = await startSitting();
+  await Promise.allSettled([
+    whileAway(() => Promise.reject(new Error("Too large."))),
+  ]);
+
+  await sitting.submit();
+
+  expect(await stored(phone, listOwnSubmissions)).toHaveLength(1);
+});
+
+test("paging through a form without answering leaves no draft", async () => {
+  const { phone, bookmark, whileAway } = await startSitting();
+
+  bookmark.move({ page: 1, part: 0 });
+
+  expect(await whileAway(() => stored(phone, listDrafts))).toEqual([]);
 });

@@ -11,10 +11,11 @@ import {
   saveDraft,
   type Draft,
 } from "../../../store/drafts";
-import { formContextOf, submitDraft } from "../../../store/submit";
+import { submitDraft } from "../../../store/submit";
 import type { WhileAway } from "../../media/permissions";
 import type { Filling } from "../filling";
 import { createLocators } from "../position/locator";
+import { runningContext } from "../running-context";
 import { createAutosave } from "./autosave";
 import type { OpenForm } from "./opening";
 import { createStopwatch } from "./stopwatch";
@@ -45,7 +46,7 @@ export function openSitting(
   const { device } = account;
   const session = openSession(
     compileForm(version.fields),
-    formContextOf(device, draft),
+    runningContext(device, draft),
     isNew ? undefined : draft.content,
   );
   const stopwatch = createStopwatch(device, draft.durationMs);
@@ -55,7 +56,9 @@ export function openSitting(
     (failure) => atoms.set(saveFailure, failure),
   );
   const siteId = atom(draft.siteId);
-  const visits: Promise<unknown>[] = [];
+  const visitsUnderWay = new Set<Promise<unknown>>();
+  // Work that came back opens at its start, where the reason is.
+  let step = draft.reviewComment || draft.refusal ? undefined : draft.step;
   let touched = !isNew;
 
   function currentDraft(): Draft {
@@ -63,6 +66,7 @@ export function openSitting(
       ...draft,
       siteId: atoms.get(siteId),
       durationMs: stopwatch.elapsedMs(),
+      step,
       content: session.draft(),
     };
   }
@@ -80,8 +84,8 @@ export function openSitting(
   const whileAway: WhileAway = (visit) => {
     noteTime();
     const visiting = autosave.flush().then(() => stopwatch.through(visit));
-    visits.push(visiting);
-    return visiting;
+    visitsUnderWay.add(visiting);
+    return visiting.finally(() => visitsUnderWay.delete(visiting));
   };
   const locators = createLocators({ device, atoms, session, whileAway });
   session.subscribeToEdits(touch);
@@ -117,6 +121,13 @@ export function openSitting(
       session,
       locators,
       whileAway,
+      bookmark: {
+        step,
+        move(next) {
+          step = next;
+          noteTime();
+        },
+      },
       mediaOwnerId: draft.submissionId,
       // If this fails, the file goes when the draft is submitted or discarded.
       dropFile: (id) =>
@@ -136,8 +147,8 @@ export function openSitting(
       return autosave.flush();
     },
     async submit() {
-      // Ten photos from the gallery take seconds to come in.
-      await Promise.allSettled(visits);
+      // Ten photos from the gallery take seconds to come in, and one may be refused.
+      await Promise.all(visitsUnderWay);
       const checked = await submitDraft(
         account,
         currentDraft(),

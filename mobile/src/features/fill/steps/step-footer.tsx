@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { Button } from "../../../ui/button";
 import { IconButton } from "../../../ui/icon-button";
 import { Row } from "../../../ui/row";
+import { useAfterPause } from "../../../ui/use-after-pause";
 import { useFilling, useSummary } from "../filling-context";
 import { stepAfter, stepBefore } from "./steps";
 import type { Walk } from "./use-walk";
@@ -14,8 +15,11 @@ export function StepFooter({ walk, submitting, onSubmit }: Props): ReactNode {
   const { problems } = useSummary();
   const before = stepBefore(session, walk.step);
   const after = stepAfter(session, walk.step);
+  const showsNext = after !== undefined && walk.pointedAt === undefined;
+  // Submit takes the place of Next, and a glove often taps twice.
+  const justShowedNext = useAfterPause(showsNext);
 
-  if (after && walk.pointedAt === undefined) {
+  if (showsNext) {
     const endsEntries =
       walk.step.entry !== undefined && after.entry === undefined;
     return (
@@ -64,7 +68,7 @@ export function StepFooter({ walk, submitting, onSubmit }: Props): ReactNode {
       <Button
         grow
         label="Submit"
-        disabled={problems > 0}
+        disabled={problems > 0 || justShowedNext}
         busy={submitting}
         onPress={onSubmit}
       />

@@ -1,6 +1,14 @@
 import { expect, test } from "vitest";
 import { field, open } from "../../../../../core/test/form-engine";
-import { firstStep, pathsAt, stepAfter, stepBefore, stepWith } from "./steps";
+import {
+  firstStep,
+  pathsAt,
+  problemAfter,
+  resumedStep,
+  stepAfter,
+  stepBefore,
+  stepWith,
+} from "./steps";
 
 const HIDDEN = { show_if: { formula: "false()" } };
 
@@ -60,6 +68,15 @@ test("blank entries are walked through, and then listed", () => {
   expect(walkThrough(session)).toEqual([["kits[0].tag"], ["kits[1].tag"], []]);
 });
 
+test("an entry that holds only a default is still walked through", () => {
+  const session = open([
+    field("section", "kits", { repeat: { min: 1 } }),
+    field("date", "day", { default: { formula: "today()" } }),
+  ]);
+
+  expect(walkThrough(session)).toEqual([["kits[0].day"], []]);
+});
+
 test("entries that were begun are only listed", () => {
   const session = open(
     [field("section", "kits", { repeat: {} }), field("text", "tag")],
@@ -95,4 +112,27 @@ test("a problem inside a repeating section is found in its entry", () => {
     entry: 1,
     part: 0,
   });
+});
+
+test("a draft that was left in a section that is now hidden opens at its start", () => {
+  const left = { page: 1, part: 0 };
+
+  expect(resumedStep(open(WITH_HIDDEN_SECTION), left)).toEqual({
+    page: 0,
+    part: 0,
+  });
+});
+
+test.each([
+  [undefined, "a"],
+  ["a", "kits[0].b"],
+  ["kits[0].b", "a"],
+])("the problem after %s is %s", (previous, next) => {
+  const session = open([
+    field("text", "a", { required: true }),
+    field("section", "kits", { repeat: { min: 1 } }),
+    field("text", "b", { required: true }),
+  ]);
+
+  expect(problemAfter(session, previous).path).toBe(next);
 });

@@ -1,3 +1,6 @@
+import { isBlank } from "@fieldwork/core/form/answer";
+import { isQuestion } from "@fieldwork/core/form/field";
+import type { FieldState } from "@fieldwork/core/form/fill/field-state";
 import type { PageState } from "@fieldwork/core/form/fill/page-state";
 import type { FillSession } from "@fieldwork/core/form/fill/session";
 import { splitPath, type Path } from "@fieldwork/core/form/path";
@@ -47,16 +50,38 @@ export function startOf(
   return { page, entry, part: shownParts(session, { page, entry })[0] ?? 0 };
 }
 
+/** A default is no sign that anyone has seen the question. */
+function isAnsweredByHand({ field, answer }: FieldState): boolean {
+  return isQuestion(field) && !field.default && !isBlank(answer);
+}
+
 /** Entries that are waiting for their first answer are walked through before their list. */
 function wayInto(session: FillSession, { index, repeat }: PageState): Step {
-  const hasBlankEntries =
-    repeat?.entries.length && session.summary().pages[index]?.answered === 0;
-  return startOf(session, index, hasBlankEntries ? 0 : undefined);
+  const entries = repeat?.entries ?? [];
+  const isBegun = entries.some(({ paths }) =>
+    paths.map(session.field).some(isAnsweredByHand),
+  );
+  return startOf(
+    session,
+    index,
+    entries.length > 0 && !isBegun ? 0 : undefined,
+  );
 }
 
 export function firstStep(session: FillSession): Step {
   const page = session.pages().find(({ visible }) => visible);
   return page ? wayInto(session, page) : startOf(session, 0);
+}
+
+/** The step at which a draft was left, unless that no longer shows. */
+export function resumedStep(
+  session: FillSession,
+  left: Step | undefined,
+): Step {
+  if (!left || !session.pages()[left.page]?.visible) return firstStep(session);
+  return shownParts(session, left).includes(left.part)
+    ? left
+    : startOf(session, left.page);
 }
 
 export function stepAfter(session: FillSession, step: Step): Step | undefined {
@@ -84,10 +109,33 @@ export function stepBefore(session: FillSession, step: Step): Step | undefined {
   return { page, part: shownParts(session, { page }).at(-1) ?? 0 };
 }
 
-export function stepWith(
+type Problem = { page: number; path: Path };
+
+function pathsOn({ key, paths, repeat }: PageState): Path[] {
+  const fields = repeat?.entries.flatMap((entry) => entry.paths) ?? paths;
+  return key === undefined ? fields : [key, ...fields];
+}
+
+/** Goes round the problems in turn, so that one that cannot be fixed yet hides no other. */
+export function problemAfter(
   session: FillSession,
-  { page, path }: { page: number; path: Path },
-): Step {
+  previous: Path | undefined,
+): Problem | undefined {
+  const first = session.summary().nextProblem;
+  if (previous === undefined) return first;
+
+  const places = session
+    .pages()
+    .flatMap((page) =>
+      pathsOn(page).map((path) => ({ page: page.index, path })),
+    );
+  const later = places.slice(
+    places.findIndex(({ path }) => path === previous) + 1,
+  );
+  return later.find(({ path }) => session.field(path).error) ?? first;
+}
+
+export function stepWith(session: FillSession, { page, path }: Problem): Step {
   const entry = splitPath(path).entry?.index;
   const part = partsOf(session, { page, entry }).findIndex((paths) =>
     paths.includes(path),

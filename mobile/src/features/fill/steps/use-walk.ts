@@ -1,8 +1,8 @@
-import type { FillSession } from "@fieldwork/core/form/fill/session";
 import type { Path } from "@fieldwork/core/form/path";
 import { useState } from "react";
 import { AccessibilityInfo, Keyboard } from "react-native";
-import { firstStep, stepWith, type Step } from "./steps";
+import type { Filling } from "../filling";
+import { problemAfter, resumedStep, stepWith, type Step } from "./steps";
 
 /** Where the user is in the form. */
 export type Walk = {
@@ -13,18 +13,19 @@ export type Walk = {
   goToProblem: () => void;
 };
 
-export function useWalk(session: FillSession): Walk {
-  const [step, setStep] = useState(() => firstStep(session));
+export function useWalk({ session, bookmark }: Filling): Walk {
+  const [step, setStep] = useState(() => resumedStep(session, bookmark?.step));
   const [pointedAt, setPointedAt] = useState<Path>();
 
   function goTo(next: Step, problemPath?: Path): void {
     Keyboard.dismiss();
     setStep(next);
     setPointedAt(problemPath);
+    bookmark?.move(next);
   }
 
   function goToProblem(): void {
-    const problem = session.summary().nextProblem;
+    const problem = problemAfter(session, pointedAt);
     if (!problem) return;
     goTo(stepWith(session, problem), problem.path);
     const { label, error } = session.field(problem.path);
