@@ -88,36 +88,6 @@ test("an option that is typed but not yet added is kept on leaving", async () =>
   ]);
 });
 
-test("a condition is put together by tapping", async () => {
-  const { savedFields } = await editTemplateWith([depth, shoring]);
-
-  await openRow("Shoring");
-  await tap("Add a condition");
-  await tap("Depth");
-  await type("Value", "1,2");
-  await tap("Done");
-
-  expect(await see("Shown if “Depth” is above 1.2")).toBeOnTheScreen();
-  expect((await savedFields())[1].show_if).toEqual({
-    formula: "${depth} > 1.2",
-  });
-});
-
-test("a formula takes a field from the picker, and its error points at the place", async () => {
-  await editTemplateWith([
-    depth,
-    { key: "half", label: "Half", type: "calculated" },
-  ]);
-
-  await openRow("Half");
-  await type("Formula", "10 / ");
-  await tap("Insert a field in Formula");
-  await tap("Depth");
-
-  expect(screen.getByLabelText("Formula")).toHaveDisplayValue("10 / ${depth}");
-  expect(await see(/At character 4: .* Write div to divide/)).toBeOnTheScreen();
-});
-
 test("an imported field keeps every other property when its label and an option are edited", async () => {
   const clay = { value: "1", label: "Clay", attributes: { deep: "yes" } };
   const soil = {

@@ -18,7 +18,12 @@ type Props = {
   onClose: () => void;
 };
 
-export function PasteSheet({
+export function PasteSheet(props: Props): ReactNode {
+  return usePasteSheet(props);
+}
+
+/** Returned in place of another `Sheet`, this takes over that one's modal, as iOS needs. */
+export function usePasteSheet({
   noun,
   room,
   sift = (labels) => labels,

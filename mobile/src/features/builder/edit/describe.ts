@@ -65,8 +65,9 @@ export function ruleTexts(field: FieldDef): string[] {
     on_finding?.note && !on_finding.photo && "Note on a finding",
     on_finding?.photo &&
       `${on_finding.note ? "Note and photo" : "Photo"} on a finding`,
-    repeat && "Repeats",
-    rangeText(repeat),
+    repeat &&
+      (repeat.count ? `Repeats ${repeat.count.formula} times` : "Repeats"),
+    rangeText(repeat?.count ? { max: repeat.max } : repeat),
   ];
   return texts.filter((text): text is string => Boolean(text));
 }

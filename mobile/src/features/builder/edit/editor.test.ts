@@ -197,3 +197,12 @@ describe("trying again after a lost reply", () => {
     expect((await onServer()).current_version).toBe(1);
   });
 });
+
+test("a question that is added and left blank leaves nothing to save", async () => {
+  const { editor } = await editingSaved();
+  editor.change({ fields: [depth, newField("text", editor.keyMaker()(""))] });
+
+  editor.settleNewFields();
+
+  expect(editor.state().unsaved).toBe(false);
+});

@@ -217,7 +217,13 @@ function createEditor(
     },
     settleNewFields() {
       const wanted = state.draft.fields.filter((field) => !isAbandoned(field));
-      if (wanted.length < state.draft.fields.length) change({ fields: wanted });
+      if (wanted.length < state.draft.fields.length) {
+        const draft = { ...state.draft, fields: wanted };
+        keep({
+          draft,
+          unsaved: !state.base || !same(draft, contentOf(state.base)),
+        });
+      }
 
       const newKeys = lastingKeys(state.draft.fields, published());
       newKeys.forEach((lasting, provisional) =>

@@ -68,12 +68,3 @@ export function moveOption(
     options.slice(from, from + 1),
   );
 }
-
-/** The columns that a choice filter can read. */
-export function attributeNames(options: Option[]): string[] {
-  return [
-    ...new Set(
-      options.flatMap(({ attributes = {} }) => Object.keys(attributes)),
-    ),
-  ];
-}

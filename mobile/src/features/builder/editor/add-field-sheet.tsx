@@ -7,18 +7,23 @@ import { Sheet } from "../../../ui/sheet";
 import { Text } from "../../../ui/text";
 import { themedStyles, useColors } from "../../../ui/theme";
 import { border, radius, size, space } from "../../../ui/tokens";
+import { useWordWidth } from "../../../ui/use-word-width";
 import type { Editor } from "../edit/editor";
 import { newChecks, newField, type FieldKind } from "../edit/field-kinds";
 import { insertAt } from "../edit/fields";
 import { FIELD_KINDS, KIND_NAMES } from "../kind-names";
-import { PasteSheet } from "../paste-sheet";
+import { usePasteSheet } from "../paste-sheet";
 import { addAndOpen } from "./open-field";
+
+const LABELS = FIELD_KINDS.map((kind) => KIND_NAMES[kind].label);
+const ICON_AND_EDGES = size.icon + 2 * space.s;
 
 type Props = { editor: Editor; place: number; onClose: () => void };
 
 export function AddFieldSheet({ editor, place, onClose }: Props): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  const minWidth = useWordWidth(LABELS, "label") + ICON_AND_EDGES;
   const [pasting, setPasting] = useState(false);
 
   function add(kind: FieldKind): void {
@@ -30,6 +35,14 @@ export function AddFieldSheet({ editor, place, onClose }: Props): ReactNode {
     const checks = newChecks(labels, editor.keyMaker());
     editor.changeFields((fields) => insertAt(fields, place, checks));
   }
+
+  const pasteSheet = usePasteSheet({
+    noun: "check",
+    room: MAX_FIELDS - editor.state().draft.fields.length,
+    onAdd: addChecks,
+    onClose,
+  });
+  if (pasting) return pasteSheet;
 
   return (
     <Sheet title="Add a field" onClose={onClose}>
@@ -46,7 +59,11 @@ export function AddFieldSheet({ editor, place, onClose }: Props): ReactNode {
             role="button"
             aria-label={KIND_NAMES[kind].label}
             onPress={() => add(kind)}
-            style={({ pressed }) => [styles.kind, pressed && styles.pressed]}
+            style={({ pressed }) => [
+              styles.kind,
+              { minWidth },
+              pressed && styles.pressed,
+            ]}
           >
             <Icon name={KIND_NAMES[kind].icon} color={colors.action} />
             <Text variant="label" style={styles.label}>
@@ -55,14 +72,6 @@ export function AddFieldSheet({ editor, place, onClose }: Props): ReactNode {
           </Pressable>
         ))}
       </View>
-      {pasting && (
-        <PasteSheet
-          noun="check"
-          room={MAX_FIELDS - editor.state().draft.fields.length}
-          onAdd={addChecks}
-          onClose={onClose}
-        />
-      )}
     </Sheet>
   );
 }

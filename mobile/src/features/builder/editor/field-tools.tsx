@@ -7,6 +7,7 @@ import { Text } from "../../../ui/text";
 import { themedStyles, useColors } from "../../../ui/theme";
 import { useToast } from "../../../ui/toast";
 import { border, size, space } from "../../../ui/tokens";
+import { useWordWidth } from "../../../ui/use-word-width";
 import { deletionText, labelOf, quoted } from "../edit/describe";
 import type { Editor } from "../edit/editor";
 import {
@@ -113,13 +114,18 @@ type ToolProps = {
 function Tool({ icon, label, onPress }: ToolProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  const minWidth = useWordWidth([label], "caption") + 2 * space.xs;
   return (
     <Pressable
       role="button"
       aria-label={label}
       disabled={!onPress}
       onPress={() => onPress?.()}
-      style={({ pressed }) => [styles.tool, pressed && styles.pressed]}
+      style={({ pressed }) => [
+        styles.tool,
+        { minWidth },
+        pressed && styles.pressed,
+      ]}
     >
       <Icon name={icon} color={onPress ? colors.action : colors.outline} />
       <Text variant="caption" muted={!onPress} style={styles.label}>

@@ -12,6 +12,7 @@ import { useAfterPause } from "../../../ui/use-after-pause";
 import { asFormula } from "../edit/rules";
 import { ConditionEditor } from "./logic/condition-editor";
 import { FormulaField } from "./logic/formula-field";
+import { FilterSetting } from "./options/filter-setting";
 import type { SettingsProps } from "./settings-props";
 import { AS_CODE, WordingField } from "./wording-field";
 
@@ -35,9 +36,14 @@ function usesAny({
   ...field
 }: FieldDef): boolean {
   return (
-    [regex, constraint, choice_filter, field.default, repeat?.count].some(
-      Boolean,
-    ) || typeof required === "object"
+    [
+      regex,
+      constraint,
+      choice_filter,
+      field.default,
+      field.required_message,
+      repeat?.count,
+    ].some(Boolean) || typeof required === "object"
   );
 }
 
@@ -82,16 +88,7 @@ export function AdvancedSettings({
             onChange={(written) => set({ default: written })}
           />
         )}
-        {hasOptions(field) && (
-          <FormulaField
-            {...scope}
-            label="Offer an option only if"
-            hint="Such as region = ${region}, where region is a column that you fill in on each option."
-            use="choice_filter"
-            value={field.choice_filter?.formula}
-            onChange={(choice_filter) => set({ choice_filter })}
-          />
-        )}
+        {hasOptions(field) && <FilterSetting {...props} />}
         {field.repeat && (
           <FormulaField
             {...scope}

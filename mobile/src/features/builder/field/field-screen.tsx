@@ -13,6 +13,7 @@ import { Row } from "../../../ui/row";
 import { goBack, Screen } from "../../../ui/screen";
 import { SelectField } from "../../../ui/select-field";
 import { Text } from "../../../ui/text";
+import { useToast } from "../../../ui/toast";
 import { Toggle } from "../../../ui/toggle";
 import {
   canBeFinding,
@@ -54,6 +55,7 @@ function FieldSettings({
   published,
 }: FieldScreenProps): ReactNode {
   const { field, fields, set } = settings;
+  const toast = useToast();
   const problem = useProblems(state).get(field.key);
   const kind = kindOf(field);
   const index = fields.indexOf(field);
@@ -64,6 +66,17 @@ function FieldSettings({
     editor.change({
       fields: changeField(fields, field.key, (old) => withKind(old, next)),
     });
+    if (next !== kind)
+      toast({
+        message: `Changed to ${KIND_NAMES[next].label}.`,
+        onUndo: () =>
+          editor.changeFields((now) =>
+            changeField(now, editor.keyNow(field.key), ({ key }) => ({
+              ...field,
+              key,
+            })),
+          ),
+      });
   }
 
   function addAnother(): void {

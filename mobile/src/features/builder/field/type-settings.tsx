@@ -137,7 +137,16 @@ function RepeatSettings({ field: { repeat }, set }: SettingsProps): ReactNode {
           set({ repeat: repeats ? { min: 1 } : undefined })
         }
       />
-      {repeat && (
+      {repeat?.count && (
+        <NumberSetting
+          whole
+          label="Most entries"
+          hint="The formula under Advanced sets how many there are."
+          value={repeat.max}
+          onChange={(max) => set({ repeat: { ...repeat, max } })}
+        />
+      )}
+      {repeat && !repeat.count && (
         <RangeSetting
           whole
           labels={["Fewest entries", "Most entries"]}

@@ -1,3 +1,4 @@
+import { answerError } from "@fieldwork/core/form/answer-schema";
 import type { Rule } from "@fieldwork/core/form/condition-rules";
 import type { FieldDef } from "@fieldwork/core/form/field";
 import { optionOf } from "@fieldwork/core/form/options";
@@ -104,7 +105,9 @@ function RuleValue({ source, value, onChange }: ValueProps): ReactNode {
         onChange={onChange}
       />
     );
-  if (type === "date" || type === "time")
+  // A typed formula may compare these with anything at all.
+  const fitsPicker = text === "" || !answerError(source, value);
+  if ((type === "date" || type === "time") && fitsPicker)
     return (
       <DateField
         label={label}

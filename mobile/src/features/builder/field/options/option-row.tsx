@@ -7,13 +7,16 @@ import { Stamp } from "../../../../ui/stamp";
 import { Text } from "../../../../ui/text";
 import { themedStyles } from "../../../../ui/theme";
 import { border, radius, size, space } from "../../../../ui/tokens";
+import { columnsText, type Column } from "../../edit/choice-filter";
 import { labelOf } from "../../edit/describe";
 
 export function OptionRow({
   option,
+  columns,
   onPress,
 }: {
   option: Option;
+  columns: Column[];
   onPress: () => void;
 }): ReactNode {
   const styles = useStyles();
@@ -30,6 +33,16 @@ export function OptionRow({
         {option.finding && <Stamp label="Finding" tone="stop" />}
         {option.score !== undefined && (
           <Stamp label={counted(option.score, "point")} tone="neutral" />
+        )}
+        {columns.length > 0 && (
+          <Text
+            variant="detail"
+            tone="info"
+            numberOfLines={2}
+            style={styles.columns}
+          >
+            {columnsText(option, columns)}
+          </Text>
         )}
       </View>
       <Icon name="pencil-outline" />
@@ -52,4 +65,5 @@ const useStyles = themedStyles((colors) => ({
   pressed: { backgroundColor: colors.pressed },
   words: { flex: 1, flexDirection: "row", flexWrap: "wrap", gap: space.xs },
   label: { flexGrow: 1, flexShrink: 1 },
+  columns: { width: "100%" },
 }));

@@ -1,5 +1,4 @@
 import type { Option } from "@fieldwork/core/form/field";
-import { keyFromLabel } from "@fieldwork/core/form/keys";
 import { useState, type ReactNode } from "react";
 import { Button } from "../../../../ui/button";
 import { FieldFrame } from "../../../../ui/field-frame";
@@ -7,12 +6,11 @@ import { IconButton } from "../../../../ui/icon-button";
 import { PickerSheet } from "../../../../ui/picker-sheet";
 import { Row } from "../../../../ui/row";
 import { Sheet } from "../../../../ui/sheet";
-import { TextField } from "../../../../ui/text-field";
 import { useToast } from "../../../../ui/toast";
 import { Toggle } from "../../../../ui/toggle";
+import { columnsOf } from "../../edit/choice-filter";
 import { labelOf, optionRemovalText } from "../../edit/describe";
 import {
-  attributeNames,
   changeOption,
   moveOption,
   removeOption,
@@ -20,7 +18,8 @@ import {
 } from "../../edit/options";
 import { NumberSetting } from "../number-setting";
 import type { SettingsProps } from "../settings-props";
-import { AS_CODE, WordingField } from "../wording-field";
+import { WordingField } from "../wording-field";
+import { ColumnField } from "./column-field";
 
 type Props = SettingsProps & { value: string; onClose: () => void };
 
@@ -78,6 +77,18 @@ export function OptionSheet({
         value={option.label}
         onChange={(label = "") => change({ label })}
       />
+      {columnsOf(field, fields).map((column) => (
+        <ColumnField
+          key={column.name}
+          column={column}
+          value={option.attributes?.[column.name]}
+          onChange={(text) =>
+            change({
+              attributes: { ...option.attributes, [column.name]: text },
+            })
+          }
+        />
+      ))}
       <Toggle
         label="Counts as a finding"
         hint="Supervisors are shown findings first."
@@ -112,13 +123,6 @@ export function OptionSheet({
           />
         </Row>
       </FieldFrame>
-      {field.choice_filter && (
-        <Columns
-          option={option}
-          options={options}
-          onChange={(attributes) => change({ attributes })}
-        />
-      )}
       {choosingPlace && (
         <PickerSheet
           title="Move to position"
@@ -133,53 +137,5 @@ export function OptionSheet({
         />
       )}
     </Sheet>
-  );
-}
-
-type ColumnsProps = {
-  option: Option;
-  options: Option[];
-  onChange: (attributes: Record<string, string>) => void;
-};
-
-/** What the field's choice filter can read of this option. */
-function Columns({
-  option: { attributes },
-  options,
-  onChange,
-}: ColumnsProps): ReactNode {
-  const [names, setNames] = useState(() => attributeNames(options));
-  const [typed, setTyped] = useState("");
-
-  function addColumn(): void {
-    setNames([...names, keyFromLabel(typed, new Set(names))]);
-    setTyped("");
-  }
-
-  return (
-    <>
-      {names.map((name) => (
-        <WordingField
-          {...AS_CODE}
-          key={name}
-          label={`Column ${name}`}
-          value={attributes?.[name]}
-          onChange={(text = "") => onChange({ ...attributes, [name]: text })}
-        />
-      ))}
-      <TextField
-        {...AS_CODE}
-        label="New column"
-        hint="A name for the filter to read, such as region."
-        value={typed}
-        onChangeText={setTyped}
-      />
-      <Button
-        kind="secondary"
-        label="Add column"
-        disabled={typed.trim() === ""}
-        onPress={addColumn}
-      />
-    </>
   );
 }

@@ -4,11 +4,11 @@ import { router, useLocalSearchParams } from "expo-router";
 import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../../../ui/button";
-import { FieldFrame } from "../../../../ui/field-frame";
+import { FieldError, FieldFrame } from "../../../../ui/field-frame";
 import { Panel } from "../../../../ui/panel";
 import { TextBox } from "../../../../ui/text-field";
-import { useToast } from "../../../../ui/toast";
 import { space } from "../../../../ui/tokens";
+import { columnsOf } from "../../edit/choice-filter";
 import { addOptions, newLabels } from "../../edit/options";
 import { pastedLines } from "../../edit/pasted-lines";
 import { PasteSheet } from "../../paste-sheet";
@@ -26,10 +26,11 @@ export function OptionsPanel({
   const { field, fields, changeOptions } = settings;
   const { options = [] } = field;
   const { id } = useLocalSearchParams<{ id: string }>();
-  const toast = useToast();
   const [typed, setTyped] = useState("");
   const [pasting, setPasting] = useState(false);
   const [openValue, setOpenValue] = useState<string>();
+  const [error, setError] = useState<string>();
+  const columns = columnsOf(field, fields);
   const hasTyped = typed.trim() !== "";
 
   function add(labels: string[]): void {
@@ -43,7 +44,7 @@ export function OptionsPanel({
       typed.trim().includes("\n") ? pastedLines(typed) : [typed.trim()],
     );
     if (labels.length > 0) add(labels);
-    else toast({ message: "The list has that option already." });
+    else setError("The list has that option already.");
     setTyped("");
   }
 
@@ -68,6 +69,7 @@ export function OptionsPanel({
           <OptionRow
             key={index}
             option={option}
+            columns={columns}
             onPress={() => setOpenValue(option.value)}
           />
         ))}
@@ -87,7 +89,10 @@ export function OptionsPanel({
             submitBehavior="submit"
             returnKeyType="next"
             value={typed}
-            onChangeText={setTyped}
+            onChangeText={(text) => {
+              setTyped(text);
+              setError(undefined);
+            }}
             onSubmitEditing={addTyped}
             style={styles.box}
           />
@@ -99,6 +104,7 @@ export function OptionsPanel({
             onPress={addTyped}
           />
         </View>
+        {error ? <FieldError message={error} /> : null}
         <Button
           kind="plain"
           icon="content-paste"

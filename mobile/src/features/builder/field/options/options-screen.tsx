@@ -6,6 +6,7 @@ import { searchOver } from "../../../../ui/search";
 import { SearchBox } from "../../../../ui/search-box";
 import { Text } from "../../../../ui/text";
 import { useAfterPause } from "../../../../ui/use-after-pause";
+import { columnsOf } from "../../edit/choice-filter";
 import { labelOf } from "../../edit/describe";
 import { WithField, type FieldScreenProps } from "../with-field";
 import { OptionRow } from "./option-row";
@@ -22,6 +23,7 @@ function AllOptions({ settings }: FieldScreenProps): ReactNode {
   const options = useAfterPause(settings.field.options);
   const search = useMemo(() => searchOver(options ?? [], labelOf), [options]);
   const found = useMemo(() => search(typed), [search, typed]);
+  const columns = columnsOf(settings.field, settings.fields);
 
   return (
     <Screen
@@ -41,6 +43,7 @@ function AllOptions({ settings }: FieldScreenProps): ReactNode {
         render={(option) => (
           <OptionRow
             option={option}
+            columns={columns}
             onPress={() => setOpenValue(option.value)}
           />
         )}
