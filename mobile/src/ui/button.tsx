@@ -61,6 +61,7 @@ export function Button({
         styles.button,
         { backgroundColor: fill, borderColor: edge },
         kind === "primary" && styles.primary,
+        kind === "plain" && styles.plain,
         grow && styles.grow,
         pressed && styles.pressed,
       ]}
@@ -88,6 +89,7 @@ const styles = StyleSheet.create({
     borderWidth: border.thick,
   },
   primary: { minHeight: size.primaryTarget },
+  plain: { paddingHorizontal: space.s },
   grow: { flexGrow: 1, alignSelf: "stretch" },
   pressed: { opacity: opacity.pressed },
   label: { flexShrink: 1, textAlign: "center" },

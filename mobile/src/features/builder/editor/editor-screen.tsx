@@ -3,6 +3,7 @@ import { MAX_FIELDS } from "@fieldwork/core/limits";
 import { capitalized } from "@fieldwork/core/wording";
 import { useFocusEffect } from "expo-router";
 import { useState, type ReactNode } from "react";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { Button } from "../../../ui/button";
 import { Panel } from "../../../ui/panel";
 import { Row } from "../../../ui/row";
@@ -43,6 +44,7 @@ function OpenEditor({ editor }: { editor: Editor }): ReactNode {
   const problems = useProblems(state);
   const sending = useSending(editor);
   const [addingAt, setAddingAt] = useState<number>();
+  const isTyping = useKeyboardState(({ isVisible }) => isVisible);
   useFocusEffect(editor.settleNewFields);
   useAskBeforeLeaving(unsaved && state.storeError !== undefined);
 
@@ -73,23 +75,26 @@ function OpenEditor({ editor }: { editor: Editor }): ReactNode {
           onPress={() => setAddingAt(end)}
         />
       </Row>
-      <Row>
-        <Button
-          grow
-          kind="secondary"
-          label="Save draft"
-          disabled={!unsaved}
-          busy={sending.underWay === "save"}
-          onPress={() => sending.send("save")}
-        />
-        <Button
-          grow
-          label="Publish"
-          disabled={!canPublish}
-          busy={sending.underWay === "publish"}
-          onPress={() => sending.send("publish")}
-        />
-      </Row>
+      {/* Above the keyboard, two rows would cover what is being typed. */}
+      {!isTyping && (
+        <Row>
+          <Button
+            grow
+            kind="secondary"
+            label="Save draft"
+            disabled={!unsaved}
+            busy={sending.underWay === "save"}
+            onPress={() => sending.send("save")}
+          />
+          <Button
+            grow
+            label="Publish"
+            disabled={!canPublish}
+            busy={sending.underWay === "publish"}
+            onPress={() => sending.send("publish")}
+          />
+        </Row>
+      )}
     </>
   );
   const details = (
