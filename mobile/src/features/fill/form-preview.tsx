@@ -1,10 +1,12 @@
 import { compileForm } from "@fieldwork/core/form/compile";
 import type { FieldDef } from "@fieldwork/core/form/field";
 import { openSession } from "@fieldwork/core/form/fill/session";
+import type { FormContext } from "@fieldwork/core/formula/context";
 import { useEffect, useState, type ReactNode } from "react";
 import { useSession } from "../../account/session-context";
 import type { Runtime } from "../../runtime";
 import { useRuntime } from "../../runtime-context";
+import { formContextOf } from "../../store/submit";
 import { releaseMediaOf, writeAndSweep } from "../../store/sweep";
 import { goBack } from "../../ui/screen";
 import { useToast } from "../../ui/toast";
@@ -12,14 +14,19 @@ import type { WhileAway } from "../media/permissions";
 import type { Filling } from "./filling";
 import { FormFill } from "./form-fill";
 import { createLocators } from "./position/locator";
-import { runningContext } from "./running-context";
 
 function openPreview({ device, atoms }: Runtime, fields: FieldDef[]): Filling {
-  const context = runningContext(device, {
-    firstSubmittedOn: null,
-    durationMs: 0,
-  });
-  const session = openSession(compileForm(fields), context);
+  const contextNow = (): FormContext =>
+    formContextOf(device, {
+      firstSubmittedOn: null,
+      durationMs: 0,
+    });
+  const session = openSession(
+    compileForm(fields),
+    contextNow(),
+    undefined,
+    contextNow,
+  );
   const whileAway: WhileAway = (visit) => visit();
   const locators = createLocators({ device, atoms, session, whileAway });
   return { session, locators, mediaOwnerId: device.newId(), whileAway };

@@ -78,7 +78,7 @@ export function ChoiceInput({ state, words, onAnswer }: InputProps): ReactNode {
     return (
       <Opener
         label={words.label}
-        value={answerText(field, answer) || undefined}
+        value={answerText({ ...field, options }, answer) || undefined}
         placeholder="Choose"
         icon="magnify"
         onPress={() => setPicking(true)}

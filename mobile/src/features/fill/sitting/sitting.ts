@@ -1,5 +1,6 @@
 import { compileForm } from "@fieldwork/core/form/compile";
 import { openSession } from "@fieldwork/core/form/fill/session";
+import type { FormContext } from "@fieldwork/core/formula/context";
 import { atom, type Atom } from "jotai/vanilla";
 import type { Session } from "../../../account/session";
 import type { Unsubscribe } from "../../../device/system";
@@ -11,11 +12,10 @@ import {
   saveDraft,
   type Draft,
 } from "../../../store/drafts";
-import { submitDraft } from "../../../store/submit";
+import { formContextOf, submitDraft } from "../../../store/submit";
 import type { WhileAway } from "../../media/permissions";
 import type { Filling } from "../filling";
 import { createLocators } from "../position/locator";
-import { runningContext } from "../running-context";
 import { createAutosave } from "./autosave";
 import type { OpenForm } from "./opening";
 import { createStopwatch } from "./stopwatch";
@@ -44,12 +44,15 @@ export function openSitting(
   { draft, version, isNew }: OpenForm,
 ): Sitting {
   const { device } = account;
+  const stopwatch = createStopwatch(device, draft.durationMs);
+  const contextNow = (): FormContext =>
+    formContextOf(device, { ...draft, durationMs: stopwatch.elapsedMs() });
   const session = openSession(
     compileForm(version.fields),
-    runningContext(device, draft),
+    contextNow(),
     isNew ? undefined : draft.content,
+    contextNow,
   );
-  const stopwatch = createStopwatch(device, draft.durationMs);
   const saveFailure = atom<string | undefined>();
   const autosave = createAutosave(
     () => saveDraft(account, currentDraft()),
