@@ -4,6 +4,7 @@ import type {
   SignIn,
 } from "@fieldwork/core/api/accounts";
 import { ROLES } from "@fieldwork/core/workflow/roles";
+import { v5 as uuidFromName } from "uuid";
 import { notFound, Problem } from "../http/problem";
 import type { Parts } from "../parts";
 import { mayFound } from "./founder-domains";
@@ -78,9 +79,11 @@ export async function acceptInvitation(
       active: true,
       left_at: null,
     };
+    // So does one whom a restore from backup has erased: their phone keeps their work under this id.
+    const memberId = uuidFromName(email, invitation.org_id);
     return db
       .insertInto("members")
-      .values({ org_id: invitation.org_id, email, ...joined })
+      .values({ id: memberId, org_id: invitation.org_id, email, ...joined })
       .onConflict((conflict) =>
         conflict.columns(["email", "org_id"]).doUpdateSet(joined),
       )
