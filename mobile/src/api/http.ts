@@ -29,6 +29,12 @@ export class Refusal extends Error {
   }
 }
 
+/** For `catch`: "there is no such thing" becomes null, and any other failure stays one. */
+export function nullIfNotFound(error: unknown): null {
+  if (error instanceof Refusal && error.code === "not_found") return null;
+  throw error;
+}
+
 /** No answer came, or one that is not ours, such as a Wi-Fi login page. */
 export class Unreachable extends Error {
   constructor(cause?: unknown) {

@@ -1,4 +1,4 @@
-import type { Sql } from "../device/storage";
+import { StorageFullError, type Sql } from "../device/storage";
 import { FINDING_PHOTOS } from "./actions";
 import { dropUntouchedCompletions } from "./completions";
 import type { Local } from "./store";
@@ -29,14 +29,37 @@ export async function trimCache(
 ): Promise<void> {
   if ((await local.store.read(cacheBytes)) <= limitBytes) return;
 
-  await writeAndSweep(local, [], async (sql) => {
-    const evicted = await sql.all<{ id: string; path: string }>(
-      `select id, path from (
-         select media.id, path, sum(bytes) over (order by media.rowid desc) as with_newer
-         ${CACHED_FILES}
-       ) where with_newer > ?`,
-      [limitBytes],
-    );
+  try {
+    await evict(local, limitBytes);
+  } catch (error) {
+    if (!(error instanceof StorageFullError)) throw error;
+    // Even forgetting a file takes room. The server has these, so they may go before their rows.
+    await local.store.read(async (sql) => {
+      for (const { path, isShared } of await listOverLimit(sql, limitBytes))
+        if (!isShared) await local.device.files.remove(path);
+    });
+    await evict(local, limitBytes);
+  }
+}
+
+/** A file is shared if a copy of its submission was sent as new. */
+function listOverLimit(
+  sql: Sql,
+  limitBytes: number,
+): Promise<{ id: string; path: string; isShared: number }[]> {
+  return sql.all(
+    `select id, path, (select count(*) > 1 from media where path = cached.path) as isShared
+     from (
+       select media.id, path, sum(bytes) over (order by media.rowid desc) as with_newer
+       ${CACHED_FILES}
+     ) as cached where with_newer > ?`,
+    [limitBytes],
+  );
+}
+
+function evict(local: Local, limitBytes: number): Promise<void> {
+  return writeAndSweep(local, [], async (sql) => {
+    const evicted = await listOverLimit(sql, limitBytes);
     await sql.run(
       "update media set path = null where id in (select value ->> 'id' from json_each(?))",
       [JSON.stringify(evicted)],

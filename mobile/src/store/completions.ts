@@ -72,6 +72,20 @@ export function listSentCompletions(sql: Sql): Promise<Completion[]> {
   return sql.all(`${SELECT} where state = 'sent' order by rowid`);
 }
 
+/** How a restored server refuses a completion, if it has lost the action or its hand-over. */
+export const LOST_ACTION_CODES = ["not_found", "not_assignee"];
+
+export function listAwaitingTheirAction(
+  sql: Sql,
+): Promise<{ itemId: number; actionId: string }[]> {
+  return sql.all(
+    `select outbox.id as itemId, action_id as actionId
+     from completions join outbox on kind = ? and ref_id = completions.id
+     where refusal ->> 'code' in (select value from json_each(?))`,
+    [completionKind.name, JSON.stringify(LOST_ACTION_CODES)],
+  );
+}
+
 /**
  * The action's draft: one that was begun, one that the server refused, or a
  * new one. Null if there is none and the action is not the member's to do.
@@ -163,24 +177,30 @@ export function submitCompletion(
   });
 }
 
+export async function outgoingOf(
+  sql: Sql,
+  { id, actionId, revision, note }: Completion,
+): Promise<Outgoing> {
+  const photos = await listMedia(sql, id);
+  return {
+    actionId,
+    request: completionRequest.parse({ id, revision, note, photos }),
+  };
+}
+
 /** Also for one that was sent before, and that the server has lost. */
 export async function queueCompletion(
   sql: Sql,
-  { id, actionId, title, revision, note, savedAt }: Completion,
+  completion: Completion,
 ): Promise<void> {
-  const photos = await listMedia(sql, id);
-  const mediaIds = photos.map((photo) => photo.id);
-  const request = completionRequest.parse({ id, revision, note, photos });
+  const { id, title, note, savedAt } = completion;
+  const payload = await outgoingOf(sql, completion);
+  const mediaIds = payload.request.photos.map((photo) => photo.id);
 
   await sql.run(
     "update completions set state = 'queued', note = ?, saved_at = ? where id = ?",
     [note, savedAt, id],
   );
   await markUploaded(sql, mediaIds, false);
-  await enqueue(sql, completionKind, {
-    refId: id,
-    title,
-    payload: { actionId, request },
-    mediaIds,
-  });
+  await enqueue(sql, completionKind, { refId: id, title, payload, mediaIds });
 }

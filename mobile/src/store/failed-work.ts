@@ -1,3 +1,4 @@
+import type { TemplateVersion } from "@fieldwork/core/api/templates";
 import type { Sql } from "../device/storage";
 import { completionKind } from "./completions";
 import { writeDraft } from "./drafts";
@@ -50,8 +51,12 @@ export function reopenFailed(
   });
 }
 
-/** Queues the same answers and files as a submission of their own. */
-export function queueAsNew(local: Local, item: OutboxItem): Promise<void> {
+/** Queues the same answers and files as a submission of their own, on `version` if given. */
+export function queueAsNew(
+  local: Local,
+  item: OutboxItem,
+  version?: TemplateVersion,
+): Promise<void> {
   return writeAndSweep(local, ["outbox", "submissions"], async (sql) => {
     const refused = await withdrawSubmission(sql, item);
     const id = local.device.newId();
@@ -64,9 +69,15 @@ export function queueAsNew(local: Local, item: OutboxItem): Promise<void> {
     await queueSubmission(sql, {
       ...refused,
       id,
+      templateId: version?.template_id ?? refused.templateId,
       reviewComment: null,
       firstSubmittedOn: request.submitted_at.slice(0, 10),
-      request: { ...request, ...unlinked, revision: 1 },
+      request: {
+        ...request,
+        ...unlinked,
+        revision: 1,
+        template_version_id: version?.id ?? request.template_version_id,
+      },
     });
     return releaseMediaOf(sql, refused.id);
   });

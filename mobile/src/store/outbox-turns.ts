@@ -92,3 +92,7 @@ export async function earliestTry(sql: Sql): Promise<number | null> {
 export async function reviveFailed(sql: Sql): Promise<void> {
   await sql.run("update outbox set refusal = null where refusal is not null");
 }
+
+export async function revive(sql: Sql, id: number): Promise<void> {
+  await sql.run("update outbox set refusal = null where id = ?", [id]);
+}

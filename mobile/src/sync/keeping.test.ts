@@ -26,7 +26,7 @@ import { cacheBytes, trimCache } from "../store/cache";
 import { saveDraft } from "../store/drafts";
 import { setPreference } from "../store/preferences";
 import { listOwnSubmissions } from "../store/submissions";
-import { listTemplates, listVersionIds } from "../store/templates";
+import { listTemplates, listVersionIds, saveVersion } from "../store/templates";
 
 /** Drains the outbox into a server that is then restored from an earlier backup. */
 async function sendWhatTheServerThenLoses(
@@ -124,6 +124,24 @@ test("a restored server that has lost the sign-in too gets the work once the mem
   expect(await uploadStatesOf(supervisor, sent)).toEqual(["uploaded"]);
 });
 
+test("answers on a lost version are not moved to one that lacks their question", async () => {
+  const { phone, version } = await crew();
+  const fields = [{ key: "height", label: "Height", type: "number" }];
+  const lost = { ...version, id: phone.device.newId(), fields };
+  await phone.session.store.write([], (sql) => saveVersion(sql, lost));
+  await submitOn(
+    phone,
+    await begin(phone, { height: 4 }, { versionId: lost.id }),
+  );
+  await settle(phone);
+  const [refused] = await outboxOf(phone);
+
+  await expect(phone.session.sync.sendAsNew(refused)).rejects.toThrow(
+    'The server has lost this version of the form. Ask a designer to publish "Site check" with "Height" as it was, then try again.',
+  );
+  expect(await outboxOf(phone)).toEqual([refused]);
+});
+
 test("sent work is let go once the server has had it for 30 days", async () => {
   const { phone } = await crew();
   await fillIn(phone, { photos: 1 });
@@ -173,6 +191,21 @@ test("clearing the cache leaves the photos of drafts, unsent work and returned w
   await trimCache(phone.session, 0);
 
   expect(await filesOf(phone)).toHaveLength(3);
+});
+
+test("the cache can be cleared when the phone has no room left to write", async () => {
+  const { phone } = await crew();
+  await fillIn(phone, { photos: 1 });
+  await settle(phone);
+  const { remove } = phone.device.files;
+  phone.device.files.remove = (path) =>
+    remove(path).then(() => (phone.storage.full = false));
+  phone.storage.full = true;
+
+  await trimCache(phone.session, 0);
+
+  expect(await filesOf(phone)).toEqual([]);
+  expect(await stored(phone, cacheBytes)).toBe(0);
 });
 
 test("signing out clears what the server has", async () => {

@@ -1,6 +1,6 @@
 import type { Standing } from "@fieldwork/core/api/standings";
 import { submission } from "@fieldwork/core/api/submissions";
-import { Refusal, Unreachable } from "../api/http";
+import { nullIfNotFound, Unreachable } from "../api/http";
 import { listMirrored } from "../store/mirror";
 import { adopt, forget, queueAgain, takeReview } from "../store/reconcile";
 import { standingsMirror } from "../store/standings";
@@ -81,10 +81,7 @@ async function forgetOrResend(
 ): Promise<void> {
   const copy = await parts.api
     .get(`/submissions/${own.id}`, submission)
-    .catch((error: unknown) => {
-      if (error instanceof Refusal && error.code === "not_found") return null;
-      throw error;
-    });
+    .catch(nullIfNotFound);
   const storedRevision = copy?.revision ?? 0;
   if (storedRevision < own.revision)
     await queueAgain(parts, own, storedRevision + 1);

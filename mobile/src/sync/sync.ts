@@ -1,8 +1,6 @@
 import type { Entity } from "@fieldwork/core/api/events";
 import { createStore } from "jotai/vanilla";
 import { trimCache } from "../store/cache";
-import { queueAsNew } from "../store/failed-work";
-import { listMedia } from "../store/media";
 import type { OutboxItem } from "../store/outbox";
 import {
   earliestTry,
@@ -13,15 +11,18 @@ import {
 import { getPreferences } from "../store/preferences";
 import { isSyncingAtom } from "./activity";
 import { downloadFindingPhotos } from "./download-finding-photos";
-import { downloadMedia, downloadReturnedMedia } from "./download-media";
+import { downloadReturnedMedia } from "./download-media";
 import { oneAtATime } from "./one-at-a-time";
 import type { Atoms, SyncParts } from "./parts";
 import { createPuller } from "./puller";
+import { sendAsNew } from "./send-as-new";
 import { sendNextChunk, sendNextRecord } from "./sender";
 import { createUploader } from "./uploader";
 
 /** The longest that sync sleeps with work left, so that it notices a change of the clock. */
 const LOOK_AGAIN_MS = 60_000;
+
+const CHANGED_BY_SENDING: Entity[] = ["submission", "task", "action"];
 
 /** Only `retry` and `sendAsNew` can reject. What could not be done is tried again later. */
 export type Sync = {
@@ -71,7 +72,7 @@ export function createSync(parts: SyncParts): Sync {
     if (isStopped || (await device.network.state()) === "offline") return false;
     await wake();
     if (await sendNextRecord(parts)) {
-      puller.markStale();
+      puller.markStale(CHANGED_BY_SENDING);
       return true;
     }
     if (awaitingPull.length > 0 || puller.isOwedATurn()) {
@@ -135,16 +136,7 @@ export function createSync(parts: SyncParts): Sync {
       await store.write(["outbox"], reviveFailed);
       void run();
     },
-    async sendAsNew(failed) {
-      const media = await store.read((sql) => listMedia(sql, failed.ownerId));
-      const absent = new Set(media.flatMap(({ id, path }) => (path ? [] : id)));
-      // If a file that it needs is still absent, `queueAsNew` says so.
-      if (absent.size > 0)
-        await Promise.allSettled([
-          downloadMedia(parts, failed.ownerId, absent),
-        ]);
-      await queueAsNew(parts, failed);
-    },
+    sendAsNew: (failed) => sendAsNew(parts, failed),
     async stop() {
       isStopped = true;
       clearTimeout(timer);
