@@ -8,23 +8,34 @@ function urlOf(database: string) {
   return Object.assign(new URL(SERVER_URL), { pathname: database }).href;
 }
 
-async function administer(statement: string) {
-  const client = new pg.Client(urlOf("postgres"));
+async function query(database: string, statement: string, values?: string[]) {
+  const client = new pg.Client(urlOf(database));
   await client.connect().catch((cause) => {
     throw new Error(
       "PostgreSQL does not answer: start it, or set DATABASE_URL to its address.",
       { cause },
     );
   });
-  await client.query(statement).finally(() => client.end());
+  const { rows } = await client
+    .query<object>(statement, values)
+    .finally(() => client.end());
+  return rows;
+}
+
+async function administer(statement: string) {
+  await query("postgres", statement);
 }
 
 export async function createThrowawayDatabase() {
   const name = `fieldwork_test_${randomBytes(6).toString("hex")}`;
-  await administer(`create database ${name}`);
+  const create = () => administer(`create database ${name}`);
+  await create();
   return {
     name,
     url: urlOf(name),
+    create,
+    query: (statement: string, values?: string[]) =>
+      query(name, statement, values),
     cutConnections: () =>
       administer(
         `select pg_terminate_backend(pid) from pg_stat_activity where datname = '${name}' and usename = current_user`,

@@ -10,6 +10,7 @@ type Received = Email & { recipient: string };
 /** A real SMTP listener on loopback that keeps what it receives. */
 export async function openInbox(onMail?: (mail: Received) => void) {
   const mails: Received[] = [];
+  let isDown = false;
 
   async function receive(stream: Readable, session: SMTPServerSession) {
     const mail = await PostalMime.parse(await buffer(stream));
@@ -24,6 +25,8 @@ export async function openInbox(onMail?: (mail: Received) => void) {
     disabledCommands: ["AUTH", "STARTTLS"],
     disableReverseLookup: true,
     closeTimeout: 100,
+    onConnect: (_session, done) =>
+      done(isDown ? new Error("Service not available") : undefined),
     onData: (stream, session, done) =>
       receive(stream, session).then(() => done(), done),
   });
@@ -35,6 +38,7 @@ export async function openInbox(onMail?: (mail: Received) => void) {
     url: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
     mailsTo: (email: string) =>
       mails.filter((mail) => mail.recipient === email),
+    setDown: (next: boolean) => void (isDown = next),
     close: () => new Promise<void>((resolve) => smtp.close(resolve)),
   };
 }

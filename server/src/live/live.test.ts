@@ -1,4 +1,4 @@
-import { afterAll, afterEach, expect, onTestFinished, test, vi } from "vitest";
+import { afterAll, afterEach, expect, test, vi } from "vitest";
 import { submit } from "../../../core/test/submissions";
 import {
   MINUTE_MS,
@@ -7,6 +7,7 @@ import {
   refusalOf,
   serverForFile,
 } from "../../test/harness";
+import { listenAt } from "../../test/live-stream";
 import { startServer } from "../start-server";
 import { openEventStream } from "./event-stream";
 
@@ -15,32 +16,7 @@ const secondProcess = await startServer(server.parts);
 afterAll(() => secondProcess.stop());
 afterEach(() => vi.useRealTimers());
 
-/** Opens a member's stream, and gathers what comes. */
-async function listen(member, url = server.url) {
-  const hangUp = new AbortController();
-  onTestFinished(() => hangUp.abort());
-  const response = await fetch(`${url}/events`, {
-    headers: { authorization: `Bearer ${member.signIn.access_token}` },
-    signal: hangUp.signal,
-  });
-  const stream = {
-    text: "",
-    isOpen: true,
-    idsOf: (entity) =>
-      [...stream.text.matchAll(/^data: (.*)\n\n/gm)]
-        .map(([, data]) => JSON.parse(data))
-        .filter((event) => event.entity === entity)
-        .map((event) => event.id),
-  };
-  void response.body
-    .pipeThrough(new TextDecoderStream())
-    .pipeTo(new WritableStream({ write: (text) => void (stream.text += text) }))
-    .then(
-      () => (stream.isOpen = false),
-      () => {},
-    );
-  return stream;
-}
+const listen = (member, url = server.url) => listenAt(url, member);
 
 async function team() {
   const admin = await server.founder();
