@@ -13,6 +13,7 @@ export async function mortalPhoneOf(person, server) {
   const phone = await phoneOf(person, { serverUrl: server.url });
   const hardware = phone.device;
   phone.system.setForeground(false);
+  phone.storage.holdsDatabaseLock = true;
   // Sync orders its steps by how long they take, which would differ from run to run.
   hardware.clock.monotonicMs = () => 0;
 

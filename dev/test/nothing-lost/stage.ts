@@ -11,6 +11,7 @@ export async function openStage() {
   const server = await startTestServer();
   const { parts } = server;
   parts.mailer = { send: async () => {} };
+  parts.log.level = "error";
   const phones = mkdtempSync(path.join(tmpdir(), "fieldwork-phones-"));
   process.env.TEST_FOLDER = phones;
 

@@ -15,6 +15,8 @@ export function testStorage(fetch) {
   const control = {
     full: false,
     locked: false,
+    /** Much faster in this build of SQLite, whose lock is a folder, but an open file cannot move. */
+    holdsDatabaseLock: false,
     /** What the user picks in the file picker: `{ name, bytes, mime? }`. Undefined cancels it. */
     picks: undefined,
     cache: fs.mkdtempSync(path.join(root, "cache-")),
@@ -35,6 +37,7 @@ export function testStorage(fetch) {
   const database = {
     async open(fileName) {
       const db = new sqlite.Database(inDocuments(fileName));
+      if (control.holdsDatabaseLock) db.exec("pragma locking_mode = exclusive");
       // Foreign keys start off on a phone. No test cuts the power, so none needs fsync.
       db.exec("pragma foreign_keys = off; pragma synchronous = off;");
       function accepted(statement) {
