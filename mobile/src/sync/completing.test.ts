@@ -56,7 +56,7 @@ async function completedOffline() {
 
 async function refused() {
   const scene = await completedOffline();
-  const error = { code: "not_found", message: "There is no such action." };
+  const error = { code: "conflict", message: "This id is taken." };
   scene.phone.network.interceptOnce("POST /actions", () =>
     reply(404, { error }),
   );
