@@ -22,7 +22,10 @@ const server = await startTestServer({
 });
 
 // The server mails its notices once a minute, and no test can wait that long.
-const hurrying = setInterval(() => sendNoticesJob.run(server.parts), 500);
+const hurrying = setInterval(
+  () => Promise.allSettled([sendNoticesJob.run(server.parts)]),
+  500,
+);
 
 process.once("disconnect", async () => {
   clearInterval(hurrying);

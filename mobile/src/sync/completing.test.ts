@@ -58,7 +58,7 @@ async function refused() {
   const scene = await completedOffline();
   const error = { code: "conflict", message: "This id is taken." };
   scene.phone.network.interceptOnce("POST /actions", () =>
-    reply(404, { error }),
+    reply(409, { error }),
   );
   await reconnect(scene.phone);
   return scene;

@@ -1,12 +1,24 @@
 import { useQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
+import type { Session } from "../../account/session";
 import { useSession } from "../../account/session-context";
-import { openCompletion } from "../../store/completions";
+import { openCompletion, type Completion } from "../../store/completions";
 import { EmptyState } from "../../ui/empty-state";
 import { Loaded } from "../../ui/loaded";
 import { Screen } from "../../ui/screen";
 import { CompletionForm } from "./completion-form";
+
+/** A mail's link can lead here before sync has brought the action. */
+async function openDraft(
+  session: Session,
+  actionId: string,
+): Promise<Completion | null> {
+  const draft = await openCompletion(session, actionId);
+  if (draft) return draft;
+  await session.sync.pull();
+  return openCompletion(session, actionId);
+}
 
 export function CompletionScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -14,7 +26,7 @@ export function CompletionScreen(): ReactNode {
   // Read once for each visit. From then on the form holds the note.
   const draft = useQuery({
     queryKey: ["completion", id],
-    queryFn: () => openCompletion(session, id),
+    queryFn: () => openDraft(session, id),
     staleTime: Infinity,
     gcTime: 0,
   });
