@@ -10,6 +10,7 @@ import {
 } from "@fieldwork/core/form/field";
 import { formulaTexts } from "@fieldwork/core/form/field-formulas";
 import { optionOf } from "@fieldwork/core/form/options";
+import { rangeText } from "@fieldwork/core/form/range-text";
 import { counted } from "@fieldwork/core/wording";
 import { kindOf } from "./field-kinds";
 import { dependantsOf } from "./references";
@@ -34,13 +35,6 @@ function firstFew<Item>(items: Item[], nameOf: (item: Item) => string): string {
   const names = items.slice(0, MAX_NAMED_ITEMS).map(nameOf).join(", ");
   const others = items.length - MAX_NAMED_ITEMS;
   return others > 0 ? `${names} and ${others} more` : names;
-}
-
-function rangeText({ min, max }: { min?: number; max?: number } = {}):
-  string | undefined {
-  if (min === undefined)
-    return max === undefined ? undefined : `${max} or less`;
-  return max === undefined ? `${min} or more` : `${min} to ${max}`;
 }
 
 /** A field's rules, each in a few words. */
