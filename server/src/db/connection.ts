@@ -2,6 +2,7 @@ import { Kysely, PostgresDialect } from "kysely";
 import pg from "pg";
 import type { Logger } from "pino";
 import { loggable } from "../loggable";
+import { isoInstant } from "./iso-instant";
 import type { Tables } from "./tables";
 
 const CONNECT_TIMEOUT_MS = 10_000;
@@ -11,10 +12,8 @@ export type Db = Kysely<Tables>;
 /** Rows come back as the API sends them: instants and dates as ISO text, counts as numbers. */
 function wireTypes(): pg.CustomTypesConfig {
   const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
-  const toDate = pg.types.getTypeParser(TIMESTAMPTZ) as (text: string) => Date;
-
   const types = new pg.TypeOverrides();
-  types.setTypeParser(TIMESTAMPTZ, (text) => toDate(text).toISOString());
+  types.setTypeParser(TIMESTAMPTZ, isoInstant);
   types.setTypeParser(DATE, (text) => text);
   types.setTypeParser(INT8, Number);
   return types;
