@@ -17,10 +17,12 @@ import { TextField } from "../../ui/text-field";
 import { useAction } from "../../ui/use-action";
 import { postSignedOut } from "./sign-in-requests";
 
+const FOUNDING = { value: undefined, label: "Start a new organization" };
+
 type Props = { newcomer: Newcomer; onStartOver: () => void };
 
 export function NewcomerStep({
-  newcomer: { signup_token, invitations },
+  newcomer: { signup_token, invitations, may_found },
   onStartOver,
 }: Props): ReactNode {
   const runtime = useRuntime();
@@ -53,7 +55,7 @@ export function NewcomerStep({
       value: id,
       label: `Join ${organization_name}`,
     })),
-    { value: undefined, label: "Start a new organization" },
+    ...(may_found ? [FOUNDING] : []),
   ];
   return (
     <Screen

@@ -5,13 +5,21 @@ import { Placement } from "../../ui/screen";
 import { CodeStep } from "./code-step";
 import { EmailStep } from "./email-step";
 import { NewcomerStep } from "./newcomer-step";
+import { UninvitedStep } from "./uninvited-step";
 
 const STANDS_ALONE = { hasBack: false, aboveTabBar: false };
 
 type Step =
   | { name: "email" }
   | { name: "code" }
+  | { name: "uninvited" }
   | { name: "newcomer"; newcomer: Newcomer };
+
+function stepFor(newcomer: Newcomer): Step {
+  return newcomer.may_found || newcomer.invitations.length > 0
+    ? { name: "newcomer", newcomer }
+    : { name: "uninvited" };
+}
 
 /** `reason` says why the last member was signed out, if it was not their choice. */
 export function SignInFlow({ reason }: { reason?: string }): ReactNode {
@@ -38,9 +46,12 @@ export function SignInFlow({ reason }: { reason?: string }): ReactNode {
       {step.name === "code" && (
         <CodeStep
           email={email}
-          onNewcomer={(newcomer) => setStep({ name: "newcomer", newcomer })}
+          onNewcomer={(newcomer) => setStep(stepFor(newcomer))}
           onStartOver={startOver}
         />
+      )}
+      {step.name === "uninvited" && (
+        <UninvitedStep email={email} onStartOver={startOver} />
       )}
       {step.name === "newcomer" && (
         <NewcomerStep newcomer={step.newcomer} onStartOver={startOver} />

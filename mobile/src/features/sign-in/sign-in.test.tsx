@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { launch, launchAs, see, tap, type } from "../../../test/app";
+import { reply } from "../../../test/device/network";
 import { newPhone } from "../../../test/phone";
 import { newEmail, ok, publish, server } from "../../../test/server";
 import { enterCodeFor } from "../../../test/steps/sign-in";
@@ -87,4 +88,16 @@ test("the next member starts at Home, not where the last one signed out", async 
   await enterCodeFor(founder.email);
 
   expect(await see("No forms yet")).toBeOnTheScreen();
+});
+
+test("a newcomer who may not found an organization is told to ask for an invitation", async () => {
+  const phone = await launch(newPhone());
+  phone.network.interceptOnly("POST /auth/verify", async (_request, pass) => {
+    const newcomer = JSON.parse(await (await pass()).text());
+    return reply(200, { ...newcomer, may_found: false });
+  });
+
+  await enterCodeFor(newEmail());
+
+  expect(await see("You need an invitation")).toBeOnTheScreen();
 });

@@ -4,12 +4,14 @@ import {
   type MemberChange,
 } from "@fieldwork/core/api/accounts";
 import { nothing } from "@fieldwork/core/api/common";
+import { ROLES } from "@fieldwork/core/workflow/roles";
 import { useState, type ReactNode } from "react";
 import { useSession } from "../../account/session-context";
 import { Banner } from "../../ui/banner";
 import { Button } from "../../ui/button";
 import { Sheet } from "../../ui/sheet";
 import { Text } from "../../ui/text";
+import { useToast } from "../../ui/toast";
 import { useAction } from "../../ui/use-action";
 import { RolePicker } from "./role-picker";
 
@@ -18,6 +20,10 @@ type Props = { member: Colleague; onClose: () => void };
 export function MemberSheet({ member, onClose }: Props): ReactNode {
   const { api, device, queries } = useSession();
   const [roles, setRoles] = useState(member.roles);
+  const toast = useToast();
+  const edited = ROLES.some(
+    (role) => roles.includes(role) !== member.roles.includes(role),
+  );
 
   const saving = useAction(async (change: MemberChange) => {
     await api.patch(
@@ -26,6 +32,20 @@ export function MemberSheet({ member, onClose }: Props): ReactNode {
       nothing,
     );
     await queries.remoteChanged(["member", "invitation"]);
+    onClose();
+  });
+
+  const signingOut = useAction(async () => {
+    const confirmed = await device.dialogs.confirm({
+      title: `Sign ${member.display_name} out of every phone?`,
+      message:
+        "Use this for a lost phone. It takes up to 15 minutes, and they can sign in again with a new code. Unsent work stays on the phone.",
+      confirmLabel: "Sign out",
+      destructive: true,
+    });
+    if (!confirmed) return;
+    await api.post(`/members/${member.id}/sign-out`, {}, nothing);
+    toast({ message: "They will be signed out within 15 minutes." });
     onClose();
   });
 
@@ -44,9 +64,10 @@ export function MemberSheet({ member, onClose }: Props): ReactNode {
     <Sheet
       title={member.display_name}
       onClose={onClose}
+      unsaved={edited}
       footer={
         <>
-          <Banner tone="stop" message={saving.error} />
+          <Banner tone="stop" message={saving.error ?? signingOut.error} />
           <Button
             label="Save roles"
             busy={saving.busy}
@@ -62,6 +83,12 @@ export function MemberSheet({ member, onClose }: Props): ReactNode {
         roles={roles}
         error={saving.fieldErrors.roles}
         onChange={setRoles}
+      />
+      <Button
+        kind="secondary"
+        label="Sign out of every phone"
+        busy={signingOut.busy}
+        onPress={signingOut.run}
       />
       {member.active ? (
         <Button

@@ -88,6 +88,17 @@ test("a reactivated member is let in again", async () => {
   );
 });
 
+test("an admin signs a member out of a lost phone", async () => {
+  const { signIn } = await teamWithOperator();
+
+  await tap("Sign out of every phone");
+  await see("They will be signed out within 15 minutes.");
+
+  expect((await server.client().post("/auth/refresh", signIn)).status).toBe(
+    401,
+  );
+});
+
 test("an admin renames the organization", async () => {
   const phone = await launchAs(await server.founder(), "/organization");
 
