@@ -120,3 +120,14 @@ test("over 200 submissions at the very same spot are one cluster", async () => {
     { lat: 45, lng: 9, count: 201, bbox: [9, 45, 9, 45] },
   ]);
 });
+
+test("a position that is all but zero is clustered like any other", async () => {
+  const template = await placed([
+    at(5e-324, 5e-324),
+    ...Array(200).fill(at(45, 90)),
+  ]);
+
+  const pins = await template.pins();
+
+  expect(sorted(pins.map(({ count }) => count))).toEqual([1, 200]);
+});

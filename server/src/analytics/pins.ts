@@ -112,7 +112,8 @@ async function clusters(
       sql<string>`(min(array[id]))[1]`.as("submission_id"),
     ])
     .groupBy(
-      sql`floor(gps_lat / ${cellDegrees}), floor(gps_lng / ${cellDegrees})`,
+      // Counted from -180, since PostgreSQL refuses a quotient that underflows.
+      sql`floor((gps_lat + 180) / ${cellDegrees}), floor((gps_lng + 180) / ${cellDegrees})`,
     )
     .execute();
 
