@@ -1,3 +1,4 @@
+import { MAX_REPEAT_ENTRIES } from "../limits";
 import { linkField, orderFields } from "./dependencies";
 import { isRepeat, type FieldDef } from "./field";
 import { compileFormulas, type Formulas } from "./field-formulas";
@@ -34,7 +35,12 @@ export type Form = {
   pages: Page[];
   /** Every field, after all that it depends on. */
   order: Field[];
+  /** The most entries that any of its repeats may have. */
+  maxEntries: number;
 };
+
+/** Entries cost nothing to send, so without this a tiny submission could hold the server for seconds. */
+const MAX_REPEATED_ANSWERS = 100_000;
 
 function layOut(defs: FieldDef[]): Pick<Form, "byKey" | "pages"> {
   const byKey = new Map<string, Field>();
@@ -83,5 +89,10 @@ export function compileForm(defs: FieldDef[]): Form {
   order.forEach((field, rank) => {
     field.rank = rank;
   });
-  return { fields, byKey, pages, order };
+  const repeated = fields.filter((field) => field.repeat).length;
+  const maxEntries = Math.min(
+    MAX_REPEAT_ENTRIES,
+    Math.floor(MAX_REPEATED_ANSWERS / repeated),
+  );
+  return { fields, byKey, pages, order, maxEntries };
 }

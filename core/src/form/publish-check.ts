@@ -3,12 +3,7 @@ import { spelledBoolean } from "../formula/operators";
 import { formulaProblem } from "../formula/parse";
 import { patternOf } from "../formula/pattern";
 import { toNumber, type Scalar } from "../formula/value";
-import {
-  MAX_FIELDS,
-  MAX_MEDIA_ITEMS,
-  MAX_OPTIONS,
-  MAX_REPEAT_ENTRIES,
-} from "../limits";
+import { MAX_FIELDS, MAX_MEDIA_ITEMS, MAX_OPTIONS } from "../limits";
 import { answerError } from "./answer-schema";
 import { compileForm, type Form } from "./compile";
 import { fieldsInCycles } from "./dependencies";
@@ -89,9 +84,9 @@ function repeatProblem(
   { key, repeat }: FieldDef,
   form: Form,
 ): string | undefined {
-  const { min = 0, max = MAX_REPEAT_ENTRIES } = repeat ?? {};
-  if (Math.max(min, max) > MAX_REPEAT_ENTRIES)
-    return `A section repeats at most ${MAX_REPEAT_ENTRIES} times.`;
+  const { min = 0, max = form.maxEntries } = repeat ?? {};
+  if (Math.max(min, max) > form.maxEntries)
+    return `A section repeats at most ${form.maxEntries} times.`;
   if (min < 0) return "The minimum cannot be negative.";
   if (max < 1) return "Allow at least one entry.";
   if (min > max) return "The minimum is above the maximum.";

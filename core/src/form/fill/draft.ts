@@ -86,7 +86,7 @@ export function newSheet(form: Form, context: FormContext): Sheet {
     ({ field }) => isRepeat(field.def) && !field.formulas.count,
   );
   for (const section of repeats) {
-    const { min } = entryLimits(section.field.def);
+    const { min } = entryLimits(form, section.field.def);
     while (section.entries.length < min)
       awaitDefaults(sheet, appendEntry(section));
   }

@@ -31,8 +31,11 @@ export type PageState = {
   repeat: RepeatState | undefined;
 };
 
-function repeatStateOf({ field, entries, shownEntries }: Cell): RepeatState {
-  const { min, max } = entryLimits(field.def);
+function repeatStateOf(
+  { form }: Sheet,
+  { field, entries, shownEntries }: Cell,
+): RepeatState {
+  const { min, max } = entryLimits(form, field.def);
   const isByHand = !field.formulas.count;
   return {
     entries: entries.slice(0, shownEntries).map(({ id, cells }) => ({
@@ -61,7 +64,9 @@ export function pageStateOf(sheet: Sheet, tally: Tally, page: Page): PageState {
   const section = page.section && sheet.root.cells.get(page.section);
   const def = section?.field.def;
   const repeat =
-    section && isRepeat(section.field.def) ? repeatStateOf(section) : undefined;
+    section && isRepeat(section.field.def)
+      ? repeatStateOf(sheet, section)
+      : undefined;
   return {
     index: page.index,
     key: def?.key,

@@ -1,7 +1,6 @@
 import type { FormContext } from "../../formula/context";
 import type { Budget } from "../../formula/scope";
 import type { Group } from "../../formula/value";
-import { MAX_REPEAT_ENTRIES } from "../../limits";
 import { isBlank, type Answer } from "../answer";
 import { answerError } from "../answer-schema";
 import type { Field, Form } from "../compile";
@@ -111,11 +110,14 @@ export function give(cell: Cell, value: unknown): void {
   cell.unreadText = undefined;
 }
 
-export function entryLimits({ repeat, required }: FieldDef): {
+export function entryLimits(
+  form: Form,
+  { repeat, required }: FieldDef,
+): {
   min: number;
   max: number;
 } {
-  const max = Math.min(repeat?.max ?? Infinity, MAX_REPEAT_ENTRIES);
+  const max = Math.min(repeat?.max ?? Infinity, form.maxEntries);
   const min = Math.max(repeat?.min ?? 0, required === true ? 1 : 0);
   return { min: Math.min(min, max), max };
 }

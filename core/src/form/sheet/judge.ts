@@ -71,7 +71,7 @@ function entriesProblem(
   required: boolean,
 ): Problem | undefined {
   const { def, formulas } = section.field;
-  const min = Math.max(entryLimits(def).min, required ? 1 : 0);
+  const min = Math.max(entryLimits(sheet.form, def).min, required ? 1 : 0);
   // Where a formula sets the count, nobody could add the missing entries.
   if (!formulas.count && section.shownEntries < min) {
     return { kind: "missing", message: `Add at least ${entriesText(min)}.` };

@@ -60,7 +60,7 @@ function loadText(loading: Loading, cell: Cell, text: unknown): void {
 
 function loadEntries(loading: Loading, section: Cell, list: unknown): void {
   if (isBlank(list)) return;
-  const { max } = entryLimits(section.field.def);
+  const { max } = entryLimits(loading.form, section.field.def);
   if (!Array.isArray(list) || !list.every(isRecord)) {
     section.givenError = "The answer must be a list of entries.";
   } else if (list.length > max) {

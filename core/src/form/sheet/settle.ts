@@ -1,5 +1,5 @@
 import { DRAWS, type Formula } from "../../formula/inspect";
-import { FormulaLimit } from "../../formula/scope";
+import { FormulaLimit, spend } from "../../formula/scope";
 import { toBoolean, toNumber } from "../../formula/value";
 import { isBlank, itemsOf, type Answer } from "../answer";
 import type { Field } from "../compile";
@@ -36,7 +36,8 @@ function countEntries(sheet: Sheet, section: Cell): number {
   const { def, formulas } = section.field;
   if (!formulas.count) return section.entries.length;
   const wanted = Math.trunc(toNumber(run(sheet, section, formulas.count)));
-  const count = wanted > 0 ? Math.min(wanted, entryLimits(def).max) : 0;
+  const count =
+    wanted > 0 ? Math.min(wanted, entryLimits(sheet.form, def).max) : 0;
   while (section.entries.length < count)
     awaitDefaults(sheet, appendEntry(section));
   return count;
@@ -46,6 +47,8 @@ function calculate(sheet: Sheet, cell: Cell, formula: Formula): void {
   // once() reads the last result.
   const result = run(sheet, cell, formula, cell.given);
   cell.given = resultAsAnswer(result, "calculated");
+  // Results are stored, so copying a long text into every entry must not be cheap.
+  if (typeof cell.given === "string") spend(sheet.budget, cell.given.length);
   cell.keepsResult = calculatesWith(cell.field, DRAWS);
   // An empty draw is saved too, or the next to open these answers would draw again.
   if (isBlank(cell.given)) cell.given = cell.keepsResult ? "" : undefined;

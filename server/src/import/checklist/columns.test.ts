@@ -117,3 +117,41 @@ test("a price list is not a form", () => {
       "This file holds records, such as people or prices, and no questions or items to check.",
   });
 });
+
+test("a full stop after a section's name does not make another section", () => {
+  const { outline } = importChecklist(
+    "Section | Item \n Fire | Exits \n Fire. | Alarm \n Fire | Signs",
+  );
+
+  expect(outline).toEqual([
+    "section: Fire",
+    "choice: Exits",
+    "choice: Alarm",
+    "choice: Signs",
+  ]);
+});
+
+test("details without colons above a list without a header are fields", () => {
+  const { outline } = importChecklist(
+    "Location | | Date \n Floors dry \n Mats flat",
+  );
+
+  expect(outline).toEqual([
+    "text: Location",
+    "date: Date",
+    "choice: Floors dry",
+    "choice: Mats flat",
+  ]);
+});
+
+test("a line that leads into lettered items is a note", () => {
+  const { outline } = importChecklist(
+    "1. Door shuts \n 2. These are at hand: \n a) Gloves",
+  );
+
+  expect(outline).toEqual([
+    "choice: Door shuts",
+    "note: These are at hand:",
+    "choice: Gloves",
+  ]);
+});

@@ -3,7 +3,7 @@ import { shortened } from "../shortened";
 import { cellAt, type Row } from "../workbook/sheet";
 import { isBlankOrMark } from "./options";
 import { holdsWording, isWording, type Column, type Table } from "./table";
-import { listsOptions } from "./vocabulary";
+import { listsOptions, namesAnswerType } from "./vocabulary";
 import { isAsked, mentions, shareOf, wordsOf } from "./words";
 
 const SAMPLES = 3;
@@ -113,6 +113,7 @@ function hintColumns(
     if (
       column === items ||
       taken.includes(column) ||
+      namesAnswerType(heading) ||
       texts.every(isBlankOrMark)
     )
       return false;

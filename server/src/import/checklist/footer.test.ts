@@ -58,3 +58,38 @@ test("a sign-off of name, designation and sign is no list of checks", () => {
     "signature: Sign",
   ]);
 });
+
+test("a filled-in action plan is no list of checks", () => {
+  const { outline } = importChecklist(`
+    Item | Yes | No
+    Floors dry
+    Action plan
+    Hazard    | Action | Who | When
+    Wet floor | Mop    | Ann | Friday`);
+
+  expect(outline).toEqual(["choice: Floors dry"]);
+});
+
+test("a last section named Driver is not the sign-off", () => {
+  const { outline } = importChecklist(
+    "Section | Item \n Driver | Holds a licence \n Driver | Is rested",
+  );
+
+  expect(outline).toEqual([
+    "section: Driver",
+    "choice: Holds a licence",
+    "choice: Is rested",
+  ]);
+});
+
+test("a line for comments between the items is a text", () => {
+  const { outline } = importChecklist(
+    "Item | Yes | No \n Exits clear? \n Comments: \n Cords intact?",
+  );
+
+  expect(outline).toEqual([
+    "choice: Exits clear?",
+    "text: Comments",
+    "choice: Cords intact?",
+  ]);
+});

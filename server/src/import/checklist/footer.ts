@@ -1,4 +1,4 @@
-// What stands under a checklist's table: a blank table for corrective actions,
+// What stands under a checklist's table: a table for corrective actions,
 // a declaration, and the sign-off.
 
 import { rowText, type Row } from "../workbook/sheet";
@@ -50,18 +50,18 @@ function headsActions({ cells }: Row): boolean {
   );
 }
 
-/** The rows of a blank table for corrective actions, if the sheet ends in one. */
+/** The rows of a table for corrective actions, if the sheet ends in one. */
 export function actionTable(rows: Row[]): Row[] {
-  const isBlankLine = (row: Row): boolean => !/\p{L}/u.test(rowText(row));
-  const place = rows.findLastIndex(
-    (row) => headsActions(row) || !(isBlankLine(row) || isFooter(row)),
-  );
+  const place = rows.findLastIndex(headsActions);
   const header = rows[place];
   const above = rows[place - 1];
-  if (!header || !above || !headsActions(header)) return [];
-  const table = [header, ...rows.slice(place).filter(isBlankLine)];
+  if (!header || !above) return [];
+  const { body } = splitFooter(rows.slice(place + 1));
+  const filled = body.filter((row) => /\p{L}/u.test(rowText(row)));
   const isCaption = above.cells.length === 1 && speaksOfActions(rowText(above));
-  return isCaption ? [above, ...table] : table;
+  // The checklist itself may have such headings, and is then the longer part.
+  if (isCaption && filled.length < place - 1) return [above, header, ...body];
+  return filled.length === 0 ? [header, ...body] : [];
 }
 
 /** Parts the rows under the header into the table's own, and the sign-off below it. */

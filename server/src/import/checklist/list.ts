@@ -1,15 +1,15 @@
 // A checklist with one item on each row.
 
-import { cellAt, textAt, type Row } from "../workbook/sheet";
+import { cellAt, rowText, textAt, type Row } from "../workbook/sheet";
 import type { List } from "./columns";
 import type { Draft } from "./draft";
 import { repeatsHeader } from "./header";
 import { hintOf, readable, takeItem } from "./item";
-import { isInstruction, isTotalRow, takeMarginRow } from "./margins";
+import { blanksOf, isInstruction, isTotalRow, takeMarginRow } from "./margins";
 import { findSections, type Line } from "./sections";
 import { isWording, type Column } from "./table";
-import { roleOf } from "./vocabulary";
-import { isAsked } from "./words";
+import { asksForComments, roleOf } from "./vocabulary";
+import { isAsked, wordsOf } from "./words";
 
 const NUMBER =
   /^\(?([A-Za-z]{0,4}[-.]?\d+([.,-]\d+)*[a-z]?|[A-Za-z]|[IVX]+)[.)]?$/;
@@ -113,7 +113,7 @@ function columnNotes({ table, items, sections, hints }: List): string[] {
 function inSectionOrder({ table, sections }: List): Row[] {
   const bySection = new Map<string, Row[]>();
   for (const row of table.body) {
-    const name = textAt(row, sections?.number).toLowerCase();
+    const name = wordsOf(textAt(row, sections?.number));
     if (name === "") return table.body;
     const rows = bySection.get(name) ?? [];
     rows.push(row);
@@ -126,7 +126,10 @@ export function takeList(list: List, draft: Draft): void {
   const { table } = list;
   const rows = inSectionOrder(list);
   const isAside = (row: Row): boolean =>
-    repeatsHeader(row, table.header) || isInstruction(row) || isTotalRow(row);
+    repeatsHeader(row, table.header) ||
+    isInstruction(row) ||
+    isTotalRow(row) ||
+    asksForComments(rowText(row));
   const lines = new Map(
     rows.filter((row) => !isAside(row)).map((row) => [row, lineOf(row, list)]),
   );
@@ -140,7 +143,7 @@ export function takeList(list: List, draft: Draft): void {
     const { row, wording } = line;
     const named = textAt(row, list.sections?.number);
     const opensSection =
-      named !== "" && named.toLowerCase() !== sectionName.toLowerCase();
+      named !== "" && wordsOf(named) !== wordsOf(sectionName);
     if (opensSection) sectionName = named;
 
     if (sections.has(line))
@@ -162,6 +165,8 @@ export function takeList(list: List, draft: Draft): void {
     const label =
       next && !sections.has(next) ? sectionInHeader(row, list) : undefined;
     if (isTotalRow(row) || isInstruction(row)) takeMarginRow(row, [], draft);
+    else if (asksForComments(rowText(row)))
+      draft.take(row, blanksOf(row, true));
     else if (label) draft.take(row, [{ label, type: "section" }]);
     else draft.skip(row, "Column headings.");
   }

@@ -1,7 +1,7 @@
 // What stands around a checklist's table: its title, instructions, and blanks
 // such as “Inspector: ______” above it and a signature below.
 
-import { rowText, type Row } from "../workbook/sheet";
+import { rowText, type Cell, type Row } from "../workbook/sheet";
 import type { Draft, Unkeyed } from "./draft";
 import { optionsFrom, splitAtBoxes } from "./options";
 import {
@@ -23,13 +23,14 @@ const SIGNER =
   /\b(inspector|auditor|assessor|supervisor|operator|driver|manager)(['’]s)?\b/i;
 
 const isSignOffWord = oneOf(
-  "signature,signed,sign,date,name,print name,designation,job title,comments,remarks,notes,initials,firma,fecha,observaciones,unterschrift,datum",
+  "signature,signed,sign,date,name,print name,designation,job title,time,date of inspection,next inspection due,comments,remarks,notes,initials,firma,fecha,observaciones,unterschrift,datum",
   "additional comments,general comments,inspected by,checked by,completed by,prepared by,reviewed by,approved by,verified by",
 );
 
 function isSignOff(label: string): boolean {
   const rest = label.replace(SIGNER, "").trim();
-  return isSignOffWord(rest) || (rest === "" && SIGNER.test(label));
+  const isKnown = rest.split(/ and |&|\//i).every(isSignOffWord);
+  return isKnown || (rest === "" && SIGNER.test(label));
 }
 
 /** The field for a blank with this label. */
@@ -101,6 +102,13 @@ export function isTotalRow({ cells }: Row): boolean {
   return first !== undefined && isTotal(first.text);
 }
 
+/** In `Driver | Holds a licence`, the first cell is the item's section. */
+function namesSection({ cells: [first, ...rest] }: Row): boolean {
+  const isItem = ({ text }: Cell): boolean =>
+    /\p{L} \p{Ll}/u.test(text) && !isSignOff(text) && !BLANK.test(text);
+  return /^\p{L}+$/u.test(first?.text ?? "") && rest.some(isItem);
+}
+
 /** A blank to fill in, an instruction or a total. */
 export function isMarginRow(row: Row): boolean {
   const text = row.cells[0]?.text ?? "";
@@ -113,7 +121,7 @@ export function isMarginRow(row: Row): boolean {
     /^[^:]*:?[\s_.]*$|__/.test(text);
   return (
     (isBlank && !isAsked(text) && !/^\d/.test(text)) ||
-    isSignOff(label) ||
+    (isSignOff(label) && !namesSection(row)) ||
     isInstruction(row) ||
     isTotalRow(row)
   );
@@ -138,9 +146,13 @@ export function titleBlockLength(rows: Row[]): number {
     !isAsked(text) &&
     (TITLE_WORD.test(text) || standsApart || isMarginRow(second));
   const isBlanks = (row: Row): boolean =>
-    isMarginRow(row) &&
-    (BLANK.test(rowText(row)) ||
-      blanksOf(row).some(({ label }) => namesDetail(label)));
+    isMarginRow(row)
+      ? BLANK.test(rowText(row)) ||
+        blanksOf(row).some(({ label }) => namesDetail(label))
+      : row.cells.length > 1 &&
+        row.cells.every(
+          ({ text }) => wordCount(text) <= 2 && namesDetail(text),
+        );
   const length = rows.findIndex(
     (row, place) =>
       !(place === 0 && hasTitle) && !isBlanks(row) && !isSmallPrint(row),

@@ -36,7 +36,7 @@ export type Table = {
   header: Row[];
   body: Row[];
   footer: Row[];
-  /** A blank table for corrective actions. */
+  /** A table for corrective actions. */
   actions: Row[];
   /** Where each section has a header of its own, the rows of the body that name them. */
   captions: Row[];

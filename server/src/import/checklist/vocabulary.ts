@@ -32,7 +32,7 @@ const ROLES: [Role, (heading: string) => boolean][] = [
     "guidance",
     mentions(
       "guidance,guideline,guide,hint,help,instruction,tip,how to,look for,acceptance,expected,method,explanation",
-      "further information,additional information,more information,reference,regulation,clause,if failed,frequency,control measure",
+      "further information,additional information,more information,reference,regulation,clause,if failed,frequency,control measure,existing control",
       "guia,ayuda,referencia,orientacao,aide,consigne,riferimento,hinweis,erlauterung",
     ),
   ],
@@ -142,10 +142,19 @@ export const isSideSheet = mentions(
 /** Heads a column of an address book, a price list or other records. */
 export const describesRecord = mentions(
   "email,e mail,phone,surname,first name,last name,age,gender,salary,city,country,postcode,latitude",
-  "price,amount,revenue,sales,sku,invoice,customer",
+  "price,debit,revenue,sales,sku,invoice,customer",
 );
 
 export const listsOptions = oneOf(
   "options,choices,answer options,response options,possible answers",
 );
 export const namesType = mentions("type,format");
+
+/** Heads a column of kinds of answer, such as “number”, and not of kinds of equipment. */
+export const namesAnswerType = oneOf(
+  "type,response type,answer type,field type,input type,question type",
+);
+
+export const asksForComments = oneOf(
+  "comments,remarks,observations,additional comments",
+);
