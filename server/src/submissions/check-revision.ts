@@ -77,5 +77,12 @@ export function checkRevision(
 function invalidAnswers(form: Form, errors: Record<Path, string>): Problem {
   const [path = "", message = ""] = Object.entries(errors)[0] ?? [];
   const label = form.byKey.get(splitPath(path).key)?.def.label || path;
-  return new Problem("invalid_answers", `${label}: ${message}`, errors);
+  // A caller that knows no paths finds an entry's error under its field's key.
+  const byKey = Object.fromEntries(
+    Object.entries(errors).map(([at, error]) => [splitPath(at).key, error]),
+  );
+  return new Problem("invalid_answers", `${label}: ${message}`, {
+    ...byKey,
+    ...errors,
+  });
 }

@@ -195,6 +195,17 @@ describe("refusals", () => {
     expect(body.error.message).toMatch(/^Leaks: .*100/);
   });
 
+  test("a bad answer in a repeat is named by its key and its path", async () => {
+    const round = await publish(fran, [
+      { key: "kits", label: "Kits", type: "section", repeat: {} },
+      { key: "tag", label: "Tag", type: "text", required: true },
+    ]);
+
+    const { body } = await send(sam, round, { kits: [{}] });
+
+    expect(Object.keys(body.error.fields)).toEqual(["tag", "kits[0].tag"]);
+  });
+
   const photo = newPhoto("photos");
   test.each([
     ["is not declared", [], "422 invalid_answers"],

@@ -155,3 +155,14 @@ test("a line that leads into lettered items is a note", () => {
     "choice: Gloves",
   ]);
 });
+
+test("an unknown word before a bad answer is the good one", () => {
+  const { field } = importChecklist(
+    "Equipment | Present | Absent \n Helmet \n Gloves",
+  );
+
+  expect(field("helmet").options).toMatchObject([
+    { score: 1 },
+    { score: 0, finding: true },
+  ]);
+});

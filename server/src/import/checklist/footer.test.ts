@@ -93,3 +93,11 @@ test("a line for comments between the items is a text", () => {
     "choice: Cords intact?",
   ]);
 });
+
+test("a blank grid that ends in columns for actions is still a grid", () => {
+  const { outline } = importChecklist(
+    "Extinguisher log \n Location | Pin OK | Gauge OK | Action taken | Checked by | Date | Signature",
+  );
+
+  expect(outline[0]).toBe("repeat: Extinguisher log");
+});

@@ -11,14 +11,13 @@ import {
   takeMarginRow,
 } from "./margins";
 import { roleOf } from "./vocabulary";
-import { isAsked, mentions, shareOf } from "./words";
+import { mentions, shareOf } from "./words";
 
 const MAX_FOOTER_ROWS = 12;
 const DECLARATION = /^(I|we) (hereby )?(confirm|certify|declare)\b/i;
+const HANDING_IN =
+  /^(please )?((return|send|submit|keep|file) )?(this|(the )?completed) (form|checklist|sheet)/i;
 
-const speaksOfForm = mentions(
-  "this form,this checklist,this sheet,completed form,completed checklist",
-);
 const speaksOfActions = mentions(
   "action,corrective,accion,acao,azione,maßnahme,maßnahmen",
 );
@@ -26,9 +25,7 @@ const speaksOfActions = mentions(
 function isClosingRemark(row: Row): boolean {
   const text = rowText(row);
   return (
-    row.cells.length === 1 &&
-    !isAsked(text) &&
-    (DECLARATION.test(text) || speaksOfForm(text))
+    row.cells.length === 1 && (DECLARATION.test(text) || HANDING_IN.test(text))
   );
 }
 
@@ -46,7 +43,9 @@ function headsActions({ cells }: Row): boolean {
   return (
     headings.length >= 3 &&
     headings.some(speaksOfActions) &&
-    shareOf(headings, isFollowUp) > 0.5
+    shareOf(headings, isFollowUp) > 0.5 &&
+    // A grid may end in such columns too, but has its checks before them.
+    headings.findIndex(isFollowUp) <= 2
   );
 }
 

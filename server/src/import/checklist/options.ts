@@ -31,7 +31,7 @@ const MEANINGS: [Meaning, (word: string) => boolean][] = [
     oneOf(
       "no,n,fail,failed,f,not ok,nok,ng,bad,poor,very poor,unsatisfactory,not satisfactory,unsat,u,unsafe,at risk,nc,n/c",
       "non compliant,noncompliant,not compliant,major,major nc,unacceptable,not acceptable,inadequate,unserviceable,never",
-      "disagree,strongly disagree,defect,defective,deficient,faulty,damaged,missing,repair,replace,needs repair,not done,not met,not implemented,urgent,false,✗,✘",
+      "disagree,strongly disagree,defect,defective,deficient,faulty,damaged,missing,repair,replace,needs repair,not done,not met,not implemented,not working,absent,urgent,false,✗,✘",
       "nao,non,nein,nee,nie,tidak,нет,否,不合格,no cumple,no conforme,nao conforme,non conforme,mal,malo,ruim,mauvais",
       "n.i.O.,nio,nicht i.O.,nicht in ordnung,mangel",
     ),
@@ -86,6 +86,9 @@ export function isOptionLabel(text: string): boolean {
 export function optionsFrom(labels: string[]): Option[] {
   const isScale =
     labels.filter((label) => pointsOf(label) !== undefined).length > 1;
+  // In `Present | Absent`, the word that we do not know is the good one.
+  const [first, second = ""] = labels;
+  const firstMeaning = meaningOf(second)?.finding ? { score: 1 } : undefined;
   const taken = new Set<string>();
   return [...new Set(labels)]
     .filter((label) => !PROMPT.test(label))
@@ -98,7 +101,7 @@ export function optionsFrom(labels: string[]): Option[] {
         label,
         ...(isScale && points !== undefined
           ? { score: points }
-          : meaningOf(label)),
+          : (meaningOf(label) ?? (label === first && firstMeaning))),
       };
     });
 }

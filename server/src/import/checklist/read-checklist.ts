@@ -10,7 +10,7 @@ import { takeList } from "./list";
 import { takeTitleBlock } from "./margins";
 import { readTable, type Column, type Table } from "./table";
 import { describesRecord, isSideSheet } from "./vocabulary";
-import { isAsked, wordCount } from "./words";
+import { isAsked } from "./words";
 
 /** Those of the things that pass a test, or all of them if none does. */
 function preferring<Thing>(
@@ -38,10 +38,7 @@ function holdsRecords(table: Table): boolean {
   );
   return (
     headings.length > 1 &&
-    headings.some(
-      (text) =>
-        wordCount(text) <= 2 && !text.includes(":") && describesRecord(text),
-    ) &&
+    headings.some(describesRecord) &&
     !asksSomething &&
     !hasPlaceForAnswers(table)
   );

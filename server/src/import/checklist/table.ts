@@ -110,12 +110,13 @@ function tickableRuns(columns: Column[], body: Row[]): Column[][] {
   return runs.filter((run) => run.length > 1);
 }
 
-/** Verdicts that we do not know show themselves by an N/A at their end, or by “X” beside “Not X”. */
+/** Verdicts that we do not know show themselves by an N/A at their end, or by their opposite. */
 function areVerdicts(run: Column[]): boolean {
   const words = run.map(({ heading }) => wordsOf(heading));
+  const [first, second] = words;
+  const areOpposites = second === `not ${first}` || second === "absent";
   return (
-    isNotApplicable(words.at(-1) ?? "") ||
-    (run.length <= 3 && words.includes(`not ${words[0]}`))
+    isNotApplicable(words.at(-1) ?? "") || (run.length <= 3 && areOpposites)
   );
 }
 

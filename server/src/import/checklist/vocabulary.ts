@@ -140,9 +140,9 @@ export const isSideSheet = mentions(
 );
 
 /** Heads a column of an address book, a price list or other records. */
-export const describesRecord = mentions(
-  "email,e mail,phone,surname,first name,last name,age,gender,salary,city,country,postcode,latitude",
-  "price,debit,revenue,sales,sku,invoice,customer",
+export const describesRecord = oneOf(
+  "email,e mail,email address,phone,phone number,surname,first name,last name,age,gender,salary",
+  "city,country,postcode,latitude,price,unit price,debit,revenue,sales,sku,invoice,customer",
 );
 
 export const listsOptions = oneOf(

@@ -3,7 +3,13 @@ import type { Account } from "../account";
 import { fitted } from "../fitted";
 import type { Sheet } from "../workbook/sheet";
 import { plainText } from "./plain-text";
-import { plainName, readTable, sheetsNamed, type Cells } from "./table";
+import {
+  cellUnder,
+  plainName,
+  readTable,
+  sheetsNamed,
+  type Cells,
+} from "./table";
 
 /** The rows of each choice list, by its name. */
 export type Lists = Map<string, Cells[]>;
@@ -73,7 +79,7 @@ export function optionsOf(
     const name = fitted(choiceName(choice), account);
     const label = fitted(choiceLabel(choice), account);
     const attributes = columns.flatMap((column): [string, string][] => {
-      const text = choice.get(plainName(column));
+      const text = cellUnder(choice, column);
       return text === undefined ? [] : [[column, fitted(text, account)]];
     });
     const content = JSON.stringify([name, label, attributes]);

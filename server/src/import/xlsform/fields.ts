@@ -169,6 +169,17 @@ function reportIdleLogic({ cells, logic, account }: Item): void {
   }
 }
 
+/** Such as Survey123's `body::esri:visible`. */
+function reportForeignLogic({ cells, account }: Item): void {
+  for (const [column, text] of cells) {
+    if (/^(bind|body):/.test(column) && text.includes("${"))
+      loseLogic(
+        account,
+        `Its formula under “${column}” is for another tool, and is left out.`,
+      );
+  }
+}
+
 export function makeFields(item: Item, form: Conversion): void {
   const { cells, account, key } = item;
   const base: FieldDef = {
@@ -194,6 +205,7 @@ export function makeFields(item: Item, form: Conversion): void {
     );
   if (!field) return;
   reportIdleLogic(item);
+  reportForeignLogic(item);
   if (!isQuestion(field)) return;
 
   setDefault(item, field, cells.get("calculation"));

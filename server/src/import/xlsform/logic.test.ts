@@ -274,3 +274,20 @@ test("a circle through an option's label loses its calculation, not the form", (
 
   expect(row(3).logic_lost).toBe(true);
 });
+
+test("a formula in another tool's own column is reported as lost", () => {
+  const { row } = importSurvey(
+    "type | name | label | body::esri:visible \n text | a | A \n text | b | B | ${a} = 'x'",
+  );
+
+  expect(row(3).logic_lost).toBe(true);
+});
+
+test("a choice filter can read a column that is named title", () => {
+  const { fields } = importSurvey(
+    "type | name | label | choice_filter \n select_one l | who | Who | title = 'dr'",
+    "list_name | name | label | title \n l | a | Ann | dr \n l | b | Bob | mr",
+  );
+
+  expect(offered(fields, "who", {})).toEqual(["Ann"]);
+});

@@ -143,3 +143,9 @@ export function flagOf(text = ""): boolean | undefined {
   if (YES.test(text)) return true;
   return NO.test(text) ? false : undefined;
 }
+
+/** A row's cell under a heading as its author wrote it, such as a column in a choice filter. */
+export function cellUnder(cells: Cells, heading: string): string | undefined {
+  const name = plainName(heading);
+  return cells.get(name) ?? cells.get(ALIASES.get(name) ?? name);
+}

@@ -130,6 +130,7 @@ function Answered({ row }: { row: AnswerRow }): ReactNode {
         field={field}
         label={label}
         answer={answer}
+        text={row.text}
         tone={finding ? "stop" : undefined}
       />
       {remark && <RemarkValue label={label} remark={remark} />}

@@ -19,10 +19,18 @@ type Props = {
   field: FieldDef;
   label: string;
   answer: Answer | undefined;
+  /** The answer in words, where other answers have been filled into an option's label. */
+  text?: string;
   tone?: Tone;
 };
 
-export function AnswerValue({ field, label, answer, tone }: Props): ReactNode {
+export function AnswerValue({
+  field,
+  label,
+  answer,
+  text,
+  tone,
+}: Props): ReactNode {
   if (answer === undefined) return <Text muted>Not answered</Text>;
   if (isSignature(answer)) return <SignaturePicture signature={answer} />;
   if (isMediaKind(field.type))
@@ -34,7 +42,7 @@ export function AnswerValue({ field, label, answer, tone }: Props): ReactNode {
         variant={field.type === "text" ? "body" : "strong"}
         tone={tone}
       >
-        {answerText(field, answer)}
+        {text ?? answerText(field, answer)}
       </Text>
       {isGps(answer) && <MiniMap label={label} position={answer} />}
     </>
