@@ -166,3 +166,12 @@ test("an unknown word before a bad answer is the good one", () => {
     { score: 0, finding: true },
   ]);
 });
+
+test("who checked a grid's row, and when, are not checks", () => {
+  const { field } = importChecklist(
+    "Location | Pin OK | Gauge OK | Checked by | Date checked",
+  );
+
+  expect(field("checked_by").type).toBe("text");
+  expect(field("date_checked").type).toBe("date");
+});

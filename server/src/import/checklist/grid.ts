@@ -36,6 +36,8 @@ const namesEquipment = mentions(
 function isCheck(column: Column): boolean {
   const { heading, role, texts } = column;
   if (heading === "" || role === "tick" || role === "period") return false;
+  // “Checked by” and “Date checked” ask who and when.
+  if (/ by$|^date (last )?checked$/i.test(heading)) return false;
   if (texts.length > 1 && shareOf(texts, isBlankOrMark) < 0.5) return false;
   if (
     isAsked(heading) ||
