@@ -1,4 +1,5 @@
 import path from "node:path";
+import { setImmediate as nextTurn } from "node:timers/promises";
 import {
   cleanup,
   fireEvent,
@@ -14,6 +15,13 @@ const ROUTES = path.join(__dirname, "../src/app");
 // On a cold cache, loading a route takes longer than a test waits for a screen.
 const routes = getMockContext(ROUTES);
 routes.keys().forEach((route) => routes(route));
+
+// That can hold the event loop so long that the server closes an idle
+// connection. A whole turn of the loop lets fetch notice before it uses one.
+beforeAll(async () => {
+  await nextTurn();
+  await nextTurn();
+});
 
 afterEach(async () => {
   await cleanup();
