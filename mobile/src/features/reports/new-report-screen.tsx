@@ -21,7 +21,6 @@ import { BLANK_LAYOUT, LayoutFields } from "./layouts/layout-fields";
 import { SavedLayoutField } from "./layouts/saved-layout-field";
 import { FORMAT_LOOKS } from "./report-look";
 
-const FILTER_PARTS = ["from", "to", "site_id", "author_id", "state"] as const;
 const FORMATS = REPORT_FORMATS.map((value) => ({
   value,
   ...FORMAT_LOOKS[value],
@@ -77,6 +76,19 @@ export function NewReportScreen(): ReactNode {
           onChange={setFormat}
         />
       </Panel>
+      <Heading>Which submissions</Heading>
+      <Panel>
+        <FilterFields
+          filter={filter}
+          onChange={setFilter}
+          parts={["from", "to"]}
+        />
+        <FilterFields
+          filter={filter}
+          onChange={setFilter}
+          parts={["site_id", "author_id", "state"]}
+        />
+      </Panel>
       {templateId && (
         <>
           <Heading>Layout</Heading>
@@ -96,14 +108,6 @@ export function NewReportScreen(): ReactNode {
           </Panel>
         </>
       )}
-      <Heading>Which submissions</Heading>
-      <Panel>
-        <FilterFields
-          filter={filter}
-          onChange={setFilter}
-          parts={FILTER_PARTS}
-        />
-      </Panel>
     </Screen>
   );
 }

@@ -13,6 +13,11 @@ const COLOURS = [
   ...Object.values(TONES).flatMap((tone) => Object.values(tone)),
 ];
 
+const RTL = "[\\p{Script=Arabic}\\p{Script=Hebrew}]";
+const RTL_START = new RegExp(`^\\P{L}*${RTL}`, "u");
+/** In brackets, so that splitting a text keeps each run, at the odd places. */
+const RTL_RUN = new RegExp(`(${RTL}(?:[ \\p{P}]{0,3}${RTL})*)`, "u");
+
 type Look = { points?: number; bold?: boolean; colour?: string };
 
 export type TableCell = {
@@ -21,6 +26,8 @@ export type TableCell = {
   share: number;
   fill?: string;
   alignRight?: boolean;
+  /** The text whose first letter gives the cell its direction. */
+  leadingText?: string;
 };
 
 function colourNumber(colour: string): number {
@@ -43,7 +50,13 @@ export function span(
   text: string,
   { points = 9.5, bold = false, colour = PALETTE.ink }: Look = {},
 ): string {
-  return `{\\fs${points * 2}${bold ? "\\b" : ""}\\cf${colourNumber(colour)} ${escaped(text)}}`;
+  const font = `\\fs${points * 2}${bold ? "\\b" : ""}\\cf${colourNumber(colour)}`;
+  const runs = text
+    .split(RTL_RUN)
+    .map((run, place) =>
+      place % 2 === 1 ? `{\\rtlch${font} ${escaped(run)}}` : escaped(run),
+    );
+  return `{${font} ${runs.join("")}}`;
 }
 
 /** Puts each piece that is there on a line of its own. */
@@ -85,10 +98,11 @@ export function tableRow(cells: TableCell[], rule?: string): string {
     const shading = fill ? `\\clcbpat${colourNumber(fill)}` : "";
     return `${border}${shading}\\cellx${Math.round(edge)}`;
   });
-  const contents = cells.map(
-    ({ content, alignRight }) =>
-      `\\pard\\intbl\\sb70\\sa70${alignRight ? "\\qr" : "\\ql"} ${content}\\cell`,
-  );
+  const contents = cells.map(({ content, alignRight, leadingText = "" }) => {
+    const direction = RTL_START.test(leadingText) ? "\\rtlpar" : "\\ltrpar";
+    const alignment = alignRight ? "\\qr" : "\\ql";
+    return `\\pard\\intbl\\sb70\\sa70${direction}${alignment} ${content}\\cell`;
+  });
   return `\\trowd\\trgaph100${layout.join("")}\n${contents.join("\n")}\\row\n`;
 }
 
@@ -107,7 +121,7 @@ export function opening(title: string, footer: string): string {
     `{\\colortbl;${colours.join("")}}`,
     `{\\info{\\title ${escaped(title)}}}`,
     `\\paperw${A4.width}\\paperh${A4.height}\\margl${MARGIN}\\margr${MARGIN}\\margt${MARGIN}`,
-    `{\\footer\\pard\\tqr\\tx${TEXT_WIDTH}\\fs14\\cf${colourNumber(PALETTE.muted)} ${escaped(footer)}\\tab ${pageNumber}\\par}\n`,
+    `{\\footer\\pard\\f0\\tqr\\tx${TEXT_WIDTH}\\fs14\\cf${colourNumber(PALETTE.muted)} ${escaped(footer)}\\tab ${pageNumber}\\par}\n`,
   ].join("\n");
 }
 

@@ -163,8 +163,8 @@ async function drawRow({
     signature && (await drawSignature(signature)),
   );
   const cells = [
-    { content: span(label), share: LABEL_SHARE, fill },
-    { content: answer, share: 1 - LABEL_SHARE, fill },
+    { content: span(label), share: LABEL_SHARE, fill, leadingText: label },
+    { content: answer, share: 1 - LABEL_SHARE, fill, leadingText: text },
   ];
 
   const below = lines(
@@ -172,7 +172,11 @@ async function drawRow({
     drawAttachments(attachments),
   );
   return below
-    ? tableRow(cells) + tableRow(across(below, fill), line)
+    ? tableRow(cells) +
+        tableRow(
+          [{ content: below, share: 1, fill, leadingText: paragraphs[0] }],
+          line,
+        )
     : tableRow(cells, line);
 }
 

@@ -15,6 +15,7 @@ const RESERVED_SHEET_NAME = "history";
 /** Spreadsheets disagree about the days before this one. */
 const FIRST_DATE = "1900-03-01";
 
+const FONT = { fontFamily: "Arial", fontSize: 10 };
 const COLUMN_CHARACTERS = 20;
 const HEADING_POINTS = 48;
 
@@ -37,7 +38,7 @@ export default async function buildWorkbook({
     const columns = data[0]?.map(() => ({ width: COLUMN_CHARACTERS }));
     built.push({ sheet, data, columns, stickyRowsCount: 1 });
   }
-  await writeExcelFile(built).toFile(file);
+  await writeExcelFile(built, FONT).toFile(file);
 }
 
 async function readRows(rowsFile: string): Promise<ExcelCell[][]> {
@@ -92,6 +93,7 @@ function typedCell({ type, text }: TypedText): ExcelCell {
       return {
         value: new Date(`${text.replace(" ", "T")}Z`),
         format: "yyyy-mm-dd hh:mm",
+        align: "left",
       };
     case "time":
       return {
