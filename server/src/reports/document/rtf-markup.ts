@@ -16,7 +16,7 @@ const COLOURS = [
 const RTL = "[\\p{Script=Arabic}\\p{Script=Hebrew}]";
 const RTL_START = new RegExp(`^\\P{L}*${RTL}`, "u");
 /** In brackets, so that splitting a text keeps each run, at the odd places. */
-const RTL_RUN = new RegExp(`(${RTL}(?:[ \\p{P}]{0,3}${RTL})*)`, "u");
+const RTL_RUN = new RegExp(`(${RTL}(?:[ \\p{P}]{0,3}(?:${RTL}|\\d))*)`, "u");
 
 type Look = { points?: number; bold?: boolean; colour?: string };
 
