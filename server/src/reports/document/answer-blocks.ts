@@ -13,6 +13,8 @@ import type { Block, Row } from "./blocks";
 import { signatureSvg } from "./signature";
 
 const MAX_SHORT_ANSWER_CHARACTERS = 160;
+/** A long PDF can be cut into parts only between blocks. */
+const MAX_ROWS_A_BLOCK = 20;
 
 /** Every answer, section by section. */
 export async function answerBlocks(
@@ -36,7 +38,8 @@ export async function answerBlocks(
       const rows = await Promise.all(
         entry.rows.map((row) => rowOf(row, attach)),
       );
-      blocks.push({ kind: "rows", rows });
+      while (rows.length > 0)
+        blocks.push({ kind: "rows", rows: rows.splice(0, MAX_ROWS_A_BLOCK) });
     }
   }
   return blocks;

@@ -12,8 +12,9 @@ const LARGER_SIZES = [
   { upToPhotos: 30, edgePixels: 1000, heightMm: 40 },
   { upToPhotos: 300, edgePixels: 640, heightMm: 31 },
   { upToPhotos: 2_000, edgePixels: 400, heightMm: 25 },
+  { upToPhotos: 6_000, edgePixels: 240, heightMm: 20 },
 ];
-const SMALLEST_SIZE = { edgePixels: 240, heightMm: 20 };
+const SMALLEST_SIZE = { edgePixels: 180, heightMm: 20 };
 const WIDEST_SHAPE = 2;
 
 /** Photos past this much are links alone. */
