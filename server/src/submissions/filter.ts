@@ -46,13 +46,16 @@ export function filteredSubmissions(
  * Splits those filed up to a day in two: the few that arrived over a day after
  * it, and the rest. With these, a list of an old month passes over no newer one.
  */
-export function lateThenOnTime(org: Org, to: string): RawBuilder<boolean>[] {
+export function splitByArrival(
+  org: Org,
+  to: string,
+): Record<"late" | "onTime", RawBuilder<boolean>> {
   const limit = sql`${startOfDay(org, to, 1)}::timestamptz + interval '24 hours'`;
-  return [
+  return {
     // The second half follows from the first, and names the index of late arrivals.
-    sql`received_at >= ${limit} and received_at - filed_at > interval '24 hours'`,
-    sql`received_at < ${limit}`,
-  ];
+    late: sql`received_at >= ${limit} and received_at - filed_at > interval '24 hours'`,
+    onTime: sql`received_at < ${limit}`,
+  };
 }
 
 function within(

@@ -16,7 +16,11 @@ import { readCursor, toPage } from "../http/paging";
 import { notFound } from "../http/problem";
 import { findLinkedMedia } from "../media/links";
 import type { Parts } from "../parts";
-import { filteredSubmissions, lateThenOnTime } from "./filter";
+import {
+  filteredSubmissions,
+  splitByArrival,
+  type SubmissionsQuery,
+} from "./filter";
 
 const position = z.tuple([instant, id]);
 
@@ -47,7 +51,11 @@ export function selectSubmissions(
   org: Org,
   filter: SubmissionFilter,
 ): Summaries {
-  return filteredSubmissions(org, filter).select([
+  return summaries(filteredSubmissions(org, filter));
+}
+
+function summaries(query: SubmissionsQuery): Summaries {
+  return query.select([
     "id",
     "org_id",
     "revision",
@@ -76,12 +84,12 @@ export function selectSubmissions(
 }
 
 /** A supervisor reads every submission, and anyone else only their own. */
-function summaries(
+function readable(
   org: Org,
   reader: Member,
   filter: SubmissionFilter,
-): Summaries {
-  const query = selectSubmissions(org, filter);
+): SubmissionsQuery {
+  const query = filteredSubmissions(org, filter);
   return hasRole(reader, "supervisor")
     ? query
     : query.where("author_id", "=", reader.id);
@@ -92,24 +100,26 @@ export async function listSubmissions(
   reader: Member,
   request: SubmissionQuery,
 ): Promise<Page<SubmissionSummary>> {
-  let query = summaries(org, reader, request);
+  let query = readable(org, reader, request);
   const after = readCursor(request, position);
   if (after)
     query = query.where(sql<boolean>`(received_at, id) < (${sql.join(after)})`);
 
-  const stretches = request.to
-    ? lateThenOnTime(org, request.to).map((stretch) => query.where(stretch))
-    : [query];
-  const rows: SubmissionSummary[] = [];
-  for (const stretch of stretches) {
-    if (rows.length > request.limit) break;
-    const found = await stretch
+  const onePage = (all: SubmissionsQuery): SubmissionsQuery =>
+    all
       .orderBy("received_at", "desc")
       .orderBy("id", "desc")
-      .limit(request.limit + 1 - rows.length)
-      .execute();
-    rows.push(...found);
+      .limit(request.limit + 1);
+
+  if (request.to) {
+    const { late, onTime } = splitByArrival(org, request.to);
+    const pageOfEach = sql<Tables["submissions"]>`(
+      ${onePage(query.where(late)).selectAll()} union all
+      ${onePage(query.where(onTime)).selectAll()})`;
+    query = org.db.selectFrom(pageOfEach.as("submissions"));
   }
+
+  const rows = await summaries(onePage(query)).execute();
   return toPage(rows, request, (row) => [row.received_at, row.id]);
 }
 
@@ -119,7 +129,9 @@ export async function getSubmission(
   reader: Member,
   submissionId: string,
 ): Promise<Submission> {
-  const { media_ids, ...submission } = await summaries(org, reader, {})
+  const { media_ids, ...submission } = await summaries(
+    readable(org, reader, {}),
+  )
     .select(["values", "remarks", "findings", "media_ids"])
     .where("id", "=", submissionId)
     .executeTakeFirstOrThrow(() => notFound("submission"));

@@ -39,13 +39,13 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       constraint submission_site foreign key (org_id, site_id) references sites (org_id, id)
     );
 
-    -- One index for each filter, in the list's order. With filed_at in them,
-    -- a date filter passes over rows without reading the table.
+    -- One index for each filter, in the list's order. With filed_at and state in
+    -- them, those filters pass over rows without reading the table.
     create index on submissions (org_id, received_at, filed_at);
     create index on submissions (org_id, state, received_at, filed_at);
-    create index on submissions (org_id, template_id, received_at, filed_at);
-    create index on submissions (org_id, author_id, received_at, filed_at);
-    create index on submissions (org_id, site_id, received_at, filed_at)
+    create index on submissions (org_id, template_id, received_at, filed_at, state);
+    create index on submissions (org_id, author_id, received_at, filed_at, state);
+    create index on submissions (org_id, site_id, received_at, filed_at, state)
       where site_id is not null;
     -- The few that arrived or were corrected long after they were filed.
     create index on submissions (org_id, received_at, filed_at)
