@@ -85,3 +85,25 @@ test.each([
 
   expect(dateAfterDone(sevenDaysAfter, last, now, "Europe/Rome")).toBe(date);
 });
+
+test("a monthly schedule that starts after its day begins the next month", () => {
+  const onThe5th = timing({ kind: "monthly", every: 1, day: 5 }, "2028-01-20");
+
+  expect(datesBetween(onThe5th, "2028-01-20", "2028-02-29")).toEqual([
+    "2028-02-05",
+  ]);
+});
+
+test.each([
+  [{ kind: "monthly", every: 12, day: 1 }, "2028-02-01"],
+  [{ kind: "weekly", every: 4, weekdays: ["MO"] }, "2028-01-24"],
+])(
+  "a long interval counts from the first day that fits: %j",
+  (repeat, first) => {
+    const fromThursday = timing(repeat, "2028-01-20");
+
+    expect(datesBetween(fromThursday, "2028-01-20", "2028-02-19")).toEqual([
+      first,
+    ]);
+  },
+);

@@ -22,11 +22,23 @@ function patternOf(repeat: Repeat): string {
  * The rule gives dates alone. Given the due time too, it would drop the day on
  * which daylight saving skips that time.
  */
-function ruleOf({ repeat, starts_on }: Timing): RRuleTemporal {
-  const start = `DTSTART:${starts_on.replaceAll("-", "")}T000000Z`;
+function ruleFrom(date: string, repeat: Repeat): RRuleTemporal {
+  const start = `DTSTART:${date.replaceAll("-", "")}T000000Z`;
   return new RRuleTemporal({
     rruleString: `${start}\nRRULE:${patternOf(repeat)};INTERVAL=${repeat.every}`,
   });
+}
+
+/**
+ * Intervals count from the first day that fits. Counted from the start's own
+ * month, a yearly check on day 1 that is set up on the 20th would wait a year.
+ */
+function ruleOf({ repeat, starts_on }: Timing): RRuleTemporal {
+  const first = ruleFrom(starts_on, { ...repeat, every: 1 }).next(
+    new Date(starts_on),
+    true,
+  );
+  return ruleFrom(first?.toPlainDate().toString() ?? starts_on, repeat);
 }
 
 /** The dates of a daily, weekly or monthly schedule, both ends included. */
