@@ -6,8 +6,9 @@ import {
 } from "@fieldwork/core/api/actions";
 import { hasRole } from "@fieldwork/core/workflow/roles";
 import type { Sql } from "../device/storage";
-import { getMirrored, listMirrored, type Mirror } from "./mirror";
+import type { Mirror } from "./mirror";
 import type { Table } from "./schema";
+import { listWithUnsent } from "./unsent-actions";
 
 /** `isQueued` while its completion waits in the outbox. */
 export type OwnAction = ActionSummary & { isQueued: boolean };
@@ -39,16 +40,14 @@ export const siteActionsMirror: Mirror<ActionOutline> = {
 
 /** The member's own actions, in no particular order. */
 export async function listOwnActions(sql: Sql): Promise<OwnAction[]> {
-  return withQueued(sql, await listMirrored(sql, actionsMirror));
+  return withQueued(sql, await listWithUnsent(sql, actionsMirror));
 }
 
 export async function getOwnAction(
   sql: Sql,
   id: string,
 ): Promise<OwnAction | null> {
-  const stored = await getMirrored(sql, actionsMirror, id);
-  const [own] = stored ? await withQueued(sql, [stored]) : [];
-  return own ?? null;
+  return (await listOwnActions(sql)).find((own) => own.id === id) ?? null;
 }
 
 /** Everyone's open actions at a site, soonest due first. */
@@ -56,7 +55,10 @@ export async function listActionsAtSite(
   sql: Sql,
   siteId: string,
 ): Promise<ActionOutline[]> {
-  const all = await withQueued(sql, await listMirrored(sql, siteActionsMirror));
+  const all = await withQueued(
+    sql,
+    await listWithUnsent(sql, siteActionsMirror),
+  );
   return all
     .filter(({ site_id, state }) => site_id === siteId && state === "open")
     .sort((a, b) => Date.parse(a.due_on) - Date.parse(b.due_on));

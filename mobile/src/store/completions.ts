@@ -11,6 +11,7 @@ import { getMirrored, putMirrored } from "./mirror";
 import { enqueue, withdrawFailed, type OutboxKind } from "./outbox";
 import type { Local } from "./store";
 import { releaseMediaOf, writeAndSweep } from "./sweep";
+import { itemRaising } from "./unsent-actions";
 
 /** What a member says they did about an action. Its photos are the media that it owns. */
 export type Completion = {
@@ -202,5 +203,11 @@ export async function queueCompletion(
     [note, savedAt, id],
   );
   await markUploaded(sql, mediaIds, false);
-  await enqueue(sql, completionKind, { refId: id, title, payload, mediaIds });
+  await enqueue(sql, completionKind, {
+    refId: id,
+    title,
+    payload,
+    afterId: await itemRaising(sql, completion.actionId),
+    mediaIds,
+  });
 }

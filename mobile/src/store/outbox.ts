@@ -44,6 +44,8 @@ type NewItem<Payload> = {
   ownerId?: string;
   title: string;
   payload: Payload;
+  /** The item that must go first. */
+  afterId?: number | null;
   /** Kept files, to upload once the server has this item. */
   mediaIds?: string[];
 };
@@ -52,12 +54,19 @@ type NewItem<Payload> = {
 export async function enqueue<Payload, Receipt>(
   sql: Sql,
   kind: OutboxKind<Payload, Receipt>,
-  { refId, ownerId = refId, title, payload, mediaIds = [] }: NewItem<Payload>,
+  {
+    refId,
+    ownerId = refId,
+    title,
+    payload,
+    afterId = null,
+    mediaIds = [],
+  }: NewItem<Payload>,
 ): Promise<void> {
   const [added] = await sql.all<{ id: number }>(
-    `insert into outbox (kind, ref_id, owner_id, title, payload) values (?, ?, ?, ?, ?)
+    `insert into outbox (kind, ref_id, owner_id, title, after_id, payload) values (?, ?, ?, ?, ?, ?)
      on conflict do nothing returning id`,
-    [kind.name, refId, ownerId, title, JSON.stringify(payload)],
+    [kind.name, refId, ownerId, title, afterId, JSON.stringify(payload)],
   );
   if (added) await enqueueMedia(sql, { mediaIds, title, afterId: added.id });
 }
@@ -135,7 +144,9 @@ export async function withdrawFailed(sql: Sql, id: number): Promise<string> {
   );
   if (!item)
     throw new Error("This is being sent again, so it cannot be changed now.");
-  await sql.run("delete from outbox where after_id = ?", [id]);
+  await sql.run("delete from outbox where after_id = ? and kind = 'media'", [
+    id,
+  ]);
   await sql.run("delete from outbox where id = ?", [id]);
   return item.payload;
 }

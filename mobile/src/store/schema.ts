@@ -114,5 +114,15 @@ export const MIGRATIONS = [
   create index outbox_resting on outbox (next_try_at) where next_try_at is not null;
   create index outbox_due on outbox (kind = 'media', id)
     where after_id is null and refusal is null and next_try_at is null;
+
+  -- What a submission in the outbox will add to the mirrored lists of actions.
+  create table unsent_actions (
+    list text not null,
+    id text not null,
+    json text not null,
+    item_id integer not null references outbox on delete cascade,
+    primary key (list, id)
+  );
+  create index unsent_actions_by_item on unsent_actions (item_id);
   `,
 ];

@@ -11,6 +11,7 @@ export type Store = {
     tables: Table[],
     work: (sql: Sql) => Promise<Result>,
   ) => Promise<Result>;
+  memberId: string;
   mediaFolder: string;
   /** Keeps a sweep from seeing a new file before its row is written. */
   withFiles: InTurn;
@@ -47,6 +48,7 @@ export async function openStore(
       onChange(tables);
       return result;
     },
+    memberId,
     mediaFolder: `media-${memberId}`,
     withFiles,
     close: () => withFiles(() => inTurn(connection.close)),

@@ -8,6 +8,7 @@ import type { Values } from "@fieldwork/core/form/answer";
 import type { Sql } from "../device/storage";
 import { enqueue, type OutboxKind } from "./outbox";
 import { keepTaskEvent } from "./tasks";
+import { keepSentActions } from "./unsent-actions";
 
 /** One of the member's own submissions, as this phone knows it. */
 export type OwnSubmissionSummary = {
@@ -54,11 +55,12 @@ export const submissionKind: OutboxKind<Outgoing, Receipt> = {
     ),
   async keepReceipt(sql, receipt) {
     await saveReview(sql, { ...receipt, review_comment: null });
+    await keepSentActions(sql, receipt.id);
     const taskId = (await getOwnSubmission(sql, receipt.id))?.taskId;
     if (taskId && receipt.state === "synced")
       await keepTaskEvent(sql, taskId, "submit");
   },
-  tables: ["submissions", "tasks"],
+  tables: ["submissions", "tasks", "actions", "site_actions"],
 };
 
 export function listOwnSubmissions(sql: Sql): Promise<OwnSubmissionSummary[]> {

@@ -11,8 +11,13 @@ import type { Sql } from "../device/storage";
 import { closeDraft, type Draft } from "./drafts";
 import { localInstant } from "./local-instant";
 import { listMedia } from "./media";
+import { raiseActions } from "./raise-actions";
 import type { Local } from "./store";
-import { queueSubmission, type CheckedRequest } from "./submissions";
+import {
+  getOwnSubmission,
+  queueSubmission,
+  type CheckedRequest,
+} from "./submissions";
 import { releaseMediaOf, writeAndSweep } from "./sweep";
 
 /** What this draft's formulas know of the world at this moment. */
@@ -62,6 +67,7 @@ export async function submitDraft(
         duration_s: context.durationSeconds,
       };
       refuseTooLarge(request);
+      const earlier = await getOwnSubmission(sql, draft.submissionId);
       await queueSubmission(sql, {
         id: draft.submissionId,
         templateId: draft.templateId,
@@ -69,6 +75,11 @@ export async function submitDraft(
         firstSubmittedOn: context.today,
         reviewComment: draft.reviewComment,
         request,
+      });
+      await raiseActions(sql, local.store.memberId, {
+        id: draft.submissionId,
+        request,
+        corrected: earlier?.request,
       });
       return releaseMediaOf(sql, draft.submissionId);
     },

@@ -2,13 +2,14 @@ import type { AnswerRow } from "@fieldwork/core/form/read-submission";
 import type { RaisedAction } from "@fieldwork/core/form/remarks";
 import { changedTerms } from "@fieldwork/core/workflow/action-terms";
 import { actionAllows } from "@fieldwork/core/workflow/action-states";
+import { copyOf } from "@fieldwork/core/workflow/answer-copy";
 import type { Org } from "../db/org";
 import { Problem } from "../http/problem";
 import type { SubmissionRow } from "../submissions/tables";
 import { announceAction } from "./announce";
 import { changeTerms } from "./changes";
 import { namesOf } from "./owners";
-import { answersOf, copyOf, insertActions, newAction } from "./raise";
+import { answersOf, insertActions, newAction } from "./raise";
 import { takeStep, type Actor } from "./steps";
 import type { ActionRow } from "./tables";
 

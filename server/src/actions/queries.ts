@@ -86,9 +86,21 @@ function readableBy(reader: Member): Expression<SqlBool> {
     : eb.or({ owner_id: reader.id, raised_by: reader.id });
 }
 
-function matching(filter: ActionFilter): Expression<SqlBool> {
+function matching(org: Org, filter: ActionFilter): Expression<SqlBool> {
   const { owner_id, site_id, submission_id } = filter;
-  return eb.and({ owner_id, site_id, submission_id });
+  const match = eb.and({ owner_id, site_id });
+  return submission_id ? match.and(belongsTo(org, submission_id)) : match;
+}
+
+/** A correction that was sent as a new submission names actions that the first one raised. */
+function belongsTo(org: Org, submissionId: string): Expression<SqlBool> {
+  return sql`actions.id = any(array(
+    select id from actions where org_id = ${org.id} and submission_id = ${submissionId}
+    union
+    select (remark.value #>> '{action,id}')::uuid
+    from submissions, jsonb_each(remarks) as remark
+    where org_id = ${org.id} and id = ${submissionId}
+  ))`;
 }
 
 export function overdueAt(org: Org, now: Date): Expression<SqlBool> {
@@ -127,7 +139,7 @@ export function listActions(
   const { state, only } = request;
   let query = selectActions(org)
     .where(readableBy(reader))
-    .where(matching(request));
+    .where(matching(org, request));
   if (state) query = query.where("state", "=", state);
   if (only === "overdue") query = query.where(overdueAt(org, now));
   if (only === "current")
@@ -196,7 +208,7 @@ export async function countActions(
       eb.fn.countAll<number>().as("count"),
       eb.fn.countAll<number>().filterWhere(overdueAt(org, now)).as("overdue"),
     ])
-    .where(matching(filter))
+    .where(matching(org, filter))
     .groupBy("state")
     .execute();
 

@@ -4,6 +4,7 @@ import {
   type AnswerRow,
 } from "@fieldwork/core/form/read-submission";
 import { raisedAction, type RaisedAction } from "@fieldwork/core/form/remarks";
+import { copyOf } from "@fieldwork/core/workflow/answer-copy";
 import { sql } from "kysely";
 import type { Org } from "../db/org";
 import { notFound, Problem } from "../http/problem";
@@ -14,7 +15,7 @@ import type { SubmissionRow } from "../submissions/tables";
 import { announceAction } from "./announce";
 import { requireActiveOwner } from "./owners";
 import { lockAction, type Actor } from "./steps";
-import type { ActionRow, AnswerCopy } from "./tables";
+import type { ActionRow } from "./tables";
 
 export async function answersOf(
   org: Org,
@@ -22,16 +23,6 @@ export async function answersOf(
 ): Promise<AnswerRow[]> {
   const { form } = await compiledVersion(org, submission.template_version_id);
   return answerRows(form, submission);
-}
-
-export function copyOf({ path, label, text, remark }: AnswerRow): AnswerCopy {
-  return {
-    path,
-    question: label,
-    answer: text,
-    note: remark?.note ?? null,
-    photo_ids: remark?.photos ?? [],
-  };
 }
 
 export function newAction(

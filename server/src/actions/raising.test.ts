@@ -67,14 +67,16 @@ describe("while filling in", () => {
     expect(await stepsOf(supervisor, action)).toEqual(["raised"]);
   });
 
-  test("the same answers sent as a new submission leave the action with the first", async () => {
+  test("the same answers sent as a new submission share its action with the first", async () => {
     const action = newAction();
     const first = await ok(sendRaising(action));
 
     const second = await ok(sendRaising(action));
 
     expect(await actionsOf(first)).toHaveLength(1);
-    expect(await actionsOf(second)).toEqual([]);
+    expect(await actionsOf(second)).toMatchObject([
+      { id: action.id, submission_id: first.id },
+    ]);
   });
 
   test("an owner who was deactivated meanwhile is kept, and marked", async () => {

@@ -3,16 +3,8 @@ import type {
   ActionState,
   ActionStep,
 } from "@fieldwork/core/workflow/action-states";
+import type { AnswerCopy } from "@fieldwork/core/workflow/answer-copy";
 import type { Generated, JSONColumnType, Selectable } from "kysely";
-
-/** A copy of the answer, since an owner may not read the submission itself. */
-export type AnswerCopy = {
-  path: string;
-  question: string;
-  answer: string;
-  note: string | null;
-  photo_ids: string[];
-};
 
 export type ActionTables = {
   /** Never deleted: a phone that is offline may still complete one. */
