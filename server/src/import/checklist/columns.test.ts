@@ -175,3 +175,11 @@ test("who checked a grid's row, and when, are not checks", () => {
   expect(field("checked_by").type).toBe("text");
   expect(field("date_checked").type).toBe("date");
 });
+
+test("an export's own line above the table is not the title", () => {
+  const { draft } = importChecklist(
+    "# Exported: 2027-03-01 \n Item | Yes | No \n Horn works",
+  );
+
+  expect(draft.name).toBe("Form");
+});

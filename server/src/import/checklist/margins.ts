@@ -129,7 +129,7 @@ export function isMarginRow(row: Row): boolean {
 
 /** A line of small print, such as a form's number or `Page 1 of 2`. */
 export function isSmallPrint({ cells }: Row): boolean {
-  return /^(page \d|form \S*\d|rev(ision|\.)? ?\d|version \d|©|copyright|\*\S|source:|generated|exported|printed on)/i.test(
+  return /^(# ?)?(```|page \d|form \S*\d|rev(ision|\.)? ?\d|version \d|©|copyright|\*\S|source:|generated|exported|printed on)/i.test(
     cells[0]?.text ?? "",
   );
 }
