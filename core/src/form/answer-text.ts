@@ -88,6 +88,8 @@ export function fillAnswers(
   text: string,
   sourceOf: (key: string) => Source | undefined,
 ): string {
+  if (!text.includes("${")) return text;
+
   function textOf(key: string): string | undefined {
     const source = sourceOf(key);
     return source && answersText(source.def, source.answers);

@@ -37,8 +37,9 @@ export function withoutNoise(number: number): number {
 
 /** A finite number in plain digits, where JavaScript would write `1e-7`. */
 export function decimalText(number: number): string {
+  const written = String(number);
+  if (!written.includes("e")) return written;
   const [mantissa = "", exponent] = String(Math.abs(number)).split("e");
-  if (exponent === undefined) return String(number);
   const sign = number < 0 ? "-" : "";
   const digits = mantissa.replace(".", "");
   const power = Number(exponent);

@@ -60,7 +60,8 @@ async function* blocksOf(model: ReportModel): AsyncIterable<Block> {
   const pictureOf = picturesFor(model, totals.files);
   const chapterBlocks = isSingle ? onItsOwn : amongOthers;
   let numbered = 0;
-  for await (const batch of model.batches) {
+  for await (const submissions of model.batches) {
+    const batch = [...submissions];
     const followUpOf = await readFollowUps(
       org,
       batch.map(({ id }) => id),

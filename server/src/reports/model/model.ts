@@ -1,3 +1,4 @@
+import type { AnswerSection } from "@fieldwork/core/form/read-submission";
 import type { Org } from "../../db/org";
 import type { MediaStore } from "../../media/media-store";
 import type { Parts } from "../../parts";
@@ -14,7 +15,7 @@ export type ReportModel = Questionnaire & {
   store: MediaStore;
   count: number;
   /** Oldest first, with only the layout's answers. It can be read once. */
-  batches: AsyncIterable<ReportedSubmission[]>;
+  batches: AsyncIterable<Iterable<ReportedSubmission>>;
   /** Whether the layout has this question. */
   shows: (key: string) => boolean;
   linkTo: (mediaId: string) => string;
@@ -35,14 +36,13 @@ export async function openModel(
     questionnaire.questions.map(({ key }, place) => [key, place]),
   );
 
-  function laidOut(submission: ReportedSubmission): ReportedSubmission {
-    if (order.fields.length === 0) return submission;
-    return { ...submission, sections: arrange(submission.sections, places) };
+  function layOut(sections: AnswerSection[]): AnswerSection[] {
+    return order.fields.length === 0 ? sections : arrange(sections, places);
   }
 
-  async function* batches(): AsyncIterable<ReportedSubmission[]> {
+  async function* batches(): AsyncIterable<Iterable<ReportedSubmission>> {
     for (const [index, ids] of plan.entries()) {
-      yield (await readBatch(org, ids)).map(laidOut);
+      yield await readBatch(org, ids, layOut);
       await onProgress?.((index + 1) / plan.length);
     }
   }

@@ -84,10 +84,12 @@ export async function planBatches(
   return batches.map(({ ids }) => ids);
 }
 
+/** Each submission is laid out only when its turn comes, so that its rows are soon garbage. */
 export async function readBatch(
   org: Org,
   ids: string[],
-): Promise<ReportedSubmission[]> {
+  layOut: (sections: AnswerSection[]) => AnswerSection[],
+): Promise<Iterable<ReportedSubmission>> {
   const rows = await org.db
     .selectFrom("submissions")
     .select([
@@ -114,12 +116,20 @@ export async function readBatch(
     .orderBy("received_at")
     .execute();
 
-  const submissions: ReportedSubmission[] = [];
+  const stored = [];
   for (const row of rows) {
     const { form } = await compiledVersion(org, row.template_version_id);
-    submissions.push(
-      Object.assign(row, { sections: readSubmission(form, row) }),
-    );
+    stored.push({ row, form });
   }
-  return submissions;
+  return mapLazily(stored, ({ row, form }) => ({
+    sections: layOut(readSubmission(form, row)),
+    ...row,
+  }));
+}
+
+function* mapLazily<Item, Result>(
+  items: Item[],
+  change: (item: Item) => Result,
+): Iterable<Result> {
+  for (const item of items) yield change(item);
 }

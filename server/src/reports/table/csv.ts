@@ -29,7 +29,7 @@ export async function* writeCsv(model: ReportModel): AsyncIterable<Uint8Array> {
   yield Buffer.from(stringify([headings], { ...OPTIONS, bom: true }));
 
   for await (const batch of model.batches) {
-    const rows = batch.map((submission) =>
+    const rows = Array.from(batch, (submission) =>
       [
         ...identity.map(({ cell }) => cell(submission)),
         ...answerCells(submission.sections, cellsOf),

@@ -23,8 +23,9 @@ export function writeXlsx(model: ReportModel): AsyncIterable<Uint8Array> {
     for (const { rowsFile, headings } of sheets)
       await appendRows(rowsFile, [headings]);
     for await (const batch of model.batches) {
+      const submissions = [...batch];
       for (const { rowsFile, rowsOf } of sheets)
-        await appendRows(rowsFile, batch.flatMap(rowsOf));
+        await appendRows(rowsFile, submissions.flatMap(rowsOf));
     }
 
     const file = path.join(folder, "report.xlsx");
