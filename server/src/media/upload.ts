@@ -64,10 +64,10 @@ async function receiveSmallFile(
   const { store, media } = upload;
   const chunks: Uint8Array[] = [];
   for await (const chunk of body) chunks.push(chunk);
-  const arrived = Buffer.concat(chunks);
-  if (arrived.length < media.bytes) return receivePart(upload, 0, [arrived]);
+  const bytes = chunks.reduce((sum, chunk) => sum + chunk.length, 0);
+  if (bytes < media.bytes) return receivePart(upload, 0, chunks);
 
-  const uploaded = await finish(upload, [arrived]);
+  const uploaded = await finish(upload, chunks);
   if (media.received_bytes > 0) await store.remove(partsFolder(media));
   return uploaded;
 }
