@@ -10,9 +10,9 @@ import { notFound, Problem } from "../http/problem";
 import { mailJob } from "../mail/mail-job";
 import type { Parts } from "../parts";
 import { DAY_SECONDS, spend, type RateLimit } from "../rate-limit";
-import { lockTeam } from "./members";
+import { holdTeam } from "./members";
 
-const INVITATIONS_PER_ORGANIZATION: RateLimit = {
+export const INVITATIONS_PER_ORGANIZATION: RateLimit = {
   name: "invitations-per-organization",
   allowed: 500,
   perSeconds: DAY_SECONDS,
@@ -76,7 +76,7 @@ export async function invite(
   await spend(parts, INVITATIONS_PER_EMAIL, `${org.id} ${email}`);
 
   return org.transaction(async (org) => {
-    await lockTeam(org, inviter.member);
+    await holdTeam(org, inviter.member);
     const sent = { roles, sent_at: parts.now().toISOString() };
     const row = await org.db
       .insertInto("invitations")

@@ -98,16 +98,24 @@ export async function signOutEverywhere(
   });
 }
 
-/**
- * One change to a team at a time, or two admins could demote each other. It
- * refuses an admin who lost the role while their request was on its way.
- */
+/** One change to a team at a time, or two admins could demote each other. */
 export async function lockTeam(org: Org, admin: Member): Promise<void> {
   await org.db
     .selectFrom("organizations")
     .select("id")
     .forNoKeyUpdate()
     .execute();
+  await requireStillAdmin(org, admin);
+}
+
+/** Keeps the team as it is until the commit. Any number of requests can hold it at once. */
+export async function holdTeam(org: Org, admin: Member): Promise<void> {
+  await org.db.selectFrom("organizations").select("id").forShare().execute();
+  await requireStillAdmin(org, admin);
+}
+
+/** They may have lost the role while their request was on its way. */
+async function requireStillAdmin(org: Org, admin: Member): Promise<void> {
   await org.db
     .selectFrom("members")
     .select("id")
