@@ -17,6 +17,7 @@ export function mergeVersions(newestFirst: FieldDef[][]): MergedField[] {
   const byKey = new Map<string, MergedField>();
   for (const [age, fields] of newestFirst.entries()) {
     let section: FieldDef | undefined;
+    let repeat: string | null = null;
     for (const def of fields) {
       if (def.type === "section") section = undefined;
 
@@ -27,9 +28,14 @@ export function mergeVersions(newestFirst: FieldDef[][]): MergedField[] {
       } else if (def.options) {
         merged.def = withOptions(merged.def, def.options);
       }
-      merged.answeredIn.add(section && isRepeat(section) ? section.key : null);
 
-      if (def.type === "section") section = merged.def;
+      if (def.type === "section") {
+        section = merged.def;
+        // By this version's own word, since a section can start or stop repeating.
+        repeat = isRepeat(def) ? def.key : null;
+      } else {
+        merged.answeredIn.add(repeat);
+      }
     }
   }
   return [...byKey.values()];

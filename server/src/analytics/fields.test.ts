@@ -142,6 +142,24 @@ test("a question that moved into a repeat keeps its earlier answers", async () =
   expect(await template.field("bar")).toMatchObject({ answered: 3, mean: 3 });
 });
 
+test("a section that starts to repeat keeps its earlier answers", async () => {
+  const bar = field("bar", "number");
+  const template = await templateWith(server, [field("tanks", "section"), bar]);
+  await template.send({ bar: 1 });
+  await template.republish([repeat("tanks"), bar]);
+
+  expect(await template.field("bar")).toMatchObject({ answered: 1 });
+});
+
+test("a section that stops repeating keeps its earlier entries", async () => {
+  const bar = field("bar", "number");
+  const template = await templateWith(server, [repeat("tanks"), bar]);
+  await template.send({ tanks: [{ bar: 2 }, { bar: 6 }] });
+  await template.republish([field("tanks", "section"), bar]);
+
+  expect(await template.field("bar")).toMatchObject({ answered: 2 });
+});
+
 test("a removed question keeps its counts", async () => {
   const template = await templateWith(server, [check("rail")]);
   await template.send({ rail: "fail" });

@@ -76,6 +76,16 @@ test("a question that moved into a repeating section keeps its answers on both s
   expect(rowsOf("Units")[0].Number).toBe(2);
 });
 
+test("a section that no longer repeats keeps the sheet of its entries", async () => {
+  const scene = await sceneWith(server, [REPEAT, NUMBER]);
+  await scene.submit({ units: [{ number: 2 }] });
+  await scene.republish([{ ...REPEAT, repeat: undefined }, NUMBER]);
+
+  const { rowsOf } = await workbookOf(scene);
+
+  expect(rowsOf("Units")).toMatchObject([{ Number: 2 }]);
+});
+
 test("sheets get names that Excel accepts", async () => {
   const labels = [
     "History",
