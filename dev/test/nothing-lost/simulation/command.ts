@@ -10,6 +10,8 @@ await startVitest("test", ["simulation.test"], {
   project: "dev",
   watch: false,
   bail: 1,
+  // Shrinking a failure plays many runs.
+  testTimeout: 600_000,
   reporters: "dot",
   provide: { seeds: Array.from({ length: runs }, (_, run) => firstSeed + run) },
 });
