@@ -1,6 +1,6 @@
 import { bytesText, counted } from "@fieldwork/core/wording";
-import { useAtomValue } from "jotai";
-import type { ReactNode } from "react";
+import { atom, useAtomValue } from "jotai";
+import { useMemo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSession } from "../../account/session-context";
 import type { OutboxItem } from "../../store/outbox";
@@ -18,14 +18,27 @@ type Props = {
   onResolve: () => void;
 };
 
+/** Undefined unless this file is on its way, so that its progress redraws no other row. */
+function useSentBytes(mediaId: string): number | undefined {
+  const sentBytes = useMemo(
+    () =>
+      atom((get) => {
+        const upload = get(uploadAtom);
+        return upload?.mediaId === mediaId ? upload.sentBytes : undefined;
+      }),
+    [mediaId],
+  );
+  return useAtomValue(sentBytes, { store: useSession().sync.atoms });
+}
+
 export function OutboxTag({
   item,
   filesWaitForWifi,
   onResolve,
 }: Props): ReactNode {
   const format = useFormat();
-  const upload = useAtomValue(uploadAtom, { store: useSession().sync.atoms });
-  const isUploading = upload?.mediaId === item.refId;
+  const sentBytes = useSentBytes(item.refId);
+  const isUploading = sentBytes !== undefined;
   const { what, icon, stamp, waitsFor } = lookOf(item, {
     isUploading,
     filesWaitForWifi,
@@ -49,12 +62,9 @@ export function OutboxTag({
     >
       {isUploading && item.bytes !== null && (
         <View style={styles.below}>
-          <ProgressBar
-            label="Sent so far"
-            fraction={upload.sentBytes / item.bytes}
-          />
+          <ProgressBar label="Sent so far" fraction={sentBytes / item.bytes} />
           <Text variant="detail" muted>
-            {`${bytesText(upload.sentBytes)} of ${bytesText(item.bytes)}`}
+            {`${bytesText(sentBytes)} of ${bytesText(item.bytes)}`}
           </Text>
         </View>
       )}

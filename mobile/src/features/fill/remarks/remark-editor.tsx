@@ -40,6 +40,9 @@ export function RemarkEditor({ state }: { state: FieldState }): ReactNode {
   return (
     <View style={styles.remark}>
       {finding && <Stamp tone="stop" label="Finding" />}
+      {state.errorKind === "remark" && state.error ? (
+        <FieldError message={state.error} />
+      ) : null}
 
       {showsNote && (
         <TextField
@@ -64,9 +67,6 @@ export function RemarkEditor({ state }: { state: FieldState }): ReactNode {
           />
         </FieldFrame>
       )}
-      {state.errorKind === "remark" && state.error ? (
-        <FieldError message={state.error} />
-      ) : null}
       {remark.action && (
         <ActionTag
           action={remark.action}
