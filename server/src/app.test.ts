@@ -76,3 +76,11 @@ test("missing and bad settings are named", () => {
     "SECRET_KEY must have 32 characters or more. SMTP_URL is missing.",
   );
 });
+
+test("a missing place for files is named beside other faults", () => {
+  const variables = { ...server.variables, STORAGE_DIR: "", SMTP_URL: "" };
+
+  expect(() => readSettings(variables)).toThrow(
+    "SMTP_URL is missing. STORAGE_DIR or S3_BUCKET is missing.",
+  );
+});
