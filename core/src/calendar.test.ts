@@ -1,4 +1,4 @@
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 import {
   addDays,
   dateIn,
@@ -12,6 +12,35 @@ test("one instant falls on different dates in Auckland and Bogotá", () => {
 
   expect(dateIn(instant, "Pacific/Auckland")).toBe("2027-03-01");
   expect(dateIn(instant, "America/Bogota")).toBe("2027-02-28");
+});
+
+/** Makes `Intl` behave as on a phone in `own` that has never heard of `unknown`. */
+function beOnPhone({ own, unknown }) {
+  const { DateTimeFormat } = Intl;
+  const spy = vi.spyOn(Intl, "DateTimeFormat").mockImplementation(function (
+    tag,
+    { timeZone = own, ...fields },
+  ) {
+    if (timeZone === unknown) throw new RangeError("Invalid time zone");
+    return new DateTimeFormat(tag, { ...fields, timeZone });
+  });
+  onTestFinished(() => spy.mockRestore());
+}
+
+test("a phone that knows a zone only by its old name still tells its time", () => {
+  beOnPhone({ own: "Europe/London", unknown: "Asia/Kolkata" });
+
+  expect(wallClockIn("2027-01-10T12:00:00Z", "Asia/Kolkata").time).toBe(
+    "17:30",
+  );
+});
+
+test("a phone that is older than a zone goes by its own", () => {
+  beOnPhone({ own: "America/Santiago", unknown: "America/Coyhaique" });
+
+  expect(wallClockIn("2027-01-10T12:00:00Z", "America/Coyhaique").time).toBe(
+    "09:00",
+  );
 });
 
 test("the hour after midnight belongs to the new day", () => {

@@ -8,21 +8,45 @@ export type Weekday = (typeof WEEKDAYS)[number];
 
 export type WallClock = { date: string; time: string };
 
+/** Hermes goes by the system's list of zones, which may hold only one of a zone's names. */
+const OTHER_NAMES = new Map([
+  ["America/Buenos_Aires", "America/Argentina/Buenos_Aires"],
+  ["America/Nuuk", "America/Godthab"],
+  ["Asia/Calcutta", "Asia/Kolkata"],
+  ["Asia/Kolkata", "Asia/Calcutta"],
+  ["Asia/Saigon", "Asia/Ho_Chi_Minh"],
+  ["Etc/UTC", "UTC"],
+  ["Europe/Kyiv", "Europe/Kiev"],
+  ["US/Central", "America/Chicago"],
+  ["US/Eastern", "America/New_York"],
+  ["US/Mountain", "America/Denver"],
+  ["US/Pacific", "America/Los_Angeles"],
+]);
+
+function newFormatter(timeZone: string): Intl.DateTimeFormat {
+  const fields = {
+    year: "numeric",
+    month: "numeric",
+    day: "numeric",
+    hour: "numeric",
+    minute: "numeric",
+    hour12: false,
+  } as const;
+  try {
+    return new Intl.DateTimeFormat("en-US", { ...fields, timeZone });
+  } catch {
+    // With no other name this is the phone's own zone, so that its work can
+    // go on. The server never gets here: it stores only zones that it knows.
+    const otherName = OTHER_NAMES.get(timeZone);
+    return new Intl.DateTimeFormat("en-US", { ...fields, timeZone: otherName });
+  }
+}
+
 /** Making a formatter is slow on Hermes. */
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
 function formatterFor(timeZone: string): Intl.DateTimeFormat {
-  const formatter =
-    formatters.get(timeZone) ??
-    new Intl.DateTimeFormat("en-US", {
-      timeZone,
-      year: "numeric",
-      month: "numeric",
-      day: "numeric",
-      hour: "numeric",
-      minute: "numeric",
-      hour12: false,
-    });
+  const formatter = formatters.get(timeZone) ?? newFormatter(timeZone);
   formatters.set(timeZone, formatter);
   return formatter;
 }

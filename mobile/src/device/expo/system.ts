@@ -1,4 +1,4 @@
-import { getCalendars, getLocales } from "expo-localization";
+import { getLocales } from "expo-localization";
 import { Alert, AppState, BackHandler } from "react-native";
 import type { Clock, Dialogs, Lifecycle, Locale, OnBackPress } from "../system";
 
@@ -27,11 +27,12 @@ export const systemLifecycle: Lifecycle = {
 
 export function systemLocale(): Locale {
   const [{ languageTag, decimalSeparator }] = getLocales();
-  const [{ timeZone }] = getCalendars();
+  // On iOS, Hermes refuses some zones, India's among them, until it has named them itself.
+  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
   return {
     tag: languageTag,
     decimalMark: decimalSeparator ?? ".",
-    timeZone: timeZone ?? "UTC",
+    timeZone,
   };
 }
 
