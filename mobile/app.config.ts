@@ -96,6 +96,8 @@ const config: ExpoConfig = {
       { microphonePermission: WHY.microphone, enableBackgroundPlayback: false },
     ],
     ["expo-image-picker", { photosPermission: WHY.photos }],
+    // The app is in English. An Arabic phone would mirror its layout, but not its arrows or charts.
+    ["expo-localization", { supportsRTL: false }],
     [
       "expo-location",
       {

@@ -61,6 +61,11 @@ describe("a release build without a Maps key", () => {
     ]);
   });
 
+  test("lays out from left to right, whatever the phone's language", () => {
+    expect(build.application.$["android:supportsRtl"]).toBe("false");
+    expect(build.info.ExpoLocalization_supportsRTL).toBe(false);
+  });
+
   test("asks iOS only for what it uses, and says why", () => {
     const reasons = Object.entries(build.info).filter(([key]) =>
       key.includes("UsageDescription"),
