@@ -1,7 +1,12 @@
+import { availableParallelism } from "node:os";
 import { defineConfig } from "vitest/config";
+
+/** A test's server may hold 14 connections, and PostgreSQL comes with room for 100. */
+const MAX_WORKERS = 5;
 
 export default defineConfig({
   test: {
+    maxWorkers: Math.min(MAX_WORKERS, availableParallelism()),
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 20_000 } },

@@ -1,7 +1,8 @@
 import { networkInterfaces } from "node:os";
 import { localNetworkAddress } from "./launch/network-address";
 import { requireFreePort, serverPort } from "./launch/ports";
-import { runCommand, serveUntilStopped } from "./launch/serve";
+import { runCommand } from "./launch/run-command";
+import { serveUntilStopped } from "./launch/serve";
 
 await runCommand(async () => {
   const host =

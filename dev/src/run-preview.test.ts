@@ -31,6 +31,6 @@ test("a database that does not answer gets one sentence that says what to set", 
 
   expect(await dev.exitCode).toBe(1);
   expect(dev.output()).toBe(
-    "PostgreSQL does not answer: set DATABASE_URL to a running server, as in postgres://USER:PASSWORD@127.0.0.1:5432/fieldwork.\n",
+    "PostgreSQL does not answer: start it, or set DATABASE_URL, as in postgres://USER:PASSWORD@127.0.0.1:5432/fieldwork.\n",
   );
 });

@@ -1,5 +1,6 @@
 import { requireFreePort, serverPort } from "./launch/ports";
-import { runCommand, serveUntilStopped } from "./launch/serve";
+import { runCommand } from "./launch/run-command";
+import { serveUntilStopped } from "./launch/serve";
 
 const LOOPBACK = "127.0.0.1";
 

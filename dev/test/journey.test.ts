@@ -10,14 +10,14 @@ let preview;
 let browser;
 
 beforeAll(async () => {
-  preview = await startPreview();
-  return preview.stop;
-}, TIMEOUT_MS);
-
-beforeAll(async () => {
   browser = await launchChromium();
   return () => browser.close();
 });
+
+beforeAll(async () => {
+  preview = await startPreview();
+  return preview.stop;
+}, TIMEOUT_MS);
 
 async function foundOrganization(phone) {
   await phone.signIn("nia@example.com");

@@ -1,8 +1,11 @@
 import { randomBytes } from "node:crypto";
+import { userInfo } from "node:os";
 import pg from "pg";
 
+/** As for `npm run dev`. */
+const ROLE = process.platform === "darwin" ? userInfo().username : "postgres";
 const SERVER_URL =
-  process.env.DATABASE_URL ?? "postgres://postgres@127.0.0.1:5432/fieldwork";
+  process.env.DATABASE_URL || `postgres://${ROLE}@127.0.0.1:5432/fieldwork`;
 
 function urlOf(database: string) {
   return Object.assign(new URL(SERVER_URL), { pathname: database }).href;
@@ -12,7 +15,7 @@ async function query(database: string, statement: string, values?: string[]) {
   const client = new pg.Client(urlOf(database));
   await client.connect().catch((cause) => {
     throw new Error(
-      "PostgreSQL does not answer: start it, or set DATABASE_URL to its address.",
+      `PostgreSQL cannot be used (${cause.message}): start it, or set DATABASE_URL.`,
       { cause },
     );
   });

@@ -40,13 +40,3 @@ ${members.join("\n")}
 No mail is sent: each sign-in code is printed here.
 `;
 }
-
-/** Ends a failed command with its message alone. */
-export async function runCommand(command: () => Promise<void>): Promise<void> {
-  try {
-    await command();
-  } catch (error) {
-    console.error(error instanceof Error ? error.message : error);
-    process.exit(1);
-  }
-}
