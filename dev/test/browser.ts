@@ -14,11 +14,11 @@ const USUAL_PLACES = [
 ];
 
 function findChromium() {
-  const { CHROMIUM_PATH, PATH } = process.env;
-  const onPath = PATH.split(path.delimiter).flatMap((folder) =>
+  const setting = process.env.CHROMIUM_PATH;
+  const onPath = process.env.PATH.split(path.delimiter).flatMap((folder) =>
     NAMES.map((name) => path.join(folder, name)),
   );
-  const places = CHROMIUM_PATH ? [CHROMIUM_PATH] : [...onPath, ...USUAL_PLACES];
+  const places = setting ? [setting] : [...onPath, ...USUAL_PLACES];
   const found = places.find((file) => existsSync(file));
   if (found) return found;
   throw new Error(
