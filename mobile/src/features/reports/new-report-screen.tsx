@@ -2,14 +2,16 @@ import {
   report,
   REPORT_FORMATS,
   reportRequest,
-  type ReportFormat,
+  type ReportFilter,
+  type ReportRequest,
 } from "@fieldwork/core/api/reports";
-import type { SubmissionFilter } from "@fieldwork/core/api/submissions";
-import { router } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useSession } from "../../account/session-context";
+import { useRemote } from "../../api/use-remote";
 import { Banner } from "../../ui/banner";
 import { Button } from "../../ui/button";
+import { Loaded } from "../../ui/loaded";
 import { Heading, Panel } from "../../ui/panel";
 import { Screen } from "../../ui/screen";
 import { SelectField } from "../../ui/select-field";
@@ -26,13 +28,35 @@ const FORMATS = REPORT_FORMATS.map((value) => ({
   ...FORMAT_LOOKS[value],
 }));
 
+const TITLE = "New report";
+
+/** With `?like=`, it starts from the choices of that report. */
 export function NewReportScreen(): ReactNode {
+  const { like } = useLocalSearchParams<{ like?: string }>();
+  return like ? <LikeAnother id={like} /> : <ReportForm />;
+}
+
+function LikeAnother({ id }: { id: string }): ReactNode {
+  const query = useRemote([], `/reports/${encodeURIComponent(id)}`, report);
+  if (query.data) return <ReportForm start={query.data} />;
+  return (
+    <Screen title={TITLE}>
+      <Loaded query={query}>{() => null}</Loaded>
+    </Screen>
+  );
+}
+
+function ReportForm({ start }: { start?: ReportRequest }): ReactNode {
   const { api, queries } = useSession();
-  const [templateId, setTemplateId] = useState<string>();
-  const [format, setFormat] = useState<ReportFormat>("pdf");
-  const [filter, setFilter] = useState<SubmissionFilter>({});
-  const [layout, setLayout] = useState(BLANK_LAYOUT);
-  const allowLeaving = useAskBeforeLeaving(layout !== BLANK_LAYOUT);
+  const [templateId, setTemplateId] = useState(start?.template_id);
+  const [format, setFormat] = useState(start?.format ?? "pdf");
+  const [filter, setFilter] = useState<ReportFilter>(start?.filter ?? {});
+  const [firstLayout] = useState(
+    start ? { title: start.title, fields: start.fields } : BLANK_LAYOUT,
+  );
+  const [layout, setLayout] = useState(firstLayout);
+  const allowLeaving = useAskBeforeLeaving(layout !== firstLayout);
+  const isOfMany = filter.submission_id === undefined;
 
   function chooseForm(id: string): void {
     if (templateId && id !== templateId) setLayout({ ...layout, fields: [] });
@@ -54,7 +78,7 @@ export function NewReportScreen(): ReactNode {
 
   return (
     <Screen
-      title="New report"
+      title={TITLE}
       footer={
         <>
           <Banner tone="stop" message={making.error} />
@@ -68,7 +92,7 @@ export function NewReportScreen(): ReactNode {
       }
     >
       <Panel>
-        <FormField value={templateId} onChange={chooseForm} />
+        {isOfMany && <FormField value={templateId} onChange={chooseForm} />}
         <SelectField
           label="Format"
           choices={FORMATS}
@@ -76,19 +100,23 @@ export function NewReportScreen(): ReactNode {
           onChange={setFormat}
         />
       </Panel>
-      <Heading>Which submissions</Heading>
-      <Panel>
-        <FilterFields
-          filter={filter}
-          onChange={setFilter}
-          parts={["from", "to"]}
-        />
-        <FilterFields
-          filter={filter}
-          onChange={setFilter}
-          parts={["site_id", "author_id", "state"]}
-        />
-      </Panel>
+      {isOfMany && (
+        <>
+          <Heading>Which submissions</Heading>
+          <Panel>
+            <FilterFields
+              filter={filter}
+              onChange={setFilter}
+              parts={["from", "to"]}
+            />
+            <FilterFields
+              filter={filter}
+              onChange={setFilter}
+              parts={["site_id", "author_id", "state"]}
+            />
+          </Panel>
+        </>
+      )}
       {templateId && (
         <>
           <Heading>Layout</Heading>

@@ -1,7 +1,6 @@
 import { nothing } from "@fieldwork/core/api/common";
 import {
   report as reportSchema,
-  reportRequest,
   type Report,
 } from "@fieldwork/core/api/reports";
 import { router, useLocalSearchParams } from "expo-router";
@@ -36,7 +35,12 @@ export function ReportScreen(): ReactNode {
       onRefresh={query.refetch}
       footer={
         (data?.state === "ready" && <SendButtons report={data} />) ||
-        (data?.state === "failed" && <RetryButton report={data} />)
+        (data?.state === "failed" && (
+          <Button
+            label="Adjust and try again"
+            onPress={() => router.replace(`/reports/new?like=${id}`)}
+          />
+        ))
       }
     >
       <Loaded query={query}>
@@ -92,29 +96,6 @@ function SendButtons({ report }: { report: Report }): ReactNode {
       {mailing && (
         <MailSheet report={report} onClose={() => setMailing(false)} />
       )}
-    </>
-  );
-}
-
-function RetryButton({ report }: { report: Report }): ReactNode {
-  const { api, queries } = useSession();
-  const retrying = useAction(async () => {
-    const { id } = await api.post(
-      "/reports",
-      reportRequest.parse(report),
-      reportSchema,
-    );
-    router.replace(`/reports/${id}`);
-    await queries.remoteChanged(["report"]);
-  });
-  return (
-    <>
-      <Banner tone="stop" message={retrying.error} />
-      <Button
-        label="Make it again"
-        busy={retrying.busy}
-        onPress={retrying.run}
-      />
     </>
   );
 }

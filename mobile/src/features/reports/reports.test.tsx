@@ -81,6 +81,27 @@ test("a report is e-mailed to the typed addresses", async () => {
   );
 });
 
+test("a report that is tried again keeps its choices, but for those that are changed", async () => {
+  const { fran, version } = await withForm();
+  const choices = {
+    title: "Pumps",
+    fields: ["pump"],
+    filter: { state: "approved" },
+  };
+  const { id } = await makeReport(fran, version, "html", choices);
+  await launchAs(fran, `/reports/new?like=${id}`);
+
+  await tap("Format");
+  await tap("CSV");
+  await tap("Make report");
+  await see("Delete report");
+
+  expect((await ok(fran.get("/reports"))).items[0]).toMatchObject({
+    ...choices,
+    format: "csv",
+  });
+});
+
 test("a deleted report leaves the list", async () => {
   const { fran, version } = await withForm();
   await makeReport(fran, version, "csv", { title: "March" });
