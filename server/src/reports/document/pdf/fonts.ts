@@ -19,6 +19,8 @@ const FONTS = {
   "Noto Sans SC": REGULAR,
   "Noto Sans KR": REGULAR,
   "Noto Emoji": REGULAR,
+  // The ticks and boxes of checklists.
+  "Noto Sans Symbols 2": REGULAR,
 };
 
 export const FONT_FAMILIES = Object.keys(FONTS);

@@ -16,6 +16,7 @@ describe("scripts", () => {
     ["ทางออก", "NotoSansThai"],
     ["緊急出口ひなん", "NotoSansSC"],
     ["비상구", "NotoSansKR"],
+    ["☐✗", "NotoSansSymbols2"],
   ];
   let letters, fonts;
   beforeAll(async () => {
@@ -47,6 +48,46 @@ test("Arabic in an English line is ordered as in a browser, with its number to i
     .toSorted((a, b) => a.x - b.x)
     .map(({ text }) => text);
   expect(leftToRight).toEqual(["Exit B:", "12", "الطوارئ", "مخرج"]);
+});
+
+test("a long number in an Arabic line keeps the order of its digits", async () => {
+  const scene = await sceneWith(server, [TEXT]);
+  await scene.submit({ text: "رقم 111111111111222222222222333" });
+
+  const { text } = await readReport(scene, "pdf");
+
+  expect(text).toMatch(/1{12}\D?2{12}\D?333/);
+});
+
+describe("nothing is cut off", () => {
+  let text;
+  beforeAll(async () => {
+    const scene = await sceneWith(server, [REPEAT, TEXT]);
+    const answers = [
+      "Rust ".repeat(2_000),
+      "Pump\u00a0".repeat(30),
+      "ש".repeat(150),
+      "क".repeat(150),
+    ];
+    await scene.submit({ units: answers.map((text) => ({ text })) });
+    // The reader leaves out whatever lies beyond the page's edge.
+    ({ text } = await readReport(scene, "pdf"));
+  });
+
+  test("an answer longer than a page goes on over the next", () => {
+    expect(text.match(/Rust/g)).toHaveLength(2_000);
+  });
+
+  test("words joined by no-break spaces wrap", () => {
+    expect(text.match(/Pump/g)).toHaveLength(30);
+  });
+
+  test.each([/ש/g, /क/g])(
+    "a word of %s wider than the page wraps",
+    (letter) => {
+      expect(text.match(letter)).toHaveLength(150);
+    },
+  );
 });
 
 test("a report that is typeset in parts has every submission in order, on pages numbered through", async () => {

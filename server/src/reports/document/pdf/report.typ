@@ -25,14 +25,26 @@
 )
 
 #let right-to-left = regex("^\P{L}*[\p{Arabic}\p{Hebrew}&&\p{L}]")
-#let long-word = regex("[!-~\p{Latin}\p{Greek}\p{Cyrillic}]{25,}")
+// Pasted text can have no-break spaces throughout, and would run off the page.
+#let unusual-space = regex("[\t\u{a0}\u{2007}\u{202f}]")
+// These scripts have no spaces, and Typst knows where their lines may break.
+#let long-word = regex("[^\s\u{200b}\p{Han}\p{Hiragana}\p{Katakana}\p{Thai}\p{Lao}\p{Khmer}\p{Myanmar}]{25,}")
+
+#let in-pieces(word, words) = {
+  let characters = word.text.clusters()
+  // Vowel marks make a word no wider.
+  if characters.len() < 25 { return word }
+  // A box leaves no trace in copied text, but beside these scripts it would reorder a number.
+  let is-at-risk = words.contains(regex("[\p{Arabic}\p{Hebrew}]")) and not word.text.contains(regex("\p{L}"))
+  characters.chunks(12).map(array.join).join(if is-at-risk { sym.zws } else { box() })
+}
 
 // Users' text takes its direction from its first letter, as in a browser, and
 // a word that is too long for a line may break.
 #let typed(words) = {
-  let words = words.replace("\t", " ")
+  let words = words.replace(unusual-space, " ")
   let shown = if words.contains(long-word) {
-    show long-word: word => word.text.clusters().chunks(12).map(array.join).join(box())
+    show long-word: word => in-pieces(word, words)
     words
   } else { words }
   if words.contains(right-to-left) { block(text(dir: rtl, shown)) } else { shown }
@@ -76,14 +88,16 @@
 #let row-cells(row) = {
   let fill = if row.verdict == "finding" { tones.stop.wash }
   let cells = (grid.cell(fill: fill, typed(row.label)), grid.cell(fill: fill, answer(row)))
-  let rule = grid.hline(stroke: 0.5pt + palette.line)
-  if row.paragraphs == () and row.attachments == () { return (..cells, rule) }
+  let rule = 0.5pt + palette.line
+  if row.paragraphs == () and row.attachments == () { return (..cells, grid.hline(stroke: rule)) }
 
   let below = grid.cell(colspan: 2, fill: fill, inset: (top: 0pt), {
     for words in row.paragraphs { block(typed(words)) }
     attachments(row.attachments)
   })
-  (grid.cell(colspan: 2, inset: 0pt, kept-together(answer-grid(..cells, below))), rule)
+  // The grid's own rule would also close each page of an answer that goes on.
+  let whole = stack(answer-grid(..cells, below), line(length: 100%, stroke: rule))
+  grid.cell(colspan: 2, inset: 0pt, kept-together(whole))
 }
 
 // A lone photo stands beside the words, and several below them.
