@@ -45,9 +45,11 @@ export function answerText(
 ): string {
   if (answer === undefined) return "";
   if (hasOptions(field)) {
-    return itemsOf(answer)
-      .map((value) => optionOf(field, value)?.label ?? value)
-      .join(", ");
+    const labels = itemsOf(answer).map(
+      (value) => optionOf(field, value)?.label ?? value,
+    );
+    const hasCommas = labels.some((label) => label.includes(","));
+    return labels.join(hasCommas ? "; " : ", ");
   }
   if (typeof answer === "boolean") return answer ? "Yes" : "No";
   if (typeof answer === "number") return decimalText(answer);

@@ -103,6 +103,11 @@ export function isQuestion({ type }: FieldDef): boolean {
   return type !== "section" && type !== "note" && type !== "calculated";
 }
 
+/** A calculation that nobody sees and that cannot be a finding. */
+export function isWorkingStep({ type, label, acceptable }: FieldDef): boolean {
+  return type === "calculated" && !label.trim() && !acceptable;
+}
+
 export function hasOptions({ type }: FieldDef): boolean {
   return type === "choice" || type === "multichoice";
 }

@@ -3,8 +3,8 @@ import type { MergedField } from "@fieldwork/core/form/merge-versions";
 import { sql } from "kysely";
 import type { Org } from "../db/org";
 import type { SubmissionsQuery } from "../submissions/filter";
+import { generalLabel } from "../templates/general-label";
 import { answerRows } from "./answer-rows";
-import { generalLabel } from "./general-label";
 
 export type ChoiceFigures = { answered: number; counts: OptionCount[] };
 

@@ -1,5 +1,5 @@
 import type { FieldAnalytics } from "@fieldwork/core/api/analytics";
-import type { FieldType } from "@fieldwork/core/form/field";
+import { isWorkingStep, type FieldType } from "@fieldwork/core/form/field";
 import type { MergedField } from "@fieldwork/core/form/merge-versions";
 import { sql } from "kysely";
 import type { Org } from "../db/org";
@@ -7,9 +7,9 @@ import {
   filteredSubmissions,
   type SubmissionsQuery,
 } from "../submissions/filter";
+import { generalLabel } from "../templates/general-label";
 import { mergedFields } from "../templates/merged-fields";
 import { countChoices } from "./choices";
-import { generalLabel } from "./general-label";
 import { countNumbers } from "./numbers";
 import type { TemplateFilter } from "./snapshot";
 
@@ -21,7 +21,7 @@ export async function analyseFields(
   filter: TemplateFilter,
 ): Promise<FieldAnalytics[]> {
   const fields = (await mergedFields(org, filter.template_id)).filter(
-    (field) => !isWorkingStep(field),
+    ({ def }) => !isWorkingStep(def),
   );
   const ofTypes = (...types: FieldType[]): MergedField[] =>
     fields.filter(({ def }) => types.includes(def.type));
@@ -54,11 +54,6 @@ export async function analyseFields(
       ...(figures ?? UNANSWERED_NUMBER),
     };
   });
-}
-
-/** A calculation that nobody sees and that cannot be a finding. */
-function isWorkingStep({ def }: MergedField): boolean {
-  return def.type === "calculated" && !def.label.trim() && !def.acceptable;
 }
 
 /** Findings are read as stored, since each version has its own rules for them. */

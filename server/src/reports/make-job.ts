@@ -88,7 +88,7 @@ async function storeFile(
   const ready = await changePending(org, report.id, {
     state: "ready",
     progress: 1,
-    submission_count: model.count,
+    submission_count: model.submissionIds.length,
     bytes: await mediaStore.size(report.file_key),
   });
   const wasDeleted = !ready && !(await findReportRow(org, report.id));

@@ -1,5 +1,5 @@
 import { isSignature, itemsOf } from "@fieldwork/core/form/answer";
-import { isMediaKind } from "@fieldwork/core/form/field";
+import { isMediaKind, isWorkingStep } from "@fieldwork/core/form/field";
 import type {
   AnswerRow,
   AnswerSection,
@@ -23,26 +23,30 @@ export async function answerBlocks(
 ): Promise<Block[]> {
   const blocks: Block[] = [];
   for (const { title, score, repeats, entries } of sections) {
+    const shown = entries.map(({ rows }) => rows.filter(isForReaders));
+    if (shown.every((rows) => rows.length === 0)) continue;
     blocks.push({
       kind: "heading",
       text: title || "Answers",
       aside: score ? scoreText(score) : "",
     });
-    for (const [index, entry] of entries.entries()) {
-      if (entry.rows.length === 0) continue;
+    for (const [index, entry] of shown.entries()) {
+      if (entry.length === 0) continue;
       if (repeats)
         blocks.push({
           kind: "entry",
           text: `Entry ${index + 1} of ${entries.length}`,
         });
-      const rows = await Promise.all(
-        entry.rows.map((row) => rowOf(row, attach)),
-      );
+      const rows = await Promise.all(entry.map((row) => rowOf(row, attach)));
       while (rows.length > 0)
         blocks.push({ kind: "rows", rows: rows.splice(0, MAX_ROWS_A_BLOCK) });
     }
   }
   return blocks;
+}
+
+function isForReaders({ field, remark }: AnswerRow): boolean {
+  return !isWorkingStep(field) || remark !== undefined;
 }
 
 async function rowOf(row: AnswerRow, attach: Attach): Promise<Row> {

@@ -5,6 +5,7 @@ import {
   download,
   newFile,
   newPhoto,
+  send,
   upload,
 } from "../../../../core/test/submissions";
 import { DOCUMENT_FORMATS, readReport } from "../../../test/document-readers";
@@ -177,6 +178,29 @@ test("a photo that cannot be read is a link alone", async () => {
 
   expect(pictures).toBe(0);
   expect(links).toHaveLength(1);
+});
+
+test("a photo that has not arrived says so", async () => {
+  const scene = await sceneWith(server, [PHOTO]);
+  const late = newPhoto("photo");
+  await ok(
+    send(scene.fran, scene.version, { photo: [late.id] }, { files: [late] }),
+  );
+
+  const { text } = await readReport(scene, "html");
+
+  expect(text).toContain("Photo 1 (not received)");
+});
+
+test("a calculation that the form does not show is not printed", async () => {
+  const scene = await sceneWith(server, [
+    TEXT,
+    { key: "half", label: "", type: "calculated", formula: "6 div 2" },
+    { key: "sum", label: "Sum", type: "calculated", formula: "${half} + 1" },
+  ]);
+  await scene.submit({});
+
+  expect((await readReport(scene, "html")).text).toContain("Answers Sum 4");
 });
 
 test("a signature is drawn", async () => {

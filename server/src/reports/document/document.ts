@@ -15,6 +15,8 @@ import { logoPicture, picturesFor } from "./pictures";
 import { bannerBlock, recordBlocks } from "./record-blocks";
 
 const MAX_FOOTER_TITLE_CHARACTERS = 70;
+/** Photos are slow, and progress moves and a deleted report stops only between batches. */
+const CHAPTERS_AT_ONCE = 25;
 
 type Chapter = {
   submission: ReportedSubmission;
@@ -38,9 +40,10 @@ export function documentOf(model: ReportModel): ReportDocument {
 }
 
 async function* blocksOf(model: ReportModel): AsyncIterable<Block> {
-  const { order, org, count } = model;
+  const { order, org, submissionIds } = model;
+  const count = submissionIds.length;
   const isSingle = order.filter.submission_id !== undefined;
-  const totals = await readTotals(org, order);
+  const totals = await readTotals(org, submissionIds);
 
   yield {
     kind: "title",
@@ -60,7 +63,7 @@ async function* blocksOf(model: ReportModel): AsyncIterable<Block> {
   const pictureOf = picturesFor(model, totals.files);
   const chapterBlocks = isSingle ? onItsOwn : amongOthers;
   let numbered = 0;
-  for await (const submissions of model.batches) {
+  for await (const submissions of model.batches(CHAPTERS_AT_ONCE)) {
     const batch = [...submissions];
     const followUpOf = await readFollowUps(
       org,

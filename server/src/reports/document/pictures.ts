@@ -1,7 +1,6 @@
 import { buffer } from "node:stream/consumers";
 import { MEGABYTE } from "@fieldwork/core/limits";
 import pLimit from "p-limit";
-import { objectKey } from "../../media/keys";
 import { shrinkPhoto } from "../../media/shrink-photo";
 import { readLogo } from "../logo";
 import type { ReportModel } from "../model/model";
@@ -26,13 +25,10 @@ const PHOTOS_AT_ONCE = 2;
 const LOGO_MM = { width: 60, height: 16 };
 
 /** Null if the photo has not arrived or cannot be shown. */
-export type PictureOf = (
-  submissionId: string,
-  mediaId: string,
-) => Promise<Picture | null>;
+export type PictureOf = (fileKey: string) => Promise<Picture | null>;
 
 export function picturesFor(
-  { org, store }: ReportModel,
+  { store }: ReportModel,
   photoCount: number,
 ): PictureOf {
   const { edgePixels, heightMm } =
@@ -41,17 +37,15 @@ export function picturesFor(
   const inTurn = pLimit(PHOTOS_AT_ONCE);
   let bytesLeft = MAX_PICTURE_BYTES;
 
-  const pictureOf: PictureOf = async (submission_id, id) => {
+  const pictureOf: PictureOf = async (fileKey) => {
     if (bytesLeft <= 0) return null;
-    const file = await store.read(
-      objectKey({ org_id: org.id, submission_id, id }),
-    );
+    const file = await store.read(fileKey);
     const jpeg = file && (await shrinkPhoto(await buffer(file), edgePixels));
     if (!jpeg) return null;
     bytesLeft -= jpeg.length;
     return fitted(jpeg, { width: heightMm * WIDEST_SHAPE, height: heightMm });
   };
-  return (submissionId, mediaId) => inTurn(pictureOf, submissionId, mediaId);
+  return (fileKey) => inTurn(pictureOf, fileKey);
 }
 
 export async function logoPicture({

@@ -24,7 +24,7 @@ const STATE_TONES: Record<SubmissionState, Tone> = {
 const REFERENCE_CHARACTERS = 8;
 
 export function bannerBlock(
-  { org, count }: ReportModel,
+  { org, submissionIds }: ReportModel,
   submission: ReportedSubmission,
   number: number,
 ): Block {
@@ -44,7 +44,7 @@ export function bannerBlock(
   return {
     kind: "banner",
     title: dotted(site_name, momentText(filed_at, org.time_zone)),
-    subtitle: `Submission ${number} of ${count}`,
+    subtitle: `Submission ${number} of ${submissionIds.length}`,
     stamps,
   };
 }

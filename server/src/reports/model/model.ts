@@ -5,17 +5,21 @@ import type { Parts } from "../../parts";
 import { mediaLink } from "../links";
 import type { ReportOrder } from "../tables";
 import { arrange } from "./arrange";
+import { planBatches, sizeSubmissions } from "./batches";
 import { questionnaireOf, type Questionnaire } from "./questions";
-import { planBatches, readBatch, type ReportedSubmission } from "./submissions";
+import { readBatch, type ReportedSubmission } from "./submissions";
+
+const BATCH_SUBMISSIONS = 250;
 
 /** All that a report says. Every format is written from this. */
 export type ReportModel = Questionnaire & {
   order: ReportOrder;
   org: Org;
   store: MediaStore;
-  count: number;
-  /** Oldest first, with only the layout's answers. It can be read once. */
-  batches: AsyncIterable<Iterable<ReportedSubmission>>;
+  /** Settled when the model is opened, since more may arrive while it is written. */
+  submissionIds: string[];
+  /** Oldest first and at `most` so many at a time, with only the layout's answers. */
+  batches: (most?: number) => AsyncIterable<Iterable<ReportedSubmission>>;
   /** Whether the layout has this question. */
   shows: (key: string) => boolean;
   linkTo: (mediaId: string) => string;
@@ -28,9 +32,9 @@ export async function openModel(
   order: ReportOrder,
   onProgress?: (share: number) => Promise<void>,
 ): Promise<ReportModel> {
-  const [questionnaire, plan] = await Promise.all([
+  const [questionnaire, submissions] = await Promise.all([
     questionnaireOf(org, order.template_id, order.fields),
-    planBatches(org, order),
+    sizeSubmissions(org, order),
   ]);
   const places = new Map(
     questionnaire.questions.map(({ key }, place) => [key, place]),
@@ -40,7 +44,10 @@ export async function openModel(
     return order.fields.length === 0 ? sections : arrange(sections, places);
   }
 
-  async function* batches(): AsyncIterable<Iterable<ReportedSubmission>> {
+  async function* batches(
+    most = BATCH_SUBMISSIONS,
+  ): AsyncIterable<Iterable<ReportedSubmission>> {
+    const plan = planBatches(submissions, most);
     for (const [index, ids] of plan.entries()) {
       yield await readBatch(org, ids, layOut);
       await onProgress?.((index + 1) / plan.length);
@@ -52,8 +59,8 @@ export async function openModel(
     order,
     org,
     store: parts.mediaStore,
-    count: plan.flat().length,
-    batches: batches(),
+    submissionIds: submissions.map(({ id }) => id),
+    batches,
     shows: (key) => places.has(key),
     linkTo: (mediaId) => mediaLink(parts, order.id, mediaId),
   };

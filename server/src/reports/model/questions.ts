@@ -3,6 +3,7 @@ import type { FieldType } from "@fieldwork/core/form/field";
 import type { MergedField } from "@fieldwork/core/form/merge-versions";
 import type { Org } from "../../db/org";
 import { notFound, Problem } from "../../http/problem";
+import { generalLabel } from "../../templates/general-label";
 import { mergedFields } from "../../templates/merged-fields";
 
 /** A field that holds answers, under its latest label. */
@@ -29,15 +30,15 @@ export async function questionnaireOf(
       .filter(({ def }) => def.type !== "section" && def.type !== "note")
       .map(({ def: { key, label, type }, section, removed, answeredIn }) => ({
         key,
-        label: label || key,
+        label: generalLabel(label).trim() || key,
         type,
-        section: section?.label ?? "",
+        section: generalLabel(section?.label ?? ""),
         removed,
         answeredIn,
       })),
     sections: all
-      .map(({ def }) => def)
-      .filter(({ type }) => type === "section"),
+      .filter(({ def }) => def.type === "section")
+      .map(({ def }) => ({ key: def.key, label: generalLabel(def.label) })),
   };
 }
 

@@ -17,10 +17,6 @@ import {
 } from "../../submissions/queries";
 import type { SubmissionRow } from "../../submissions/tables";
 
-const BATCH_SUBMISSIONS = 250;
-/** As stored, which can be many times less than in memory. */
-const BATCH_BYTES = 500_000;
-
 export type ReportedSubmission = Pick<
   SubmissionRow,
   | "id"
@@ -51,37 +47,6 @@ export function selectedSubmissions(
   return filter.submission_id
     ? query.where("submissions.id", "=", filter.submission_id)
     : query;
-}
-
-/** The submissions' ids, oldest first, in batches that are small enough to hold in memory. */
-export async function planBatches(
-  org: Org,
-  selection: Selection,
-): Promise<string[][]> {
-  const rows = await selectedSubmissions(org, selection)
-    .select([
-      "id",
-      sql<number>`pg_column_size("values") + pg_column_size(remarks)`.as(
-        "bytes",
-      ),
-    ])
-    .orderBy("filed_at")
-    .orderBy("received_at")
-    .execute();
-
-  const batches: { ids: string[]; bytes: number }[] = [];
-  for (const { id, bytes } of rows) {
-    const last = batches.at(-1);
-    if (
-      last &&
-      last.ids.length < BATCH_SUBMISSIONS &&
-      last.bytes < BATCH_BYTES
-    ) {
-      last.ids.push(id);
-      last.bytes += bytes;
-    } else batches.push({ ids: [id], bytes });
-  }
-  return batches.map(({ ids }) => ids);
 }
 
 /** Each submission is laid out only when its turn comes, so that its rows are soon garbage. */

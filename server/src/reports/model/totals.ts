@@ -1,7 +1,6 @@
 import type { Score } from "@fieldwork/core/form/scoring";
 import { sql } from "kysely";
 import type { Org } from "../../db/org";
-import { selectedSubmissions, type Selection } from "./submissions";
 
 export type Totals = {
   approved: number;
@@ -16,9 +15,11 @@ export type Totals = {
 
 export async function readTotals(
   org: Org,
-  selection: Selection,
+  submissionIds: string[],
 ): Promise<Totals> {
-  const submissions = selectedSubmissions(org, selection);
+  const submissions = org.db
+    .selectFrom("submissions")
+    .where(sql<boolean>`submissions.id = any(${submissionIds})`);
   const { earned, possible, ...sums } = await submissions
     .select([
       sql<number>`count(*) filter (where state = 'approved')`.as("approved"),

@@ -4,6 +4,7 @@ import type {
   AnswerRow,
   AnswerSection,
 } from "@fieldwork/core/form/read-submission";
+import { isCalendarDate } from "@fieldwork/core/formula/calendar";
 import type { ReportModel } from "../model/model";
 import type { Question } from "../model/questions";
 
@@ -36,8 +37,10 @@ function answerCell(
   const { type } = field;
   if (typeof answer === "number") return answer;
   if (isMediaKind(type)) return linksCell(model, itemsOf(answer));
-  if (typeof answer === "string" && (type === "date" || type === "time"))
-    return { type, text: answer };
+  if (typeof answer !== "string") return text;
+  if (type === "date" || type === "time") return { type, text: answer };
+  if (type === "calculated" && isCalendarDate(answer))
+    return { type: "date", text: answer };
   return text;
 }
 
@@ -48,7 +51,7 @@ export function answerColumns(
   model: ReportModel,
   questions: Question[],
 ): AnswerColumn[] {
-  return questions.flatMap(({ key, label, type }) => {
+  return toldApart(questions).flatMap(({ key, label, type }) => {
     const axes = type === "gps" ? (["lat", "lng"] as const) : [];
     const coordinates = axes.map((axis): AnswerColumn => ({
       key,
@@ -59,6 +62,17 @@ export function answerColumns(
       { key, heading: label, cell: (row) => answerCell(model, row) },
       ...coordinates,
     ];
+  });
+}
+
+/** A program that reads columns by heading would keep only one of two alike, so a repeated label gains its key. */
+function toldApart(questions: Question[]): Question[] {
+  const taken = new Set<string>();
+  return questions.map((question) => {
+    const { key, label } = question;
+    if (taken.has(label)) return { ...question, label: `${label} (${key})` };
+    taken.add(label);
+    return question;
   });
 }
 

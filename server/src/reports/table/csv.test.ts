@@ -124,7 +124,7 @@ test("a repeated question has a numbered line for each entry that answers it", a
   await scene.submit({ units: [{ text: "A1" }, { text: "A2", number: 0 }] });
 
   expect(await csvOf(scene)).toMatchObject([
-    { Text: "1: A1\n2: A2", Number: "2: 0" },
+    { Text: "#1: A1\n#2: A2", Number: "#2: 0" },
   ]);
 });
 
@@ -175,6 +175,38 @@ test("a question keeps its heading when a column of the record has the same", as
 
   expect(await csvOf(scene)).toMatchObject([
     { state: "Ohio", submission_state: "To review" },
+  ]);
+});
+
+test("two questions with one label each have a heading of their own", async () => {
+  const scene = await sceneWith(server, [TEXT, { ...TEXT, key: "roof" }]);
+  await scene.submit({ text: "Dry", roof: "Leaks" });
+
+  expect(await csvOf(scene)).toMatchObject([
+    { Text: "Dry", "Text (roof)": "Leaks" },
+  ]);
+});
+
+test("a heading shows a gap where the form shows an answer", async () => {
+  const age = { ...NUMBER, label: "Age of ${text}" };
+  const scene = await sceneWith(server, [TEXT, age]);
+  await scene.submit({ text: "Ana", number: 41 });
+
+  expect(await csvOf(scene)).toMatchObject([{ "Age of …": "41" }]);
+});
+
+test("ticked options stay apart when a label has a comma", async () => {
+  const options = [
+    { value: "slips", label: "Slips, trips" },
+    { value: "noise", label: "Noise" },
+  ];
+  const scene = await sceneWith(server, [
+    { key: "hazards", label: "Hazards", type: "multichoice", options },
+  ]);
+  await scene.submit({ hazards: ["slips", "noise"] });
+
+  expect(await csvOf(scene)).toMatchObject([
+    { Hazards: "Slips, trips; Noise" },
   ]);
 });
 

@@ -28,7 +28,7 @@ export async function* writeCsv(model: ReportModel): AsyncIterable<Uint8Array> {
   // Without a byte-order mark, Excel does not read the file as UTF-8.
   yield Buffer.from(stringify([headings], { ...OPTIONS, bom: true }));
 
-  for await (const batch of model.batches) {
+  for await (const batch of model.batches()) {
     const rows = Array.from(batch, (submission) =>
       [
         ...identity.map(({ cell }) => cell(submission)),
@@ -40,7 +40,10 @@ export async function* writeCsv(model: ReportModel): AsyncIterable<Uint8Array> {
   }
 }
 
-/** A repeated question's cell has a line for each entry that answers it, such as "2: Fail". */
+/**
+ * A repeated question's cell has a line for each entry that answers it, such
+ * as "#2: 30". Without the #, a spreadsheet can take that for a time of day.
+ */
 function answerCells(
   sections: AnswerSection[],
   cellsOf: (rows: AnswerRow[]) => Cell[],
@@ -50,7 +53,7 @@ function answerCells(
     for (const [index, { rows }] of entries.entries()) {
       for (const [place, cell] of cellsOf(rows).entries()) {
         if (cell === null || cell === "") continue;
-        const line = `${index + 1}: ${plain(cell)}`;
+        const line = `#${index + 1}: ${plain(cell)}`;
         const above = cells[place];
         cells[place] = above ? `${plain(above)}\n${line}` : line;
       }

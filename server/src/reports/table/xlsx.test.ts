@@ -8,6 +8,12 @@ const server = await serverForFile();
 const DATE = { key: "date", label: "Date", type: "date" };
 const BUILT = { key: "built", label: "Built", type: "date" };
 const TIME = { key: "time", label: "Time", type: "time" };
+const NEXT = {
+  key: "next",
+  label: "Next",
+  type: "calculated",
+  formula: "date(${date} + 1)",
+};
 
 async function workbookOf(scene) {
   const { Sheets, SheetNames } = read(await scene.file("xlsx"));
@@ -21,7 +27,14 @@ async function workbookOf(scene) {
 describe("cells", () => {
   let sheet;
   beforeAll(async () => {
-    const scene = await sceneWith(server, [TEXT, NUMBER, DATE, TIME, BUILT]);
+    const scene = await sceneWith(server, [
+      TEXT,
+      NUMBER,
+      DATE,
+      TIME,
+      BUILT,
+      NEXT,
+    ]);
     await scene.submit({
       text: "=2+3",
       number: -4.5,
@@ -43,6 +56,10 @@ describe("cells", () => {
 
   test("a date is a date", () => {
     expect(sheet.G2).toMatchObject({ v: 46447, w: "2027-03-01" });
+  });
+
+  test("a calculated date is a date", () => {
+    expect(sheet.J2).toMatchObject({ t: "n", w: "2027-03-02" });
   });
 
   test("a time is a time", () => {

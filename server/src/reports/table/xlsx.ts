@@ -22,7 +22,7 @@ export function writeXlsx(model: ReportModel): AsyncIterable<Uint8Array> {
 
     for (const { rowsFile, headings } of sheets)
       await appendRows(rowsFile, [headings]);
-    for await (const batch of model.batches) {
+    for await (const batch of model.batches()) {
       const submissions = [...batch];
       for (const { rowsFile, rowsOf } of sheets)
         await appendRows(rowsFile, submissions.flatMap(rowsOf));
