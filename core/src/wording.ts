@@ -25,6 +25,8 @@ export function capitalized(text: string): string {
 }
 
 /** Joins the parts that are there, as in "North yard · 1 Mar 2027". */
-export function dotted(...parts: (string | null | undefined)[]): string {
+export function dotted(
+  ...parts: (string | false | null | undefined)[]
+): string {
   return parts.filter(Boolean).join(" · ");
 }

@@ -10,12 +10,8 @@ export const sitesMirror: Mirror<Site> = {
   item: site,
 };
 
-/** The sites in use, by name. */
+/** By name, archived ones too. */
 export async function listSites(sql: Sql): Promise<Site[]> {
-  return (await listAllSites(sql)).filter(({ archived }) => !archived);
-}
-
-export async function listAllSites(sql: Sql): Promise<Site[]> {
   return sortedByName(await listMirrored(sql, sitesMirror), ({ name }) => name);
 }
 

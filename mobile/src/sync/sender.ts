@@ -1,4 +1,5 @@
 import { Refusal } from "../api/http";
+import { messageOf } from "../message-of";
 import { markUploaded } from "../store/media";
 import {
   fail,
@@ -68,7 +69,7 @@ async function recordFailure(
     return store.write(["outbox"], (sql) => fail(sql, item.id, error));
 
   const which = (await isServerUp(api)) ? item.id : "all due";
-  const message = error instanceof Error ? error.message : String(error);
+  const message = messageOf(error);
   await store.write(["outbox"], (sql) =>
     rest(sql, which, { error: message, now: device.clock.now() }),
   );

@@ -5,7 +5,7 @@ import { Button } from "./button";
 import { ChoiceRow, type Choice } from "./choice-row";
 import { List } from "./list";
 import { searchOver } from "./search";
-import { SearchBox } from "./search-box";
+import { NoMatches, SearchBox } from "./search-box";
 import { Sheet } from "./sheet";
 import { Text } from "./text";
 import { space } from "./tokens";
@@ -79,7 +79,7 @@ export function PickerSheet<Value>({
         items={found}
         keyOf={(choice) => String(choice.value)}
         render={row}
-        empty={<Text muted>Nothing matches. Try fewer letters.</Text>}
+        empty={<NoMatches />}
       />
     </Sheet>
   );

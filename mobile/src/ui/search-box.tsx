@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { Text } from "./text";
 import { TextBox } from "./text-field";
 import { space } from "./tokens";
 
@@ -30,6 +31,10 @@ export function SearchBox({
       style={pinned && styles.pinned}
     />
   );
+}
+
+export function NoMatches(): ReactNode {
+  return <Text muted>Nothing matches. Try fewer letters.</Text>;
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { Row } from "./row";
 import { Text } from "./text";
 import { useColors } from "./theme";
 import { radius, space, type Tone } from "./tokens";
@@ -15,6 +16,16 @@ export function Stamp({ label, tone }: StampProps): ReactNode {
         {label}
       </Text>
     </View>
+  );
+}
+
+export function StampRow({ stamps }: { stamps: StampProps[] }): ReactNode {
+  return (
+    <Row>
+      {stamps.map((stamp) => (
+        <Stamp key={stamp.label} {...stamp} />
+      ))}
+    </Row>
   );
 }
 

@@ -6,13 +6,14 @@ import { Text } from "./text";
 import { themedStyles, useColors } from "./theme";
 import { border, radius, size, space, type Tone } from "./tokens";
 
-type Props = {
+/** How a state shows on a tag's band. */
+export type Band = { icon: IconName; tone: Tone };
+
+type Props = Band & {
   title: string;
   /** Lines under the title. Empty ones are left out. */
   details?: (string | null | undefined)[];
   stamps?: StampProps[];
-  icon: IconName;
-  tone: Tone;
   /** A screen reader treats a tag that can be pressed as one thing: put no controls in it. */
   onPress?: () => void;
   children?: ReactNode;

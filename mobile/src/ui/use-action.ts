@@ -2,6 +2,8 @@ import { messagesByField } from "@fieldwork/core/api/errors";
 import { useRef, useState } from "react";
 import { ZodError } from "zod";
 import { Refusal } from "../api/http";
+import type { Question } from "../device/system";
+import { useDevice } from "../runtime-context";
 
 export type Action<Input extends unknown[]> = {
   /** Does nothing while an earlier run is under way. */
@@ -51,4 +53,15 @@ export function useAction<Input extends unknown[] = []>(
     error: fieldErrors ? undefined : failure?.message,
     fieldErrors: fieldErrors ?? {},
   };
+}
+
+/** The same, for work that is done only after a yes to `question`. */
+export function useConfirmedAction<Input extends unknown[] = []>(
+  question: Question,
+  work: (...input: Input) => Promise<unknown>,
+): Action<Input> {
+  const { dialogs } = useDevice();
+  return useAction(async (...input: Input) => {
+    if (await dialogs.confirm(question)) await work(...input);
+  });
 }

@@ -5,17 +5,14 @@ import {
   type ActionState,
 } from "@fieldwork/core/workflow/action-states";
 import type { OwnAction } from "../../store/actions";
-import type { IconName } from "../../ui/icon";
 import type { StampProps } from "../../ui/stamp";
-import type { Tone } from "../../ui/tokens";
+import type { Band } from "../../ui/tag";
 import { PRIORITY_TONES } from "../fill/remarks/priorities";
 
 /** An action, with as much as its reader may know. */
 export type ShownAction = ActionOutline & Partial<OwnAction>;
 
-export type Look = { icon: IconName; tone: Tone };
-
-export const ACTION_LOOKS: Record<ActionState | "reopened", Look> = {
+export const ACTION_LOOKS: Record<ActionState | "reopened", Band> = {
   open: { icon: "wrench", tone: "info" },
   reopened: { icon: "undo-variant", tone: "stop" },
   completed: { icon: "wrench-check", tone: "caution" },
@@ -27,7 +24,7 @@ export function isReopened({ state, reopen_comment }: ShownAction): boolean {
   return state === "open" && Boolean(reopen_comment);
 }
 
-export function lookOf(action: ShownAction, today: string): Look {
+export function lookOf(action: ShownAction, today: string): Band {
   if (isReopened(action)) return ACTION_LOOKS.reopened;
   if (isActionOverdue(action, today))
     return { icon: "wrench-clock", tone: "stop" };

@@ -8,9 +8,8 @@ import { Banner } from "../../ui/banner";
 import { Button } from "../../ui/button";
 import { Loaded } from "../../ui/loaded";
 import { FactGrid, Panel } from "../../ui/panel";
-import { Row } from "../../ui/row";
 import { Screen } from "../../ui/screen";
-import { Stamp } from "../../ui/stamp";
+import { StampRow } from "../../ui/stamp";
 import { Text } from "../../ui/text";
 import { useFormat } from "../../ui/use-format";
 import { SyncBadge } from "../outbox/sync-badge";
@@ -79,11 +78,7 @@ function Terms({ action }: { action: ActionSummary }): ReactNode {
   const today = useToday();
   return (
     <Panel>
-      <Row>
-        {stampsOf(action, today).map((stamp) => (
-          <Stamp key={stamp.label} {...stamp} />
-        ))}
-      </Row>
+      <StampRow stamps={stampsOf(action, today)} />
       <Text role="heading" variant="title">
         {action.title}
       </Text>

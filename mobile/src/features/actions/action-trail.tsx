@@ -8,14 +8,14 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { Banner } from "../../ui/banner";
 import { Heading, Panel } from "../../ui/panel";
-import { Tag } from "../../ui/tag";
+import { Tag, type Band } from "../../ui/tag";
 import { Text } from "../../ui/text";
 import { useFormat } from "../../ui/use-format";
 import { MediaGrid } from "../media/media-grid";
 import { viewableFile } from "../submissions/detail/received-files";
-import { ACTION_LOOKS, type Look } from "./action-look";
+import { ACTION_LOOKS } from "./action-look";
 
-const STEPS: Record<ActionStep, Look & { name: string; meaning?: string }> = {
+const STEPS: Record<ActionStep, Band & { name: string; meaning?: string }> = {
   raised: { name: "Raised", ...ACTION_LOOKS.open },
   changed: { name: "Changed", icon: "pencil", tone: "info" },
   completed: { name: "Completed", ...ACTION_LOOKS.completed },

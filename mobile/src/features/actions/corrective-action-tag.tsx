@@ -1,8 +1,9 @@
+import { dotted } from "@fieldwork/core/wording";
 import type { ReactNode } from "react";
+import { ReturnComment } from "../../ui/return-comment";
 import { Tag } from "../../ui/tag";
 import { useFormat } from "../../ui/use-format";
 import { dayText } from "../tasks/due-text";
-import { ReturnComment } from "../tasks/return-comment";
 import { isReopened, lookOf, stampsOf, type ShownAction } from "./action-look";
 
 type Props = {
@@ -23,9 +24,7 @@ export function CorrectiveActionTag({
     <Tag
       title={action.title}
       details={[
-        [withOwner && action.owner_name, action.site_name]
-          .filter(Boolean)
-          .join(" · "),
+        dotted(withOwner && action.owner_name, action.site_name),
         `Due ${dayText(action.due_on, today, format)}`,
       ]}
       stamps={stampsOf(action, today)}

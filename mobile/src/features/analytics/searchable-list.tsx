@@ -2,8 +2,7 @@ import { useState, type ComponentProps, type ReactNode } from "react";
 import { List } from "../../ui/list";
 import { MAX_CHOICES_AT_A_GLANCE } from "../../ui/picker-sheet";
 import { searchOver } from "../../ui/search";
-import { SearchBox } from "../../ui/search-box";
-import { Text } from "../../ui/text";
+import { NoMatches, SearchBox } from "../../ui/search-box";
 
 type Props<Item> = ComponentProps<typeof List<Item>> & {
   searchLabel: string;
@@ -27,7 +26,7 @@ export function SearchableList<Item>({
         key={typed}
         {...list}
         items={searchOver(list.items, textOf)(typed)}
-        empty={<Text muted>Nothing matches. Try fewer letters.</Text>}
+        empty={<NoMatches />}
       />
     </>
   );

@@ -9,7 +9,7 @@ import { Menu } from "../../ui/menu";
 import { goBack } from "../../ui/screen";
 import { useToast } from "../../ui/toast";
 import { useAskBeforeLeaving } from "../../ui/unsaved";
-import { useAction } from "../../ui/use-action";
+import { useAction, useConfirmedAction } from "../../ui/use-action";
 import { useAddToHomeScreen } from "../shortcuts/use-add-to-home-screen";
 import { useSites } from "../sites/use-sites";
 import { discardQuestion } from "./discard-question";
@@ -68,9 +68,7 @@ export function DraftForm({ form }: { form: OpenForm }): ReactNode {
   const save = useAction(async () => {
     if (await sitting.save()) close("Draft saved.");
   });
-  const discard = useAction(async () => {
-    const confirmed = await dialogs.confirm(discardQuestion(draft));
-    if (!confirmed) return;
+  const discard = useConfirmedAction(discardQuestion(draft), async () => {
     await sitting.discard();
     close("Draft discarded.");
   });

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import type { OwnSubmissionSummary } from "../../store/submissions";
+import { ReturnComment } from "../../ui/return-comment";
 import { Tag } from "../../ui/tag";
 import { useFormat } from "../../ui/use-format";
-import { ReturnComment } from "../tasks/return-comment";
 import { TASK_LOOKS } from "../tasks/task-look";
 
 type Props = { submission: OwnSubmissionSummary; onPress: () => void };

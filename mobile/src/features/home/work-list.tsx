@@ -7,8 +7,7 @@ import { Button } from "../../ui/button";
 import { List } from "../../ui/list";
 import { Heading } from "../../ui/panel";
 import { MAX_CHOICES_AT_A_GLANCE } from "../../ui/picker-sheet";
-import { SearchBox } from "../../ui/search-box";
-import { Text } from "../../ui/text";
+import { NoMatches, SearchBox } from "../../ui/search-box";
 import { CompletionTag } from "../actions/completion-tag";
 import { CorrectiveActionTag } from "../actions/corrective-action-tag";
 import { TaskTag } from "../tasks/task-tag";
@@ -115,13 +114,7 @@ export function WorkList({ work, siteId, header, empty }: Props): ReactNode {
           )}
         </>
       }
-      empty={
-        count > 0 ? (
-          <Text muted>Nothing matches. Try fewer letters.</Text>
-        ) : (
-          empty
-        )
-      }
+      empty={count > 0 ? <NoMatches /> : empty}
       onRefresh={sync.pull}
     />
   );

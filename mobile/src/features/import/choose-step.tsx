@@ -7,11 +7,11 @@ import { ChoiceRow } from "../../ui/choice-row";
 import { Screen } from "../../ui/screen";
 import { Text } from "../../ui/text";
 import type { Action } from "../../ui/use-action";
-import type { Question } from "./send-file";
+import type { ImportQuestion } from "./send-file";
 
 type Props = {
   file: PickedDocument;
-  question: Question;
+  question: ImportQuestion;
   choose: Action<[PickedDocument, ImportChoice?]>;
 };
 

@@ -6,9 +6,9 @@ import { useAction } from "../../ui/use-action";
 import { ChooseStep } from "./choose-step";
 import { PickStep } from "./pick-step";
 import { ResultStep } from "./result-step";
-import { sendFile, SPREADSHEET_TYPES, type Question } from "./send-file";
+import { sendFile, SPREADSHEET_TYPES, type ImportQuestion } from "./send-file";
 
-type Reply = { file: PickedDocument; answer: ImportResult | Question };
+type Reply = { file: PickedDocument; answer: ImportResult | ImportQuestion };
 
 export function ImportScreen(): ReactNode {
   const { api, device, queries } = useSession();

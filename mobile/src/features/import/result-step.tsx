@@ -5,19 +5,17 @@ import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { Banner } from "../../ui/banner";
 import { Button } from "../../ui/button";
-import type { IconName } from "../../ui/icon";
 import { List } from "../../ui/list";
 import { Screen } from "../../ui/screen";
 import { Segments } from "../../ui/segments";
-import { Tag } from "../../ui/tag";
+import { Tag, type Band } from "../../ui/tag";
 import { Text } from "../../ui/text";
-import type { Tone } from "../../ui/tokens";
 
 type Outcome = ImportedRow["outcome"];
 
 const OUTCOMES: Outcome[] = ["imported", "changed", "skipped"];
 
-const LOOKS: Record<Outcome, { icon: IconName; tone: Tone }> = {
+const LOOKS: Record<Outcome, Band> = {
   imported: { icon: "check", tone: "go" },
   changed: { icon: "swap-horizontal", tone: "caution" },
   skipped: { icon: "minus", tone: "neutral" },

@@ -19,16 +19,16 @@ export const SPREADSHEET_TYPES = [
 ];
 
 const SERVER_WAIT_MS = 90_000;
-const SLOWEST_BYTES_A_MS = 20;
+const SLOWEST_BYTES_PER_MS = 20;
 
 /** The server's question of which sheet or column holds the items. */
-export type Question = { message: string; choices: ImportChoice[] };
+export type ImportQuestion = { message: string; choices: ImportChoice[] };
 
 export async function sendFile(
   api: Api,
   file: PickedDocument,
   choice?: ImportChoice,
-): Promise<ImportResult | Question> {
+): Promise<ImportResult | ImportQuestion> {
   if (file.size > MAX_IMPORT_BYTES)
     throw new Error(
       `This file is larger than the limit of ${bytesText(MAX_IMPORT_BYTES)}. Remove its pictures and unused sheets.`,
@@ -39,7 +39,7 @@ export async function sendFile(
     sheet: choice?.sheet,
     column: choice?.column,
   });
-  const timeoutMs = SERVER_WAIT_MS + file.size / SLOWEST_BYTES_A_MS;
+  const timeoutMs = SERVER_WAIT_MS + file.size / SLOWEST_BYTES_PER_MS;
   try {
     return await api.request(
       { method: "POST", path, bytes: await file.read(), timeoutMs },

@@ -7,6 +7,7 @@ import {
 import { counted } from "@fieldwork/core/wording";
 import type { CapturedClip, CapturedPhoto, Size } from "../../device/capture";
 import type { Device } from "../../device/device";
+import { messageOf } from "../../message-of";
 import type { Captured } from "../../store/media";
 
 /** Where captured files of one kind go: a form's field, say. */
@@ -72,7 +73,7 @@ export async function takeFromGallery(
         await takeIn(device, intake, item);
         added += 1;
       } catch (error) {
-        refusals.add(error instanceof Error ? error.message : String(error));
+        refusals.add(messageOf(error));
       }
     }
   }

@@ -10,7 +10,7 @@ import { Button } from "../../ui/button";
 import { Sheet } from "../../ui/sheet";
 import { Text } from "../../ui/text";
 import { useToast } from "../../ui/toast";
-import { useAction } from "../../ui/use-action";
+import { useAction, useConfirmedAction } from "../../ui/use-action";
 import { EditFailedCompletion } from "../actions/edit-failed-completion";
 
 type Props = { item: OutboxItem; onClose: () => void };
@@ -29,18 +29,19 @@ export function FailedSheet({ item, onClose }: Props): ReactNode {
     await session.sync.sendAsNew(item);
     toast({ message: "Queued as a new submission" });
   });
-  const discarding = useAction(async () => {
-    const confirmed = await session.device.dialogs.confirm({
+  const discarding = useConfirmedAction(
+    {
       title: "Discard this for good?",
       message:
         "It has not reached the server, and will be deleted from this phone with its files.",
       confirmLabel: "Discard",
       destructive: true,
-    });
-    if (!confirmed) return;
-    await discardFailed(session, item);
-    void session.sync.catchUp(["submission"]);
-  });
+    },
+    async () => {
+      await discardFailed(session, item);
+      void session.sync.catchUp(["submission"]);
+    },
+  );
 
   // Answers that were found wrong would be found wrong under a new id too.
   const hasWrongAnswers = item.refusal?.fields !== undefined;

@@ -1,3 +1,4 @@
+import { dotted } from "@fieldwork/core/wording";
 import { useAtomValue } from "jotai";
 import { useState, type ReactNode } from "react";
 import { useSession } from "../../account/session-context";
@@ -22,11 +23,10 @@ import { useOutboxCounts } from "./use-outbox-counts";
 const MAX_LISTED = 100;
 
 function countsText({ pending, failed }: OutboxCounts): string {
-  const parts = [
+  return dotted(
     pending > 0 && `${pending} pending`,
     failed > 0 && `${failed} failed`,
-  ];
-  return parts.filter(Boolean).join(" · ");
+  );
 }
 
 export function OutboxScreen(): ReactNode {

@@ -12,7 +12,7 @@ import { Panel } from "../../ui/panel";
 import { Row } from "../../ui/row";
 import { Text } from "../../ui/text";
 import { border, LIGHT, radius, space } from "../../ui/tokens";
-import { useAction } from "../../ui/use-action";
+import { useAction, useConfirmedAction } from "../../ui/use-action";
 
 const PATH = "/organization/logo";
 const UPLOAD_WAIT_MS = 120_000;
@@ -38,17 +38,18 @@ export function LogoPanel(): ReactNode {
     await refetch();
   });
 
-  const removing = useAction(async () => {
-    const confirmed = await device.dialogs.confirm({
+  const removing = useConfirmedAction(
+    {
       title: "Remove the logo?",
       message: "New reports will carry the organization's name alone.",
       confirmLabel: "Remove",
       destructive: true,
-    });
-    if (!confirmed) return;
-    await api.delete(PATH, nothing);
-    await refetch();
-  });
+    },
+    async () => {
+      await api.delete(PATH, nothing);
+      await refetch();
+    },
+  );
 
   return (
     <Panel>

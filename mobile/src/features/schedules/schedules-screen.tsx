@@ -2,6 +2,7 @@ import {
   schedule as scheduleSchema,
   type Schedule,
 } from "@fieldwork/core/api/schedules";
+import { dotted } from "@fieldwork/core/wording";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useSession } from "../../account/session-context";
@@ -80,9 +81,7 @@ function ScheduleTag({
     <Tag
       title={schedule.template_name}
       details={[
-        [schedule.assignee_name, schedule.site_label]
-          .filter(Boolean)
-          .join(" · "),
+        dotted(schedule.assignee_name, schedule.site_label),
         repeatText(schedule.repeat),
         next_due_at &&
           `Next due ${dueText(next_due_at, now, time_zone, format)}`,

@@ -8,12 +8,12 @@ import { useStored } from "../../store/use-stored";
 import { EmptyState } from "../../ui/empty-state";
 import { List } from "../../ui/list";
 import { Loaded } from "../../ui/loaded";
+import { ReturnComment } from "../../ui/return-comment";
 import { Screen } from "../../ui/screen";
 import { Tag } from "../../ui/tag";
 import { Text } from "../../ui/text";
 import { useFormat } from "../../ui/use-format";
 import { SyncBadge } from "../outbox/sync-badge";
-import { ReturnComment } from "../tasks/return-comment";
 import {
   listSentRows,
   SENT_LOOKS,

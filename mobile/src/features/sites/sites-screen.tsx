@@ -9,9 +9,8 @@ import { Loaded } from "../../ui/loaded";
 import { MAX_CHOICES_AT_A_GLANCE } from "../../ui/picker-sheet";
 import { Screen } from "../../ui/screen";
 import { searchOver } from "../../ui/search";
-import { SearchBox } from "../../ui/search-box";
+import { NoMatches, SearchBox } from "../../ui/search-box";
 import { Tag } from "../../ui/tag";
-import { Text } from "../../ui/text";
 import { useFormat } from "../../ui/use-format";
 import { distanceText, type NearbySite } from "./nearest-first";
 import { SiteSheet } from "./site-sheet";
@@ -72,13 +71,7 @@ export function SitesScreen(): ReactNode {
                 />
               )
             }
-            empty={
-              sites.length > 0 ? (
-                <Text muted>Nothing matches. Try fewer letters.</Text>
-              ) : (
-                none
-              )
-            }
+            empty={sites.length > 0 ? <NoMatches /> : none}
             onRefresh={sync.pull}
           />
         )}

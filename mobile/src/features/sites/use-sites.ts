@@ -1,14 +1,14 @@
 import type { Site } from "@fieldwork/core/api/sites";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useMemo } from "react";
-import { listAllSites } from "../../store/sites";
+import { listSites } from "../../store/sites";
 import { useStored } from "../../store/use-stored";
 import { nearestFirst, type NearbySite } from "./nearest-first";
 import { useHere } from "./use-here";
 
 /** Archived ones too. */
 export function useSites(): UseQueryResult<Site[]> {
-  return useStored(["sites"], ["all-sites"], listAllSites);
+  return useStored(["sites"], ["all-sites"], listSites);
 }
 
 export function useNearestFirst(sites: Site[] | undefined): NearbySite[] {

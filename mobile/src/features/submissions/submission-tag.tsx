@@ -1,5 +1,6 @@
 import type { SubmissionSummary } from "@fieldwork/core/api/submissions";
 import { scoreText } from "@fieldwork/core/form/scoring";
+import { dotted } from "@fieldwork/core/wording";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Tag } from "../../ui/tag";
@@ -25,8 +26,8 @@ export function SubmissionTag({
     <Tag
       title={template_name}
       details={[
-        lineOf(author_name, site_name),
-        lineOf(
+        dotted(author_name, site_name),
+        dotted(
           format.moment(filed_at),
           score && scoreText(score),
           revision > 1 ? "corrected" : null,
@@ -37,8 +38,4 @@ export function SubmissionTag({
       onPress={() => router.navigate(`/submissions/${id}`)}
     />
   );
-}
-
-function lineOf(...parts: (string | null)[]): string {
-  return parts.filter(Boolean).join(" · ");
 }

@@ -1,12 +1,13 @@
 import type { Task } from "@fieldwork/core/api/tasks";
+import { dotted } from "@fieldwork/core/wording";
 import { isOverdue } from "@fieldwork/core/workflow/task-states";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useSession } from "../../account/session-context";
+import { ReturnComment } from "../../ui/return-comment";
 import { Tag } from "../../ui/tag";
 import { useFormat } from "../../ui/use-format";
 import { dueText } from "./due-text";
-import { ReturnComment } from "./return-comment";
 import { stampsOf, TASK_LOOKS } from "./task-look";
 
 type Props = { task: Task; now: Date; withAssignee?: boolean };
@@ -20,9 +21,7 @@ export function TaskTag({ task, now, withAssignee }: Props): ReactNode {
     <Tag
       title={task.template_name}
       details={[
-        [withAssignee && task.assignee_name, task.site_label]
-          .filter(Boolean)
-          .join(" · "),
+        dotted(withAssignee && task.assignee_name, task.site_label),
         `Due ${dueText(task.due_at, now, time_zone, format)}`,
       ]}
       stamps={stampsOf(task, now)}

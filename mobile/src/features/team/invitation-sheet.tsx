@@ -7,7 +7,7 @@ import { Button } from "../../ui/button";
 import { Fact } from "../../ui/panel";
 import { Sheet } from "../../ui/sheet";
 import { useToast } from "../../ui/toast";
-import { useAction } from "../../ui/use-action";
+import { useAction, useConfirmedAction } from "../../ui/use-action";
 import { useFormat } from "../../ui/use-format";
 
 type Props = { invitation: Invitation; onClose: () => void };
@@ -31,17 +31,18 @@ export function InvitationSheet({ invitation, onClose }: Props): ReactNode {
     await device.otherApps.copyText(invitation.join_url);
     await finish("Join link copied.");
   });
-  const withdrawing = useAction(async () => {
-    const confirmed = await device.dialogs.confirm({
+  const withdrawing = useConfirmedAction(
+    {
       title: "Withdraw this invitation?",
       message: `${invitation.email} will no longer be able to join.`,
       confirmLabel: "Withdraw",
       destructive: true,
-    });
-    if (!confirmed) return;
-    await api.delete(`/invitations/${invitation.id}`, nothing);
-    await finish("Invitation withdrawn.");
-  });
+    },
+    async () => {
+      await api.delete(`/invitations/${invitation.id}`, nothing);
+      await finish("Invitation withdrawn.");
+    },
+  );
 
   return (
     <Sheet title="Invitation" onClose={onClose}>

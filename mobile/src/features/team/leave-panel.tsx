@@ -8,26 +8,27 @@ import { Banner } from "../../ui/banner";
 import { Button } from "../../ui/button";
 import { Panel } from "../../ui/panel";
 import { Text } from "../../ui/text";
-import { useAction } from "../../ui/use-action";
+import { useConfirmedAction } from "../../ui/use-action";
 
 /** Shown only to an organization's sole member. */
 export function LeavePanel(): ReactNode {
   const { signOut } = useRuntime();
-  const { api, device, organization } = useSession();
+  const { api, organization } = useSession();
   const members = useRemoteList(["member"], "/members", colleague);
 
-  const leaving = useAction(async () => {
-    const confirmed = await device.dialogs.confirm({
+  const leaving = useConfirmedAction(
+    {
       title: `Leave ${organization.name}?`,
       message:
         "Nobody will be able to open its templates or submissions again, and what you have not sent cannot be sent.",
       confirmLabel: "Leave",
       destructive: true,
-    });
-    if (!confirmed) return;
-    await api.post("/organization/leave", {}, nothing);
-    await signOut();
-  });
+    },
+    async () => {
+      await api.post("/organization/leave", {}, nothing);
+      await signOut();
+    },
+  );
 
   if (members.data?.length !== 1) return null;
   return (

@@ -12,7 +12,7 @@ import { Button } from "../../ui/button";
 import { Sheet } from "../../ui/sheet";
 import { Text } from "../../ui/text";
 import { useToast } from "../../ui/toast";
-import { useAction } from "../../ui/use-action";
+import { useAction, useConfirmedAction } from "../../ui/use-action";
 import { RolePicker } from "./role-picker";
 
 type Props = { member: Colleague; onClose: () => void };
@@ -35,19 +35,20 @@ export function MemberSheet({ member, onClose }: Props): ReactNode {
     onClose();
   });
 
-  const signingOut = useAction(async () => {
-    const confirmed = await device.dialogs.confirm({
+  const signingOut = useConfirmedAction(
+    {
       title: `Sign ${member.display_name} out of every phone?`,
       message:
         "Use this for a lost phone. It takes up to 15 minutes, and they can sign in again with a new code. Unsent work stays on the phone.",
       confirmLabel: "Sign out",
       destructive: true,
-    });
-    if (!confirmed) return;
-    await api.post(`/members/${member.id}/sign-out`, {}, nothing);
-    toast({ message: "They will be signed out within 15 minutes." });
-    onClose();
-  });
+    },
+    async () => {
+      await api.post(`/members/${member.id}/sign-out`, {}, nothing);
+      toast({ message: "They will be signed out within 15 minutes." });
+      onClose();
+    },
+  );
 
   async function deactivate(): Promise<void> {
     const confirmed = await device.dialogs.confirm({

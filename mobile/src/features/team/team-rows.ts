@@ -1,4 +1,5 @@
 import type { Colleague, Invitation } from "@fieldwork/core/api/accounts";
+import { sortedByName } from "../../store/sorted-by-name";
 
 export type TeamRow =
   | { kind: "invitation"; id: string; invitation: Invitation }
@@ -9,13 +10,9 @@ export function teamRows(
   members: Colleague[],
   invitations: Invitation[],
 ): TeamRow[] {
-  const invited = [...invitations].sort((a, b) =>
-    a.email.localeCompare(b.email),
-  );
-  const joined = [...members].sort(
-    (a, b) =>
-      Number(b.active) - Number(a.active) ||
-      a.display_name.localeCompare(b.display_name),
+  const invited = sortedByName(invitations, ({ email }) => email);
+  const joined = sortedByName(members, ({ display_name }) => display_name).sort(
+    (a, b) => Number(b.active) - Number(a.active),
   );
   return [
     ...invited.map((invitation): TeamRow => ({

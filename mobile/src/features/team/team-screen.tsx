@@ -10,9 +10,8 @@ import { Loaded } from "../../ui/loaded";
 import { MAX_CHOICES_AT_A_GLANCE } from "../../ui/picker-sheet";
 import { Screen } from "../../ui/screen";
 import { searchOver } from "../../ui/search";
-import { SearchBox } from "../../ui/search-box";
+import { NoMatches, SearchBox } from "../../ui/search-box";
 import { Tag } from "../../ui/tag";
-import { Text } from "../../ui/text";
 import { InvitationSheet } from "./invitation-sheet";
 import { InviteSheet } from "./invite-sheet";
 import { MemberSheet } from "./member-sheet";
@@ -70,7 +69,7 @@ export function TeamScreen(): ReactNode {
                 />
               )
             }
-            empty={<Text muted>Nobody matches. Try fewer letters.</Text>}
+            empty={<NoMatches />}
             onRefresh={refetch}
           />
         )}

@@ -12,6 +12,7 @@ import { same } from "@fieldwork/core/form/same";
 import type { Session } from "../../../account/session";
 import { withQuery } from "../../../api/api";
 import { Refusal } from "../../../api/http";
+import { messageOf } from "../../../message-of";
 import { isAbandoned } from "./field-kinds";
 import { keyMaker, lastingKeys, type KeyMaker } from "./keys";
 import { mergeDrafts } from "./merge";
@@ -121,7 +122,7 @@ function createEditor(
     } catch (error) {
       isWriteWaiting = false;
       show({
-        storeError: error instanceof Error ? error.message : String(error),
+        storeError: messageOf(error),
       });
     }
   }

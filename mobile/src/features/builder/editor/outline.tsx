@@ -5,8 +5,7 @@ import { EmptyState } from "../../../ui/empty-state";
 import { IconButton } from "../../../ui/icon-button";
 import { List } from "../../../ui/list";
 import { searchOver } from "../../../ui/search";
-import { SearchBox } from "../../../ui/search-box";
-import { Text } from "../../../ui/text";
+import { NoMatches, SearchBox } from "../../../ui/search-box";
 import { labelOf } from "../edit/describe";
 import type { Editor } from "../edit/editor";
 import { FieldRow } from "../field-row";
@@ -106,13 +105,7 @@ export function Outline({
         keyOf={({ key }) => key}
         render={row}
         header={!isSearching && header}
-        empty={
-          isSearching ? (
-            <Text muted>No field matches. Try fewer letters.</Text>
-          ) : (
-            <NoFields />
-          )
-        }
+        empty={isSearching ? <NoMatches /> : <NoFields />}
       />
     </>
   );

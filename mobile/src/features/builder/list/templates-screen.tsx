@@ -9,7 +9,6 @@ import { useRemoteList } from "../../../api/use-remote";
 import { useStored } from "../../../store/use-stored";
 import { Button } from "../../../ui/button";
 import { EmptyState } from "../../../ui/empty-state";
-import type { IconName } from "../../../ui/icon";
 import { List } from "../../../ui/list";
 import { Loaded } from "../../../ui/loaded";
 import { Panel } from "../../../ui/panel";
@@ -19,16 +18,15 @@ import { SearchBox } from "../../../ui/search-box";
 import { Segments } from "../../../ui/segments";
 import { Sheet } from "../../../ui/sheet";
 import type { StampProps } from "../../../ui/stamp";
-import { Tag } from "../../../ui/tag";
+import { Tag, type Band } from "../../../ui/tag";
 import { Text } from "../../../ui/text";
-import type { Tone } from "../../../ui/tokens";
 import { BLANK_TEMPLATE } from "../edit/editor";
 import { listEdits } from "../edit/stored-edits";
 import { useStartTemplate } from "../use-start-template";
 import { templateRows, type TemplateRow } from "./template-rows";
 import { WaysToStart } from "./ways-to-start";
 
-const STATE_LOOKS: Record<TemplateState, { icon: IconName; tone: Tone }> = {
+const STATE_LOOKS: Record<TemplateState, Band> = {
   draft: { icon: "pencil", tone: "caution" },
   published: { icon: "clipboard-check", tone: "go" },
   archived: { icon: "archive", tone: "neutral" },

@@ -1,4 +1,5 @@
 import { takeTurns } from "../../../in-turn";
+import { messageOf } from "../../../message-of";
 
 /** From the first unsaved change, so that steady typing cannot put a save off. */
 const SAVE_DELAY_MS = 400;
@@ -41,7 +42,7 @@ export function createAutosave(
       report(undefined);
       return true;
     } catch (error) {
-      report(error instanceof Error ? error.message : String(error));
+      report(messageOf(error));
       saveAfter(RETRY_DELAY_MS);
       return false;
     }

@@ -1,8 +1,6 @@
 import type { Progress } from "@fieldwork/core/form/fill/tally";
 import type { ReactNode } from "react";
-import type { IconName } from "../../../ui/icon";
-import { Tag } from "../../../ui/tag";
-import type { Tone } from "../../../ui/tokens";
+import { Tag, type Band } from "../../../ui/tag";
 import { answeredText, resultStamps } from "./wording";
 
 type Props = {
@@ -12,10 +10,7 @@ type Props = {
   onPress: () => void;
 };
 
-function bandOf({ problems, answered }: Progress): {
-  icon: IconName;
-  tone: Tone;
-} {
+function bandOf({ problems, answered }: Progress): Band {
   if (answered === 0) return { icon: "circle-outline", tone: "neutral" };
   if (problems > 0) return { icon: "pencil", tone: "caution" };
   return { icon: "check", tone: "go" };

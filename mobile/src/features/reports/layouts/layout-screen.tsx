@@ -10,7 +10,7 @@ import { Loaded } from "../../../ui/loaded";
 import { Panel } from "../../../ui/panel";
 import { goBack, Screen } from "../../../ui/screen";
 import { useAskBeforeLeaving } from "../../../ui/unsaved";
-import { useAction } from "../../../ui/use-action";
+import { useAction, useConfirmedAction } from "../../../ui/use-action";
 import { FormField } from "../form-field";
 import { BLANK_LAYOUT, LayoutFields, type LayoutInput } from "./layout-fields";
 import { useLayouts } from "./use-layouts";
@@ -41,7 +41,7 @@ export function LayoutScreen(): ReactNode {
 }
 
 function LayoutForm({ saved }: { saved?: Layout }): ReactNode {
-  const { api, device, queries } = useSession();
+  const { api, queries } = useSession();
   const [templateId, setTemplateId] = useState(saved?.template_id);
   const [edited, setEdited] = useState<LayoutInput>();
   const layout = edited ?? saved ?? BLANK_LAYOUT;
@@ -65,17 +65,18 @@ function LayoutForm({ saved }: { saved?: Layout }): ReactNode {
     leave();
   });
 
-  const deleting = useAction(async (id: string) => {
-    const confirmed = await device.dialogs.confirm({
+  const deleting = useConfirmedAction(
+    {
       title: "Delete this layout?",
       message: "Reports that were made with it stay as they are.",
       confirmLabel: "Delete",
       destructive: true,
-    });
-    if (!confirmed) return;
-    await api.delete(`/report-layouts/${id}`, nothing);
-    leave();
-  });
+    },
+    async (id: string) => {
+      await api.delete(`/report-layouts/${id}`, nothing);
+      leave();
+    },
+  );
 
   return (
     <Screen

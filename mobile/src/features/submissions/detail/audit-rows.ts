@@ -1,7 +1,7 @@
 import type { AuditChange, AuditEvent } from "@fieldwork/core/api/submissions";
 import { counted } from "@fieldwork/core/wording";
 
-const ACTION_NAMES: Record<AuditEvent["action"], string> = {
+const EVENT_NAMES: Record<AuditEvent["action"], string> = {
   submitted: "Submitted",
   resubmitted: "Corrected",
   approved: "Approved",
@@ -26,7 +26,7 @@ export function auditRows(audit: AuditEvent[]): AuditRow[] {
 
 /** Such as "Approved by Ana". */
 export function eventText({ action, actor_name }: AuditEvent): string {
-  return `${ACTION_NAMES[action]} by ${actor_name}`;
+  return `${EVENT_NAMES[action]} by ${actor_name}`;
 }
 
 /** Such as "Corrected by Sam · 2 changes". */

@@ -3,14 +3,13 @@ import type { FieldDef } from "@fieldwork/core/form/field";
 import { splitPath } from "@fieldwork/core/form/path";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import type { IconName } from "../../../ui/icon";
 import { List } from "../../../ui/list";
 import { Panel } from "../../../ui/panel";
 import { Sheet } from "../../../ui/sheet";
 import { Stamp } from "../../../ui/stamp";
-import { Tag } from "../../../ui/tag";
+import { Tag, type Band } from "../../../ui/tag";
 import { Text } from "../../../ui/text";
-import { size, space, type Tone } from "../../../ui/tokens";
+import { size, space } from "../../../ui/tokens";
 import { useFormat } from "../../../ui/use-format";
 import { AnswerValue } from "../answers/answer-value";
 import { FilesProvider } from "../answers/files";
@@ -20,10 +19,7 @@ import { auditRows, eventText } from "./audit-rows";
 import { viewableFiles } from "./received-files";
 import type { ShownSubmission } from "./use-submission";
 
-const ACTION_LOOKS: Record<
-  AuditEvent["action"],
-  { icon: IconName; tone: Tone }
-> = {
+const EVENT_LOOKS: Record<AuditEvent["action"], Band> = {
   submitted: STATE_LOOKS.synced,
   resubmitted: { icon: "pencil", tone: "info" },
   approved: STATE_LOOKS.approved,
@@ -63,7 +59,7 @@ function EventTag({ event }: { event: AuditEvent }): ReactNode {
     <Tag
       title={eventText(event)}
       details={[format.moment(event.at)]}
-      {...ACTION_LOOKS[event.action]}
+      {...EVENT_LOOKS[event.action]}
     >
       {event.comment ? <Text selectable>{event.comment}</Text> : null}
     </Tag>

@@ -5,7 +5,7 @@ import {
 } from "@fieldwork/core/workflow/submission";
 import type { Sql } from "../../../device/storage";
 import { listColleagues } from "../../../store/colleagues";
-import { listAllSites } from "../../../store/sites";
+import { listSites } from "../../../store/sites";
 import { listTemplates } from "../../../store/templates";
 import { useStored } from "../../../store/use-stored";
 import type { Choice } from "../../../ui/choice-row";
@@ -35,7 +35,7 @@ export function useFilterChoices(): FilterChoices {
 async function readChoices(sql: Sql): Promise<FilterChoices> {
   const templates = await listTemplates(sql);
   const colleagues = await listColleagues(sql);
-  const sites = await listAllSites(sql);
+  const sites = await listSites(sql);
   return {
     state: STATES,
     template_id: templates

@@ -3,8 +3,7 @@ import { useMemo, useState, type ReactNode } from "react";
 import { List } from "../../../../ui/list";
 import { Screen } from "../../../../ui/screen";
 import { searchOver } from "../../../../ui/search";
-import { SearchBox } from "../../../../ui/search-box";
-import { Text } from "../../../../ui/text";
+import { NoMatches, SearchBox } from "../../../../ui/search-box";
 import { useAfterPause } from "../../../../ui/use-after-pause";
 import { columnsOf } from "../../edit/choice-filter";
 import { labelOf } from "../../edit/describe";
@@ -47,7 +46,7 @@ function AllOptions({ settings }: FieldScreenProps): ReactNode {
             onPress={() => setOpenValue(option.value)}
           />
         )}
-        empty={<Text muted>No option matches. Try fewer letters.</Text>}
+        empty={<NoMatches />}
       />
       {openValue !== undefined && (
         <OptionSheet

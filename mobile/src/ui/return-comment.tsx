@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { Text } from "../../ui/text";
-import { space } from "../../ui/tokens";
+import { Text } from "./text";
+import { space } from "./tokens";
 
 /** The start of a supervisor's comment, for a tag. */
 export function ReturnComment({
