@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { useDevice } from "../runtime-context";
 import { FieldFrame, type FieldWords } from "./field-frame";
-import { IconButton } from "./icon-button";
 import { Opener } from "./opener";
 import { useFormat } from "./use-format";
 

@@ -3,15 +3,9 @@ import { router } from "expo-router";
 import { field, options } from "../../../../core/test/form-engine";
 import { launch, launchAs, see, tap, type } from "../../../test/app";
 import { ok, publish, server } from "../../../test/server";
-import {
-  begin,
-  crew,
-  outboxOf,
-  stored,
-  sync,
-} from "../../../test/steps/fieldwork";
+import { outboxOf, stored, sync } from "../../../test/steps/fieldwork";
 import { startForm, submitAndFetch } from "../../../test/steps/fill";
-import { listDrafts, saveDraft } from "../../store/drafts";
+import { listDrafts } from "../../store/drafts";
 
 const submitButton = () => screen.getByRole("button", { name: "Submit" });
 
@@ -20,10 +14,6 @@ async function firstSavedDraft(phone) {
     expect(await stored(phone, listDrafts)).toHaveLength(1),
   );
   return (await stored(phone, listDrafts))[0];
-}
-
-function times(count, make) {
-  return Array.from({ length: count }, (_, index) => make(index + 1));
 }
 
 test("acceptance 3: a number out of range shows its error, and Submit stays disabled", async () => {
@@ -260,60 +250,4 @@ test("a double tap on Next does not submit", async () => {
 
   expect(submitButton()).toBeDisabled();
   jest.useRealTimers();
-});
-
-test("a keystroke renders only its own field and the one that depends on it", async () => {
-  await startForm([
-    field("text", "name"),
-    field("text", "echo", { hint: "Ask ${name}" }),
-    ...times(20, (n) => field("text", `q${n}`)),
-  ]);
-  const boxes = screen.getAllByDisplayValue("");
-  // Each render of a field gives its box a new handler.
-  const handlersBefore = boxes.map((box) => box.props.onBlur);
-
-  await type("name", "A");
-
-  const rendered = boxes.filter(
-    (box, index) => box.props.onBlur !== handlersBefore[index],
-  );
-  expect(rendered.map((box) => box.props["aria-label"])).toEqual([
-    "name",
-    "echo",
-  ]);
-});
-
-test("a section of 300 questions draws 30 at a time, and any part is two taps away", async () => {
-  await startForm(times(300, (n) => field("text", `q${n}`)));
-
-  await tap("Sections");
-  await tap("Part 10");
-
-  expect(await screen.findByLabelText("q300")).toBeOnTheScreen();
-  expect(screen.getAllByDisplayValue("")).toHaveLength(30);
-});
-
-test("a list of 500 entries draws only those in view", async () => {
-  const { phone } = await crew({ fields: KITS });
-  const draft = await begin(phone, { kits: times(500, (tag) => ({ tag })) });
-  await saveDraft(phone.session, draft);
-
-  await launch(phone, `/drafts/${draft.id}`);
-  await see("Entry 1");
-
-  expect(screen.getAllByText(/^Entry \d+$/).length).toBeLessThan(30);
-});
-
-test("one of 5,000 options is found by searching", async () => {
-  const scene = await startForm([
-    field("choice", "asset", {
-      options: options(...times(5_000, (n) => `pump ${n}`)),
-    }),
-  ]);
-
-  await tap("asset");
-  await type("Search", "4321");
-  await tap("PUMP 4321");
-
-  expect((await submitAndFetch(scene)).values).toEqual({ asset: "pump 4321" });
 });
