@@ -16,7 +16,7 @@ export type RunningServer = {
 };
 
 /**
- * Migrates the database, then serves the API and runs the jobs.
+ * Listens and takes jobs, once the database's migrations have run.
  * With `buildApp`, an entry point can put something of its own around the API.
  */
 export async function startServer(
