@@ -3,9 +3,9 @@ import type {
   InvitationRequest,
   Member,
 } from "@fieldwork/core/api/accounts";
-import { id, type Page, type PageQuery } from "@fieldwork/core/api/common";
+import type { Page, PageQuery } from "@fieldwork/core/api/common";
 import type { Org } from "../db/org";
-import { readCursor, toPage } from "../http/paging";
+import { pageById } from "../http/paging";
 import { notFound, Problem } from "../http/problem";
 import { mailJob } from "../mail/mail-job";
 import type { Parts } from "../parts";
@@ -41,19 +41,9 @@ export async function listInvitations(
   { parts, org }: Inviter,
   page: PageQuery,
 ): Promise<Page<Invitation>> {
-  const after = readCursor(page, id);
-  let query = org.db.selectFrom("invitations").selectAll();
-  if (after) query = query.where("id", ">", after);
-
-  const rows = await query
-    .orderBy("id")
-    .limit(page.limit + 1)
-    .execute();
-  return toPage(
-    rows.map((row) => withJoinUrl(parts, row)),
-    page,
-    (row) => row.id,
-  );
+  const query = org.db.selectFrom("invitations").selectAll();
+  const { items, next_cursor } = await pageById(query, page, "invitations");
+  return { items: items.map((row) => withJoinUrl(parts, row)), next_cursor };
 }
 
 /** Inviting an address again replaces its roles and sends the mail again. */

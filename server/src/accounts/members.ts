@@ -3,12 +3,12 @@ import type {
   Member,
   MemberChange,
 } from "@fieldwork/core/api/accounts";
-import { id, type Page, type PageQuery } from "@fieldwork/core/api/common";
+import type { Page, PageQuery } from "@fieldwork/core/api/common";
 import { hasRole, ROLES } from "@fieldwork/core/workflow/roles";
 import { sql } from "kysely";
 import pg from "pg";
 import type { Org } from "../db/org";
-import { readCursor, toPage } from "../http/paging";
+import { pageById } from "../http/paging";
 import { notFound, Problem } from "../http/problem";
 
 const COLLEAGUE_COLUMNS = [
@@ -22,23 +22,16 @@ const PRIVATE_COLUMNS = ["email", "auth_subject"] as const;
 
 const IS_ACTIVE_ADMIN = sql<boolean>`active and 'admin' = any(roles)`;
 
-export async function listMembers(
+export function listMembers(
   org: Org,
   reader: Member,
   page: PageQuery,
 ): Promise<Page<Colleague>> {
-  const after = readCursor(page, id);
-  let query = org.db
+  const query = org.db
     .selectFrom("members")
     .select(COLLEAGUE_COLUMNS)
     .$if(hasRole(reader, "admin"), (admin) => admin.select(PRIVATE_COLUMNS));
-  if (after) query = query.where("id", ">", after);
-
-  const rows = await query
-    .orderBy("id")
-    .limit(page.limit + 1)
-    .execute();
-  return toPage(rows, page, (row) => row.id);
+  return pageById(query, page, "members");
 }
 
 export function changeMember(

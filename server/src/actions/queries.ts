@@ -9,7 +9,6 @@ import type {
 } from "@fieldwork/core/api/actions";
 import {
   calendarDate,
-  id,
   type Page,
   type PageQuery,
 } from "@fieldwork/core/api/common";
@@ -22,17 +21,15 @@ import {
   type SelectQueryBuilder,
   type SqlBool,
 } from "kysely";
-import { z } from "zod";
 import type { Org } from "../db/org";
 import type { Tables } from "../db/tables";
-import { readCursor, toPage } from "../http/paging";
+import { pageByColumn } from "../http/paging";
 import { notFound } from "../http/problem";
 import { findLinkedMedia } from "../media/links";
 import type { Parts } from "../parts";
 
 type Select<Row> = SelectQueryBuilder<Tables, "actions" | "members", Row>;
 
-const position = z.tuple([calendarDate, id]);
 const eb = expressionBuilder<Tables, "actions">();
 
 // Foreign keys keep the site and the task in the organization.
@@ -108,25 +105,17 @@ export function overdueAt(org: Org, now: Date): Expression<SqlBool> {
   return eb("state", "=", "open").and("due_on", "<", today);
 }
 
-async function pageByDueDate<Row extends ActionOutline>(
-  all: Select<Row>,
+function pageByDueDate<Row extends ActionOutline>(
+  query: Select<Row>,
   page: PageQuery,
   direction: "asc" | "desc",
 ): Promise<Page<Row>> {
-  const after = readCursor(page, position);
-  const rest = after
-    ? all.where(
-        sql`(due_on, actions.id)`,
-        direction === "asc" ? ">" : "<",
-        sql`(${sql.join(after)})`,
-      )
-    : all;
-  const rows = await rest
-    .orderBy("actions.due_on", direction)
-    .orderBy("actions.id", direction)
-    .limit(page.limit + 1)
-    .execute();
-  return toPage<Row>(rows, page, (row) => [row.due_on, row.id]);
+  return pageByColumn(query, page, {
+    table: "actions",
+    column: "due_on",
+    schema: calendarDate,
+    direction,
+  });
 }
 
 /** Soonest due first, but a list of ended actions starts with the latest. */

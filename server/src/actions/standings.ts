@@ -1,14 +1,14 @@
 import type { Member } from "@fieldwork/core/api/accounts";
 import type { ActionStanding } from "@fieldwork/core/api/actions";
-import { id, type Page, type PageQuery } from "@fieldwork/core/api/common";
+import type { Page, PageQuery } from "@fieldwork/core/api/common";
 import { SENT_KEPT_DAYS } from "@fieldwork/core/api/standings";
 import { DAY_MS } from "@fieldwork/core/calendar";
 import { sql } from "kysely";
 import type { Org } from "../db/org";
-import { readCursor, toPage } from "../http/paging";
+import { pageById } from "../http/paging";
 
 /** Lists open actions too, so that a phone can tell a lost completion from an old one. */
-export async function listActionStandings(
+export function listActionStandings(
   org: Org,
   member: Member,
   page: PageQuery,
@@ -19,7 +19,7 @@ export async function listActionStandings(
     e.org_id = actions.org_id and e.action_id = actions.id and e.actor_id = ${member.id}
     and e.step in ('completed', 'completed_late')`;
 
-  let query = org.db
+  const query = org.db
     .selectFrom("actions")
     .select([
       "id",
@@ -40,12 +40,5 @@ export async function listActionStandings(
         keptSince.toISOString(),
       ),
     );
-  const after = readCursor(page, id);
-  if (after) query = query.where("id", ">", after);
-
-  const rows = await query
-    .orderBy("id")
-    .limit(page.limit + 1)
-    .execute();
-  return toPage(rows, page, (row) => row.id);
+  return pageById(query, page, "actions");
 }

@@ -1,4 +1,4 @@
-import { id, type Page } from "@fieldwork/core/api/common";
+import type { Page } from "@fieldwork/core/api/common";
 import type {
   Layout,
   LayoutQuery,
@@ -6,7 +6,7 @@ import type {
   ReportField,
 } from "@fieldwork/core/api/reports";
 import type { Org } from "../db/org";
-import { readCursor, toPage } from "../http/paging";
+import { pageById } from "../http/paging";
 import { notFound } from "../http/problem";
 import { questionnaireOf } from "./model/questions";
 
@@ -23,21 +23,14 @@ export async function listReportFields(
   }));
 }
 
-export async function listLayouts(
+export function listLayouts(
   org: Org,
   request: LayoutQuery,
 ): Promise<Page<Layout>> {
-  const after = readCursor(request, id);
   let query = org.db.selectFrom("report_layouts").selectAll();
   if (request.template_id)
     query = query.where("template_id", "=", request.template_id);
-  if (after) query = query.where("id", ">", after);
-
-  const rows = await query
-    .orderBy("id")
-    .limit(request.limit + 1)
-    .execute();
-  return toPage(rows, request, (row) => row.id);
+  return pageById(query, request, "report_layouts");
 }
 
 export async function createLayout(

@@ -1,25 +1,17 @@
-import {
-  id,
-  instant,
-  type Page,
-  type PageQuery,
-} from "@fieldwork/core/api/common";
+import { instant, type Page, type PageQuery } from "@fieldwork/core/api/common";
 import type { Report } from "@fieldwork/core/api/reports";
 import { dateIn } from "@fieldwork/core/calendar";
-import { sql, type SelectQueryBuilder } from "kysely";
-import { z } from "zod";
+import type { SelectQueryBuilder } from "kysely";
 import type { Org } from "../db/org";
 import type { Tables } from "../db/tables";
 import type { MemberEnv } from "../http/env";
-import { readCursor, toPage } from "../http/paging";
+import { pageByColumn } from "../http/paging";
 import { notFound } from "../http/problem";
 import { fileLink } from "./links";
 import type { ReportOrder, ReportRow } from "./tables";
 
 /** Even at four bytes each, these fit a file system's 255. */
 const MAX_FILE_TITLE_CHARACTERS = 56;
-
-const position = z.tuple([instant, id]);
 
 export type Caller = MemberEnv["Variables"];
 
@@ -62,20 +54,14 @@ export async function listReports(
   caller: Caller,
   request: PageQuery,
 ): Promise<Page<Report>> {
-  let query = reports(caller.org);
-  const after = readCursor(request, position);
-  if (after)
-    query = query.where(
-      sql<boolean>`(reports.created_at, reports.id) < (${sql.join(after)})`,
-    );
-
-  const rows = await query
-    .orderBy("reports.created_at", "desc")
-    .orderBy("reports.id", "desc")
-    .limit(request.limit + 1)
-    .execute();
-  const items = await Promise.all(rows.map((row) => shown(caller, row)));
-  return toPage(items, request, (item) => [item.created_at, item.id]);
+  const page = await pageByColumn(reports(caller.org), request, {
+    table: "reports",
+    column: "created_at",
+    schema: instant,
+    direction: "desc",
+  });
+  const items = await Promise.all(page.items.map((row) => shown(caller, row)));
+  return { ...page, items };
 }
 
 async function shown(

@@ -1,11 +1,11 @@
-import { id, type Page, type PageQuery } from "@fieldwork/core/api/common";
+import type { Page, PageQuery } from "@fieldwork/core/api/common";
 import type { Schedule } from "@fieldwork/core/api/schedules";
 import { instantAt } from "@fieldwork/core/calendar";
 import { sql, type SelectQueryBuilder } from "kysely";
 import { jsonObjectFrom } from "kysely/helpers/postgres";
 import type { Org } from "../db/org";
 import type { Tables } from "../db/tables";
-import { readCursor, toPage } from "../http/paging";
+import { pageById } from "../http/paging";
 import { notFound } from "../http/problem";
 import { CAN_FILL_IN } from "../tasks/assignment";
 import { dateAfter, dateAfterDone, type LastTask } from "./occurrences";
@@ -90,16 +90,9 @@ export async function listSchedules(
   page: PageQuery,
   now: Date,
 ): Promise<Page<Schedule>> {
-  const after = readCursor(page, id);
-  let query = selectSchedules(org, now);
-  if (after) query = query.where("schedules.id", ">", after);
-
-  const rows = await query
-    .orderBy("schedules.id")
-    .limit(page.limit + 1)
-    .execute();
-  const schedules = rows.map((row) => withNextDue(org, row, now));
-  return toPage(schedules, page, (schedule) => schedule.id);
+  const query = selectSchedules(org, now);
+  const { items, next_cursor } = await pageById(query, page, "schedules");
+  return { items: items.map((row) => withNextDue(org, row, now)), next_cursor };
 }
 
 export async function getSchedule(

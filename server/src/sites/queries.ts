@@ -1,28 +1,18 @@
-import { id, type Page, type PageQuery } from "@fieldwork/core/api/common";
+import type { Page, PageQuery } from "@fieldwork/core/api/common";
 import type { Site, SiteChange, SiteRequest } from "@fieldwork/core/api/sites";
 import { ROLES } from "@fieldwork/core/workflow/roles";
 import { TO_DO_STATES } from "@fieldwork/core/workflow/task-states";
 import pg from "pg";
 import type { Org } from "../db/org";
-import { readCursor, toPage } from "../http/paging";
+import { pageById } from "../http/paging";
 import { notFound, Problem } from "../http/problem";
 import { announceTask, AUDIENCE_COLUMNS } from "../tasks/announce";
 import { requireWholePoint, workplaceAt } from "./workplace";
 
 /** Archived sites too, since older tasks and submissions name them. */
-export async function listSites(
-  org: Org,
-  page: PageQuery,
-): Promise<Page<Site>> {
-  const after = readCursor(page, id);
-  let query = org.db.selectFrom("sites").selectAll();
-  if (after) query = query.where("id", ">", after);
-
-  const rows = await query
-    .orderBy("id")
-    .limit(page.limit + 1)
-    .execute();
-  return toPage(rows, page, (row) => row.id);
+export function listSites(org: Org, page: PageQuery): Promise<Page<Site>> {
+  const query = org.db.selectFrom("sites").selectAll();
+  return pageById(query, page, "sites");
 }
 
 export async function createSite(

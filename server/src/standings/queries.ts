@@ -1,17 +1,9 @@
 import type { Member } from "@fieldwork/core/api/accounts";
-import {
-  id,
-  instant,
-  type Page,
-  type PageQuery,
-} from "@fieldwork/core/api/common";
+import { instant, type Page, type PageQuery } from "@fieldwork/core/api/common";
 import { SENT_KEPT_DAYS, type Standing } from "@fieldwork/core/api/standings";
 import { sql } from "kysely";
-import { z } from "zod";
 import type { Org } from "../db/org";
-import { readCursor, toPage } from "../http/paging";
-
-const position = z.tuple([instant, id]);
+import { pageByColumn } from "../http/paging";
 
 const MISSING_MEDIA = sql<string[]>`array(
   select id from media
@@ -20,14 +12,14 @@ const MISSING_MEDIA = sql<string[]>`array(
 )`;
 
 /** Oldest first, so that a new submission changes only the last page's ETag. */
-export async function listStandings(
+export function listStandings(
   org: Org,
   author: Member,
   page: PageQuery,
   now: Date,
 ): Promise<Page<Standing>> {
   const keptSince = sql<string>`${now}::timestamptz - make_interval(days => ${SENT_KEPT_DAYS})`;
-  let query = org.db
+  const query = org.db
     .selectFrom("submissions")
     .select([
       "id",
@@ -42,14 +34,10 @@ export async function listStandings(
     .where((eb) =>
       eb("received_at", ">", keptSince).or("state", "=", "returned"),
     );
-  const after = readCursor(page, position);
-  if (after)
-    query = query.where(sql<boolean>`(received_at, id) > (${sql.join(after)})`);
-
-  const rows = await query
-    .orderBy("received_at")
-    .orderBy("id")
-    .limit(page.limit + 1)
-    .execute();
-  return toPage(rows, page, (row) => [row.received_at, row.id]);
+  return pageByColumn(query, page, {
+    table: "submissions",
+    column: "received_at",
+    schema: instant,
+    direction: "asc",
+  });
 }

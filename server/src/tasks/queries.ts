@@ -1,5 +1,5 @@
 import type { Member } from "@fieldwork/core/api/accounts";
-import { id, instant, type Page } from "@fieldwork/core/api/common";
+import { instant, type Page } from "@fieldwork/core/api/common";
 import type {
   Task,
   TaskCounts,
@@ -11,22 +11,19 @@ import { hasRole } from "@fieldwork/core/workflow/roles";
 import { isToDo, TO_DO_STATES } from "@fieldwork/core/workflow/task-states";
 import {
   expressionBuilder,
-  sql,
   type Expression,
   type SelectQueryBuilder,
   type SqlBool,
 } from "kysely";
-import { z } from "zod";
 import type { Org } from "../db/org";
 import type { Tables } from "../db/tables";
-import { readCursor, toPage } from "../http/paging";
+import { pageByColumn } from "../http/paging";
 import { notFound } from "../http/problem";
 import { CAN_FILL_IN } from "./assignment";
 
 /** How long a task that has ended stays on its assignee's phone. */
 const CURRENT_FOR_DAYS = 14;
 
-const position = z.tuple([instant, id]);
 const eb = expressionBuilder<Tables, "tasks">();
 
 export function selectTasks(
@@ -95,34 +92,24 @@ export function among(
 }
 
 /** Soonest due first, but a list of ended tasks starts with the latest. */
-export async function listTasks(
+export function listTasks(
   org: Org,
   reader: Member,
   request: TaskQuery,
   now: Date,
 ): Promise<Page<Task>> {
-  const after = readCursor(request, position);
-  const direction = request.state && !isToDo(request.state) ? "desc" : "asc";
-
   let query = selectTasks(org)
     .where(readableBy(reader))
     .where(matching(request));
   if (request.state) query = query.where("tasks.state", "=", request.state);
   if (request.only) query = query.where(among(request.only, now));
-  if (after) {
-    query = query.where(
-      sql`(tasks.due_at, tasks.id)`,
-      direction === "asc" ? ">" : "<",
-      sql`(${sql.join(after)})`,
-    );
-  }
 
-  const rows = await query
-    .orderBy("tasks.due_at", direction)
-    .orderBy("tasks.id", direction)
-    .limit(request.limit + 1)
-    .execute();
-  return toPage(rows, request, (row) => [row.due_at, row.id]);
+  return pageByColumn(query, request, {
+    table: "tasks",
+    column: "due_at",
+    schema: instant,
+    direction: request.state && !isToDo(request.state) ? "desc" : "asc",
+  });
 }
 
 export function getTask(org: Org, taskId: string): Promise<Task> {

@@ -1,5 +1,5 @@
 import type { Member } from "@fieldwork/core/api/accounts";
-import { id, type Page, type PageQuery } from "@fieldwork/core/api/common";
+import type { Page, PageQuery } from "@fieldwork/core/api/common";
 import type {
   ListedTemplate,
   Template,
@@ -11,7 +11,7 @@ import type {
 import { hasRole } from "@fieldwork/core/workflow/roles";
 import { z } from "zod";
 import type { Org } from "../db/org";
-import { readCursor, toPage } from "../http/paging";
+import { pageById, readCursor, toPage } from "../http/paging";
 import { notFound } from "../http/problem";
 
 const SUMMARY_COLUMNS = [
@@ -57,17 +57,11 @@ export async function listTemplates(
   page: PageQuery,
 ): Promise<Page<ListedTemplate>> {
   const isDesigner = hasRole(reader, "designer");
-  const after = readCursor(page, id);
   let query = org.db.selectFrom("templates").select(LISTED_COLUMNS);
   if (!isDesigner) query = query.where("current_version", ">", 0);
-  if (after) query = query.where("id", ">", after);
 
-  const rows = await query
-    .orderBy("id")
-    .limit(page.limit + 1)
-    .execute();
-  const templates = rows.map((row) => toListed(row, isDesigner));
-  return toPage(templates, page, (template) => template.id);
+  const { items, next_cursor } = await pageById(query, page, "templates");
+  return { items: items.map((row) => toListed(row, isDesigner)), next_cursor };
 }
 
 /** A template as designers see it. */
