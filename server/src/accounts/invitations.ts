@@ -6,7 +6,7 @@ import type {
 import type { Page, PageQuery } from "@fieldwork/core/api/common";
 import type { Org } from "../db/org";
 import { pageById } from "../http/paging";
-import { notFound, Problem } from "../http/problem";
+import { fieldProblem, notFound } from "../http/problem";
 import { mailJob } from "../mail/mail-job";
 import type { Parts } from "../parts";
 import { DAY_SECONDS, spend, type RateLimit } from "../rate-limit";
@@ -59,8 +59,11 @@ export async function invite(
     .where("active", "=", true)
     .executeTakeFirst();
   if (membership?.org_id === org.id) {
-    const message = "This address is already in your team.";
-    throw new Problem("already_member", message, { email: message });
+    throw fieldProblem(
+      "already_member",
+      "email",
+      "This address is already in your team.",
+    );
   }
   await spend(parts, INVITATIONS_PER_ORGANIZATION, org.id);
   await spend(parts, INVITATIONS_PER_EMAIL, `${org.id} ${email}`);

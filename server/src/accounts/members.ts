@@ -6,7 +6,7 @@ import type {
 import type { Page, PageQuery } from "@fieldwork/core/api/common";
 import { hasRole, ROLES } from "@fieldwork/core/workflow/roles";
 import { sql } from "kysely";
-import pg from "pg";
+import { violates } from "../db/constraint";
 import type { Org } from "../db/org";
 import { pageById } from "../http/paging";
 import { notFound, Problem } from "../http/problem";
@@ -134,10 +134,7 @@ async function requireAnActiveAdmin(org: Org): Promise<void> {
 }
 
 export function explainSecondMembership(error: unknown): never {
-  if (
-    error instanceof pg.DatabaseError &&
-    error.constraint === "one_active_membership"
-  ) {
+  if (violates(error, "one_active_membership")) {
     throw new Problem(
       "already_member",
       "This e-mail address is already active in an organization.",

@@ -7,7 +7,7 @@ import { ROLES } from "@fieldwork/core/workflow/roles";
 import { sql } from "kysely";
 import type { Db } from "../db/connection";
 import type { Org } from "../db/org";
-import { Problem } from "../http/problem";
+import { fieldProblem, Problem } from "../http/problem";
 import { lockTeam } from "./members";
 
 /** The zone's proper spelling, if both PostgreSQL and JavaScript can compute with it. */
@@ -19,8 +19,11 @@ export async function knownTimeZone(db: Db, typed: string): Promise<string> {
   const zone = rows[0]?.name;
   if (zone !== undefined && isKnownToIntl(zone)) return zone;
 
-  const message = "Name a time zone, such as Europe/Rome.";
-  throw new Problem("broken_rule", message, { time_zone: message });
+  throw fieldProblem(
+    "broken_rule",
+    "time_zone",
+    "Name a time zone, such as Europe/Rome.",
+  );
 }
 
 function isKnownToIntl(timeZone: string): boolean {

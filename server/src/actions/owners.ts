@@ -1,5 +1,5 @@
 import type { Org } from "../db/org";
-import { notFound, Problem } from "../http/problem";
+import { fieldProblem, notFound } from "../http/problem";
 
 /** The names of those of `ids` who are members, active or not. */
 export async function namesOf(
@@ -23,7 +23,10 @@ export async function requireActiveOwner(org: Org, id: string): Promise<void> {
     .where("id", "=", id)
     .executeTakeFirstOrThrow(() => notFound("member"));
   if (!member.active) {
-    const message = `${member.display_name} is deactivated. Choose someone else.`;
-    throw new Problem("broken_rule", message, { owner_id: message });
+    throw fieldProblem(
+      "broken_rule",
+      "owner_id",
+      `${member.display_name} is deactivated. Choose someone else.`,
+    );
   }
 }

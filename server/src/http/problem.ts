@@ -23,6 +23,15 @@ export function notFound(what: string): Problem {
   return new Problem("not_found", `There is no such ${what}.`);
 }
 
+/** A refusal that the app shows beside one field. */
+export function fieldProblem(
+  code: ErrorCode,
+  field: string,
+  message: string,
+): Problem {
+  return new Problem(code, message, { [field]: message });
+}
+
 function problemOf(error: Error): Problem {
   if (error instanceof Problem) return error;
   if (error instanceof HTTPException && error.status === 400) {

@@ -1,7 +1,7 @@
 import { MEDIA_MIMES, type DeclaredMedia } from "@fieldwork/core/api/media";
 import { MAX_MEDIA_BYTES } from "@fieldwork/core/limits";
 import { bytesText } from "@fieldwork/core/wording";
-import { Problem } from "../http/problem";
+import { fieldProblem } from "../http/problem";
 import type { MediaRow } from "./tables";
 
 type Owners = Pick<MediaRow, "org_id" | "submission_id" | "uploader_id">;
@@ -10,12 +10,18 @@ type Owners = Pick<MediaRow, "org_id" | "submission_id" | "uploader_id">;
 export function pendingMedia(file: DeclaredMedia, owners: Owners): MediaRow {
   const { kind, field_key } = file;
   if (!MEDIA_MIMES[kind].includes(file.mime)) {
-    const message = `"${file.mime}" is not a supported type of ${kind}.`;
-    throw new Problem("broken_rule", message, { [field_key]: message });
+    throw fieldProblem(
+      "broken_rule",
+      field_key,
+      `"${file.mime}" is not a supported type of ${kind}.`,
+    );
   }
   if (file.bytes > MAX_MEDIA_BYTES[kind]) {
-    const message = `Each ${kind} file can be at most ${bytesText(MAX_MEDIA_BYTES[kind])}.`;
-    throw new Problem("too_large", message, { [field_key]: message });
+    throw fieldProblem(
+      "too_large",
+      field_key,
+      `Each ${kind} file can be at most ${bytesText(MAX_MEDIA_BYTES[kind])}.`,
+    );
   }
   return { ...file, ...owners, received_bytes: 0, last_part_at: null };
 }

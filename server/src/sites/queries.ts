@@ -2,10 +2,10 @@ import type { Page, PageQuery } from "@fieldwork/core/api/common";
 import type { Site, SiteChange, SiteRequest } from "@fieldwork/core/api/sites";
 import { ROLES } from "@fieldwork/core/workflow/roles";
 import { TO_DO_STATES } from "@fieldwork/core/workflow/task-states";
-import pg from "pg";
+import { violates } from "../db/constraint";
 import type { Org } from "../db/org";
 import { pageById } from "../http/paging";
-import { notFound, Problem } from "../http/problem";
+import { fieldProblem, notFound } from "../http/problem";
 import { announceTask, AUDIENCE_COLUMNS } from "../tasks/announce";
 import { requireWholePoint, workplaceAt } from "./workplace";
 
@@ -69,12 +69,12 @@ async function updateWorkAt(org: Org, site: Site): Promise<void> {
 }
 
 function explainSecondName(error: unknown): never {
-  if (
-    error instanceof pg.DatabaseError &&
-    error.constraint === "one_site_a_name"
-  ) {
-    const message = "Another site already has this name.";
-    throw new Problem("conflict", message, { name: message });
+  if (violates(error, "one_site_a_name")) {
+    throw fieldProblem(
+      "conflict",
+      "name",
+      "Another site already has this name.",
+    );
   }
   throw error;
 }

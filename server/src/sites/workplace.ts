@@ -4,7 +4,7 @@ import type {
   WorkplaceRequest,
 } from "@fieldwork/core/api/sites";
 import type { Org } from "../db/org";
-import { notFound, Problem } from "../http/problem";
+import { fieldProblem, notFound, Problem } from "../http/problem";
 
 export function workplaceAt(site: Site): Workplace {
   return {
@@ -43,8 +43,11 @@ export async function resolveWorkplace(
     .where("id", "=", request.site_id)
     .executeTakeFirstOrThrow(() => notFound("site"));
   if (site.archived) {
-    const message = "This site is archived. Choose another.";
-    throw new Problem("broken_rule", message, { site_id: message });
+    throw fieldProblem(
+      "broken_rule",
+      "site_id",
+      "This site is archived. Choose another.",
+    );
   }
   return workplaceAt(site);
 }

@@ -1,5 +1,6 @@
 import type { Receipt } from "@fieldwork/core/api/submissions";
-import pg from "pg";
+import type { Pool } from "pg";
+import { violates } from "../db/constraint";
 import type { Org } from "../db/org";
 import { notFound, Problem } from "../http/problem";
 import { announceSubmission } from "./announce";
@@ -9,7 +10,7 @@ import { storeFirstRevision } from "./first-revision";
 
 /** Stores a revision once, however often it is sent. The receipt follows the commit. */
 export async function receiveRevision(
-  pool: pg.Pool,
+  pool: Pool,
   org: Org,
   arrival: Arrival,
 ): Promise<Receipt> {
@@ -28,9 +29,8 @@ export async function receiveRevision(
 
 function refusalOf(error: unknown): Problem | undefined {
   if (error instanceof Problem) return error;
-  if (!(error instanceof pg.DatabaseError)) return undefined;
-  if (error.constraint === "submission_site") return notFound("site");
-  if (error.constraint === "media_id")
+  if (violates(error, "submission_site")) return notFound("site");
+  if (violates(error, "media_id"))
     return new Problem(
       "conflict",
       "A file's id already belongs to another file.",

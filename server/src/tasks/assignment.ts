@@ -1,6 +1,6 @@
 import { sql, type RawBuilder } from "kysely";
 import type { Org } from "../db/org";
-import { notFound, Problem } from "../http/problem";
+import { fieldProblem, notFound } from "../http/problem";
 
 /** Whether the row of `members` can be given a task. */
 export const CAN_FILL_IN = sql<boolean>`(members.active and 'operator' = any(members.roles))`;
@@ -15,8 +15,11 @@ export async function requireAssignable(
     .where("id", "=", memberId)
     .executeTakeFirstOrThrow(() => notFound("member"));
   if (!member.can_fill_in) {
-    const message = `${member.display_name} is not an active operator. Choose someone who is.`;
-    throw new Problem("broken_rule", message, { assignee_id: message });
+    throw fieldProblem(
+      "broken_rule",
+      "assignee_id",
+      `${member.display_name} is not an active operator. Choose someone who is.`,
+    );
   }
 }
 
@@ -30,8 +33,11 @@ export async function requirePublished(
     .where("id", "=", templateId)
     .executeTakeFirstOrThrow(() => notFound("template"));
   if (template.state !== "published") {
-    const message = "This template is not published. Choose one that is.";
-    throw new Problem("broken_rule", message, { template_id: message });
+    throw fieldProblem(
+      "broken_rule",
+      "template_id",
+      "This template is not published. Choose one that is.",
+    );
   }
 }
 
