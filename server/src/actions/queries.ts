@@ -26,6 +26,7 @@ import type { Tables } from "../db/tables";
 import { pageByColumn } from "../http/paging";
 import { notFound } from "../http/problem";
 import { findLinkedMedia } from "../media/links";
+import { missingMedia } from "../media/queries";
 import type { Parts } from "../parts";
 
 type Select<Row> = SelectQueryBuilder<Tables, "actions" | "members", Row>;
@@ -37,12 +38,6 @@ const SITE_NAME = sql<string | null>`coalesce(
   (select name from sites where id = actions.site_id),
   (select nullif(site_label, '') from submissions s join tasks on tasks.id = s.task_id
    where s.org_id = actions.org_id and s.id = actions.submission_id)
-)`;
-
-const MISSING_MEDIA = sql<string[]>`array(
-  select id from media
-  where org_id = actions.org_id and id = any(actions.photo_ids) and received_bytes < bytes
-  order by id
 )`;
 
 function outlines(org: Org): Select<ActionOutline> {
@@ -72,7 +67,7 @@ export function selectActions(org: Org): Select<ActionSummary> {
     "answer",
     "note",
     "photo_ids",
-    MISSING_MEDIA.as("missing_media"),
+    missingMedia("actions", "photo_ids").as("missing_media"),
     "reopen_comment",
   ]);
 }

@@ -50,6 +50,18 @@ export function describePage(summary: string): MiddlewareHandler {
   return describeRoute({ summary, responses, security: [] });
 }
 
+/** For a file behind a signed link. */
+export function describeLink(summary: string): MiddlewareHandler {
+  return describeRoute({
+    summary,
+    security: [],
+    responses: {
+      200: { description: "The file" },
+      206: { description: "The range asked for" },
+    },
+  });
+}
+
 export function openApiDocument(
   app: Hono<PublicEnv>,
 ): MiddlewareHandler<PublicEnv> {

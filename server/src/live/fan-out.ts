@@ -24,7 +24,7 @@ export type Live = {
   stop: () => Promise<void>;
 };
 
-type Notice = { orgId: string; change: Change };
+type Announcement = { orgId: string; change: Change };
 
 /** Carries changes to subscribers in every server process, through PostgreSQL. */
 export async function startLive(
@@ -33,11 +33,11 @@ export async function startLive(
   log: Logger,
 ): Promise<Live> {
   const subscribersByOrg = new Map<string, Set<Subscriber>>();
-  const waiting: Notice[] = [];
+  const waiting: Announcement[] = [];
   let batchTimer: NodeJS.Timeout | undefined;
 
   function deliver(payload: string): void {
-    const { orgId, change } = JSON.parse(payload) as Notice;
+    const { orgId, change } = JSON.parse(payload) as Announcement;
     subscribersByOrg
       .get(orgId)
       ?.forEach((subscriber) => subscriber.hear(change));
@@ -52,7 +52,7 @@ export async function startLive(
   // NOTIFY makes commits queue, so it runs after them, and once for many.
   async function sendWaiting(): Promise<void> {
     clearTimeout(batchTimer);
-    const payloads = waiting.splice(0).map((notice) => JSON.stringify(notice));
+    const payloads = waiting.splice(0).map((each) => JSON.stringify(each));
     try {
       await pool.query("select pg_notify($1, unnest($2::text[]))", [
         CHANNEL,

@@ -1,5 +1,5 @@
 import type { UploadProgress } from "@fieldwork/core/api/media";
-import { sql } from "kysely";
+import { sql, type RawBuilder } from "kysely";
 import type { Org } from "../db/org";
 import { notFound } from "../http/problem";
 import type { MediaRow } from "./tables";
@@ -14,6 +14,19 @@ export function progressOf(media: MediaRow): UploadProgress {
     received_bytes: media.received_bytes,
     upload_state: isUploaded(media) ? "uploaded" : "pending",
   };
+}
+
+/** For each row of a query: those of the files in its `column` that have not arrived. */
+export function missingMedia(
+  table: "submissions" | "actions",
+  column: "media_ids" | "photo_ids",
+): RawBuilder<string[]> {
+  return sql`array(
+    select id from media
+    where org_id = ${sql.id(table, "org_id")} and id = any(${sql.id(table, column)})
+      and received_bytes < bytes
+    order by id
+  )`;
 }
 
 export function getMedia(org: Org, id: string): Promise<MediaRow> {

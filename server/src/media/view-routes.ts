@@ -1,32 +1,18 @@
 import { idParam } from "@fieldwork/core/api/common";
 import { MEDIA_MIMES } from "@fieldwork/core/api/media";
-import { Hono, type MiddlewareHandler } from "hono";
-import { describeRoute } from "hono-openapi";
-import { z } from "zod";
+import { Hono } from "hono";
 import type { PublicEnv } from "../http/env";
+import { describeLink } from "../http/openapi";
 import { notFound, Problem } from "../http/problem";
 import { validate } from "../http/validate";
 import type { Parts } from "../parts";
 import { objectKey, thumbnailKey } from "./keys";
-import { VIEW_TOKEN, type ViewedMedia } from "./links";
+import { linkQuery, VIEW_TOKEN, type ViewedMedia } from "./links";
 import { serveFile } from "./serve-file";
 import { ensureThumbnail } from "./thumbnail";
 
 const routes = new Hono<PublicEnv>();
 export { routes as mediaViewRoutes };
-
-export const linkQuery = z.object({ token: z.string().default("") });
-
-export function describeLink(summary: string): MiddlewareHandler {
-  return describeRoute({
-    summary,
-    security: [],
-    responses: {
-      200: { description: "The file" },
-      206: { description: "The range asked for" },
-    },
-  });
-}
 
 async function openLink(
   { tokens }: Parts,

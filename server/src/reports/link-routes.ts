@@ -2,11 +2,12 @@ import { id, idParam } from "@fieldwork/core/api/common";
 import { REPORT_MIMES } from "@fieldwork/core/api/reports";
 import { Hono } from "hono";
 import type { PublicEnv } from "../http/env";
+import { describeLink } from "../http/openapi";
 import { validate } from "../http/validate";
 import { objectKey } from "../media/keys";
+import { linkQuery } from "../media/links";
 import { getMedia } from "../media/queries";
 import { serveFile } from "../media/serve-file";
-import { describeLink, linkQuery } from "../media/view-routes";
 import { openFileLink, openMediaLink } from "./links";
 import { fileNameOf, getReportRow } from "./queries";
 

@@ -4,12 +4,7 @@ import { SENT_KEPT_DAYS, type Standing } from "@fieldwork/core/api/standings";
 import { sql } from "kysely";
 import type { Org } from "../db/org";
 import { pageByColumn } from "../http/paging";
-
-const MISSING_MEDIA = sql<string[]>`array(
-  select id from media
-  where org_id = submissions.org_id and id = any(submissions.media_ids) and received_bytes < bytes
-  order by id
-)`;
+import { missingMedia } from "../media/queries";
 
 /** Oldest first, so that a new submission changes only the last page's ETag. */
 export function listStandings(
@@ -28,7 +23,7 @@ export function listStandings(
       "review_comment",
       "received_at",
       "today as first_submitted_on",
-      MISSING_MEDIA.as("missing_media"),
+      missingMedia("submissions", "media_ids").as("missing_media"),
     ])
     .where("author_id", "=", author.id)
     .where((eb) =>

@@ -2,13 +2,14 @@ import { DAY_MS } from "@fieldwork/core/calendar";
 import type { Pool } from "pg";
 import type { Org } from "../db/org";
 import { Problem } from "../http/problem";
+import { lockTask } from "../tasks/queries";
 import type { Arrival } from "./arrival";
 import { checkRevision } from "./check-revision";
 import { compiledVersion } from "./compiled-versions";
 import { followUp, needsFollowUp } from "./follow-up";
 import { insertAlone, insertWithOthers, type NewRows } from "./insert";
 import type { SubmissionRow } from "./tables";
-import { forTask, lockTask } from "./task-rules";
+import { forTask } from "./task-rules";
 
 const MAX_CLOCK_AHEAD_MS = DAY_MS;
 const MAX_TIME_OFFLINE_MS = 365 * DAY_MS;

@@ -1,7 +1,8 @@
 import { keepActionsOf, raisesActions } from "../actions/from-submission";
 import type { Org } from "../db/org";
+import type { TaskRow } from "../tasks/tables";
 import type { SubmissionRow } from "./tables";
-import { moveTask, type TaskRow } from "./task-rules";
+import { moveTask } from "./task-rules";
 
 /** Whether `followUp` has anything to do. If not, the write needs no transaction. */
 export function needsFollowUp(submission: SubmissionRow): boolean {

@@ -1,6 +1,7 @@
 import type { Org } from "../db/org";
+import { lockTask } from "../tasks/queries";
+import type { TaskRow } from "../tasks/tables";
 import type { SubmissionRow } from "./tables";
-import { lockTask, type TaskRow } from "./task-rules";
 
 export type Locked = { submission: SubmissionRow; task: TaskRow | undefined };
 

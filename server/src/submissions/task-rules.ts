@@ -4,23 +4,11 @@ import {
   taskStateAfter,
   type TaskEvent,
 } from "@fieldwork/core/workflow/task-states";
-import type { Selectable } from "kysely";
 import type { Org } from "../db/org";
-import { notFound, Problem } from "../http/problem";
-import { announceTask } from "../tasks/announce";
-import type { TaskTables } from "../tasks/tables";
+import { Problem } from "../http/problem";
+import { updateTask } from "../tasks/changes";
+import type { TaskRow } from "../tasks/tables";
 import type { SubmissionRow } from "./tables";
-
-export type TaskRow = Selectable<TaskTables["tasks"]>;
-
-export function lockTask(org: Org, id: string): Promise<TaskRow> {
-  return org.db
-    .selectFrom("tasks")
-    .selectAll()
-    .where("id", "=", id)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(() => notFound("task"));
-}
 
 /** A new submission as it is stored for its task. A former assignee's work is accepted too. */
 export function forTask(
@@ -63,14 +51,9 @@ export async function moveTask(
   event: TaskEvent,
 ): Promise<void> {
   if (!follows(task, submission, event)) return;
-  await org.db
-    .updateTable("tasks")
-    .set({
-      state: taskStateAfter(task.state, event),
-      submission_id: submission.id,
-      submitted_at: submission.filed_at,
-    })
-    .where("id", "=", task.id)
-    .execute();
-  announceTask(org, task);
+  await updateTask(org, task.id, {
+    state: taskStateAfter(task.state, event),
+    submission_id: submission.id,
+    submitted_at: submission.filed_at,
+  });
 }

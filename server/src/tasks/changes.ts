@@ -11,10 +11,9 @@ import type { Org } from "../db/org";
 import type { Tables } from "../db/tables";
 import { Problem } from "../http/problem";
 import { resolveWorkplace } from "../sites/workplace";
-import { lockTask } from "../submissions/task-rules";
 import { announceTask, AUDIENCE_COLUMNS, tellAssignee } from "./announce";
 import { handedTo, requireAssignable, requirePublished } from "./assignment";
-import { getTask } from "./queries";
+import { getTask, lockTask } from "./queries";
 
 export function createTask(
   org: Org,

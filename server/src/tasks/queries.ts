@@ -20,6 +20,7 @@ import type { Tables } from "../db/tables";
 import { pageByColumn } from "../http/paging";
 import { notFound } from "../http/problem";
 import { CAN_FILL_IN } from "./assignment";
+import type { TaskRow } from "./tables";
 
 /** How long a task that has ended stays on its assignee's phone. */
 const CURRENT_FOR_DAYS = 14;
@@ -126,6 +127,15 @@ export function readTask(
   return selectTasks(org)
     .where(readableBy(reader))
     .where("tasks.id", "=", taskId)
+    .executeTakeFirstOrThrow(() => notFound("task"));
+}
+
+export function lockTask(org: Org, id: string): Promise<TaskRow> {
+  return org.db
+    .selectFrom("tasks")
+    .selectAll()
+    .where("id", "=", id)
+    .forNoKeyUpdate()
     .executeTakeFirstOrThrow(() => notFound("task"));
 }
 

@@ -1,6 +1,6 @@
 import type { Workplace } from "@fieldwork/core/api/sites";
 import type { TaskState } from "@fieldwork/core/workflow/task-states";
-import type { Generated } from "kysely";
+import type { Generated, Selectable } from "kysely";
 
 export type TaskTables = {
   /** Never deleted: a phone that is offline may still send work for one. */
@@ -24,3 +24,5 @@ export type TaskTables = {
     created_at: Generated<string>;
   };
 };
+
+export type TaskRow = Selectable<TaskTables["tasks"]>;
