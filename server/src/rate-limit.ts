@@ -2,9 +2,6 @@ import { RateLimiterPostgres, RateLimiterRes } from "rate-limiter-flexible";
 import { Problem } from "./http/problem";
 import type { Parts } from "./parts";
 
-export const HOUR_SECONDS = 60 * 60;
-export const DAY_SECONDS = 24 * HOUR_SECONDS;
-
 /** Counted in PostgreSQL, so it holds across processes and restarts. */
 export type RateLimit = {
   name: string;

@@ -1,10 +1,8 @@
 import { afterAll, beforeEach } from "vitest";
 import { startTestServer } from "./test-server";
 
+export { DAY_MS, MINUTE_MS } from "@fieldwork/core/calendar";
 export { newEmail, ok, publish } from "../../core/test/people";
-
-export const MINUTE_MS = 60_000;
-export const DAY_MS = 24 * 60 * MINUTE_MS;
 
 /** One server for a test file. Each test founds an organization of its own on it. */
 export async function serverForFile(env = {}) {

@@ -1,8 +1,7 @@
 // Formulas count time in days since 1970-01-01 on the wall clock: an offset is
 // ignored, so that no result depends on the time zone of whoever computes it.
 
-const DAY_SECONDS = 86_400;
-const DAY_MILLISECONDS = DAY_SECONDS * 1000;
+import { DAY_MS, DAY_SECONDS } from "../calendar";
 
 /** Formulas put dates together from numbers, which have no leading zeros. */
 const DATE = /^(\d{4})-(\d\d?)-(\d\d?)$/;
@@ -20,7 +19,7 @@ function daysOfDate(text: string): number {
   );
   // JavaScript rolls 30 February over into March.
   const exists = date.getUTCDate() === Number(day);
-  return exists ? date.getTime() / DAY_MILLISECONDS : NaN;
+  return exists ? date.getTime() / DAY_MS : NaN;
 }
 
 function daysOfTime(text: string): number {
@@ -47,7 +46,7 @@ export function daysOf(text: string): number {
 
 /** Writes a moment with ODK's codes, such as `%Y-%m-%d`. Empty if it is none. */
 export function formatDays(days: number, format: string): string {
-  const moment = new Date(Math.round(days * DAY_MILLISECONDS));
+  const moment = new Date(Math.round(days * DAY_MS));
   const year = moment.getUTCFullYear();
   if (!(year >= 1 && year <= 9999)) return "";
 

@@ -3,10 +3,9 @@ import {
   dateIn,
   daysBetween,
   instantAt,
+  MINUTE_MS,
 } from "@fieldwork/core/calendar";
 import { ORGANIZATION } from "./people";
-
-const MINUTE_MS = 60_000;
 
 /** `day` counts from today, so -1 is yesterday. */
 export function dateOfDay(day: number): string {

@@ -1,12 +1,12 @@
 import type { ActionSummary } from "@fieldwork/core/api/actions";
 import type { Task } from "@fieldwork/core/api/tasks";
-import { instantAt, wallClockIn } from "@fieldwork/core/calendar";
+import { HOUR_MS, instantAt, wallClockIn } from "@fieldwork/core/calendar";
 import { isToDo } from "@fieldwork/core/workflow/task-states";
 import type { Reminder } from "../device/launchers";
 
 /** iOS keeps no more. */
 const MAX_REMINDERS = 64;
-const TASK_NOTICE_MS = 2 * 60 * 60 * 1000;
+const TASK_NOTICE_MS = 2 * HOUR_MS;
 const ACTION_REMINDER_TIME = "08:00";
 
 /** The soonest reminders that are still to come. */

@@ -1,9 +1,9 @@
+import { MINUTE_MS } from "@fieldwork/core/calendar";
 import type { Sql } from "../device/storage";
 import type { StoredRefusal } from "./outbox";
 
 // An item is due, resting after a try, waiting for another item, or failed.
 
-const MINUTE_MS = 60_000;
 const MAX_REST_MINUTES = 60;
 
 const DUE = "after_id is null and refusal is null and next_try_at is null";

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from "@fieldwork/core/calendar";
 import { afterEach, expect, test, vi } from "vitest";
 import { read } from "../../../core/test/submissions";
 import { cutOff, reply } from "../../test/device/network";
@@ -17,7 +18,6 @@ import {
 import { listOwnSubmissions } from "../store/submissions";
 import { listTemplates } from "../store/templates";
 
-const MINUTE_MS = 60_000;
 const serverError = () =>
   reply(500, { error: { code: "server_error", message: "Something broke." } });
 

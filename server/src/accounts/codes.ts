@@ -1,14 +1,9 @@
 import { randomInt } from "node:crypto";
+import { DAY_SECONDS, HOUR_SECONDS, MINUTE_MS } from "@fieldwork/core/calendar";
 import { Problem } from "../http/problem";
 import { loggable } from "../loggable";
 import type { Parts } from "../parts";
-import {
-  DAY_SECONDS,
-  HOUR_SECONDS,
-  refund,
-  spend,
-  type RateLimit,
-} from "../rate-limit";
+import { refund, spend, type RateLimit } from "../rate-limit";
 
 const CODE_LIFE_MINUTES = 10;
 const MAX_TRIES_PER_CODE = 5;
@@ -50,7 +45,7 @@ export async function sendCode(
     code_hash: parts.tokens.keyedHash(`${email} ${code}`),
     tries: 0,
     expires_at: new Date(
-      parts.now().getTime() + CODE_LIFE_MINUTES * 60_000,
+      parts.now().getTime() + CODE_LIFE_MINUTES * MINUTE_MS,
     ).toISOString(),
   };
   await parts.db

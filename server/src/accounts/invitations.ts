@@ -4,12 +4,13 @@ import type {
   Member,
 } from "@fieldwork/core/api/accounts";
 import type { Page, PageQuery } from "@fieldwork/core/api/common";
+import { DAY_SECONDS } from "@fieldwork/core/calendar";
 import type { Org } from "../db/org";
 import { pageById } from "../http/paging";
 import { fieldProblem, notFound } from "../http/problem";
 import { mailJob } from "../mail/mail-job";
 import type { Parts } from "../parts";
-import { DAY_SECONDS, spend, type RateLimit } from "../rate-limit";
+import { spend, type RateLimit } from "../rate-limit";
 import { holdTeam } from "./members";
 
 export const INVITATIONS_PER_ORGANIZATION: RateLimit = {

@@ -1,14 +1,14 @@
 import { randomBytes, randomUUID } from "node:crypto";
 import type { SignIn, Verification } from "@fieldwork/core/api/accounts";
+import { DAY_MS } from "@fieldwork/core/calendar";
 import type { Db } from "../db/connection";
 import { Problem } from "../http/problem";
 import type { Parts } from "../parts";
-import { DAY_SECONDS } from "../rate-limit";
 import { accountInactive, activeMembership } from "./authorize";
 import { mayFound } from "./founder-domains";
 import { ACCESS_TOKEN, SIGNUP_TOKEN } from "./tokens";
 
-const REFRESH_TOKEN_LIFE_MS = 90 * DAY_SECONDS * 1000;
+const REFRESH_TOKEN_LIFE_MS = 90 * DAY_MS;
 
 type MemberKey = { id: string; org_id: string };
 

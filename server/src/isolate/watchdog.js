@@ -3,7 +3,7 @@
 
 import { workerData } from "node:worker_threads";
 
-const CHECK_MILLISECONDS = 25;
+const CHECK_MS = 25;
 const maxBytes = workerData.maxMegabytes * 1024 * 1024;
 
 setInterval(() => {
@@ -11,4 +11,4 @@ setInterval(() => {
   const isTooLarge = process.memoryUsage.rss() > maxBytes;
   const isOrphan = process.ppid !== workerData.parentPid;
   if (isTooLarge || isOrphan) process.kill(process.pid, "SIGKILL");
-}, CHECK_MILLISECONDS);
+}, CHECK_MS);

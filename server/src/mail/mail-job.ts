@@ -1,3 +1,4 @@
+import { HOUR_SECONDS } from "@fieldwork/core/calendar";
 import type { Job } from "../jobs/queue";
 import type { Mail } from "./mailer";
 
@@ -6,7 +7,7 @@ export const MAIL_RETRIES = {
   retryLimit: 55,
   retryDelay: 5,
   retryBackoff: true,
-  retryDelayMax: 3_600,
+  retryDelayMax: HOUR_SECONDS,
   expireInSeconds: 300,
 };
 

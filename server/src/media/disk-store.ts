@@ -1,10 +1,11 @@
 import { randomUUID } from "node:crypto";
 import fs from "node:fs/promises";
 import path from "node:path";
+import { DAY_MS } from "@fieldwork/core/calendar";
 import { storageFull, type Content, type MediaStore } from "./media-store";
 
 /** No write takes this long, so an older unfinished file was left by a crash. */
-const ABANDONED_MS = 24 * 60 * 60 * 1000;
+const ABANDONED_MS = DAY_MS;
 
 export async function openDiskStore(directory: string): Promise<MediaStore> {
   const pathOf = (key: string): string => path.resolve(directory, key);

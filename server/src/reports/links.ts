@@ -1,12 +1,12 @@
 import { timingSafeEqual } from "node:crypto";
 import { VIEW_LINK_SECONDS } from "@fieldwork/core/api/media";
 import { REPORT_LINK_DAYS } from "@fieldwork/core/api/reports";
+import { DAY_SECONDS } from "@fieldwork/core/calendar";
 import { z } from "zod";
 import type { TokenKind } from "../accounts/tokens";
 import { findOrg, type Org } from "../db/org";
 import { Problem } from "../http/problem";
 import type { Parts } from "../parts";
-import { DAY_SECONDS } from "../rate-limit";
 
 export const LONG_LINK_SECONDS = REPORT_LINK_DAYS * DAY_SECONDS;
 

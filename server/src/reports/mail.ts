@@ -5,6 +5,7 @@ import {
   REPORT_MIMES,
   type ReportMailRequest,
 } from "@fieldwork/core/api/reports";
+import { DAY_SECONDS } from "@fieldwork/core/calendar";
 import { bytesText } from "@fieldwork/core/wording";
 import { findOrg, type Org } from "../db/org";
 import { notFound, Problem } from "../http/problem";
@@ -12,7 +13,7 @@ import type { Job } from "../jobs/queue";
 import { MAIL_RETRIES } from "../mail/mail-job";
 import type { Mail } from "../mail/mailer";
 import type { Parts } from "../parts";
-import { DAY_SECONDS, spend, type RateLimit } from "../rate-limit";
+import { spend, type RateLimit } from "../rate-limit";
 import { fileLink, LONG_LINK_SECONDS } from "./links";
 import {
   fileNameOf,

@@ -1,8 +1,7 @@
+import { MINUTE_MS } from "@fieldwork/core/calendar";
 import { expect, test } from "vitest";
 import { testSystem } from "../../../../test/device/system";
 import { createStopwatch } from "./stopwatch";
-
-const MINUTE_MS = 60_000;
 
 function running(earlierMs = 0) {
   const { control, parts } = testSystem({});

@@ -1,7 +1,6 @@
+import { MINUTE_MS } from "@fieldwork/core/calendar";
 import { expect, test } from "vitest";
 import { withSteadyLinks } from "./steady-links";
-
-const MINUTE_MS = 60_000;
 
 function readWith(url, upload_state = "uploaded") {
   return { media: [{ id: "video", url, upload_state }], earlier_media: [] };
