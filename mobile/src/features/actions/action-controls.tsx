@@ -4,12 +4,12 @@ import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { useSession } from "../../account/session-context";
+import { sendChange } from "../../api/send-change";
 import { Banner } from "../../ui/banner";
 import { LinkRow } from "../../ui/link-row";
 import { Panel } from "../../ui/panel";
 import { useAction } from "../../ui/use-action";
 import { ActionSheet } from "../fill/remarks/action-sheet";
-import { sendStep } from "./send-step";
 
 type Props = { action: ActionSummary; onReopen: () => void };
 
@@ -22,7 +22,7 @@ export function ActionControls({ action, onReopen }: Props): ReactNode {
   // Only what was edited is sent, so that a colleague's change meanwhile stands.
   async function save(before: ActionTerms, after: ActionTerms): Promise<void> {
     const change = changedTerms(before, after);
-    await sendStep(session, "PATCH", `/actions/${id}`, change);
+    await sendChange(session, "PATCH", `/actions/${id}`, change);
     setEditing(undefined);
   }
 
@@ -34,7 +34,7 @@ export function ActionControls({ action, onReopen }: Props): ReactNode {
       destructive: true,
     });
     if (confirmed)
-      await sendStep(session, "POST", `/actions/${id}/cancel`, { revision });
+      await sendChange(session, "POST", `/actions/${id}/cancel`, { revision });
   });
 
   return (

@@ -3,9 +3,9 @@ import type { AnswerRow } from "@fieldwork/core/form/read-submission";
 import type { RaisedAction } from "@fieldwork/core/form/remarks";
 import { useState, type ReactNode } from "react";
 import { useSession } from "../../account/session-context";
+import { sendChange } from "../../api/send-change";
 import { useToast } from "../../ui/toast";
 import { ActionSheet } from "../fill/remarks/action-sheet";
-import { sendStep } from "./send-step";
 
 type Props = { submission: Submission; answer: AnswerRow; onClose: () => void };
 
@@ -18,7 +18,7 @@ export function RaiseSheet({ submission, answer, onClose }: Props): ReactNode {
 
   async function raise(action: RaisedAction): Promise<void> {
     const source = { submission_id: id, revision, path: answer.path };
-    await sendStep(session, "POST", "/actions", { ...action, ...source });
+    await sendChange(session, "POST", "/actions", { ...action, ...source });
     toast({ message: "Action raised." });
     onClose();
   }

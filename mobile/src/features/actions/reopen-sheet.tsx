@@ -1,9 +1,9 @@
 import { reopenRequest, type ActionSummary } from "@fieldwork/core/api/actions";
 import { useState, type ReactNode } from "react";
 import { useSession } from "../../account/session-context";
+import { sendChange } from "../../api/send-change";
 import { CommentSheet } from "../../ui/comment-sheet";
 import { useToast } from "../../ui/toast";
-import { sendStep } from "./send-step";
 
 type Props = { action: ActionSummary; onClose: () => void };
 
@@ -15,7 +15,7 @@ export function ReopenSheet({ action, onClose }: Props): ReactNode {
 
   async function reopen(comment: string): Promise<void> {
     const request = reopenRequest.parse({ revision, comment });
-    await sendStep(session, "POST", `/actions/${id}/reopen`, request);
+    await sendChange(session, "POST", `/actions/${id}/reopen`, request);
     toast({ message: `Reopened for ${owner_name}.` });
   }
 

@@ -1,12 +1,12 @@
 import type { Action } from "@fieldwork/core/api/actions";
 import type { ReactNode } from "react";
 import { useSession } from "../../account/session-context";
+import { sendChange } from "../../api/send-change";
 import { Banner } from "../../ui/banner";
 import { Button } from "../../ui/button";
 import { Row } from "../../ui/row";
 import { useToast } from "../../ui/toast";
 import { useAction } from "../../ui/use-action";
-import { sendStep } from "./send-step";
 
 type Props = { action: Action; onReopen: () => void };
 
@@ -15,7 +15,7 @@ export function VerifyButtons({ action, onReopen }: Props): ReactNode {
   const toast = useToast();
   const { id, revision } = action;
   const verifying = useAction(async () => {
-    await sendStep(session, "POST", `/actions/${id}/verify`, { revision });
+    await sendChange(session, "POST", `/actions/${id}/verify`, { revision });
     toast({ message: "Action verified." });
   });
 

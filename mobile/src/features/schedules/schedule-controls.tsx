@@ -1,17 +1,13 @@
-import { nothing } from "@fieldwork/core/api/common";
-import {
-  schedule as scheduleSchema,
-  type Schedule,
-} from "@fieldwork/core/api/schedules";
+import type { Schedule } from "@fieldwork/core/api/schedules";
 import type { ReactNode } from "react";
 import { useSession } from "../../account/session-context";
+import { sendChange } from "../../api/send-change";
 import { Banner } from "../../ui/banner";
 import { Button } from "../../ui/button";
 import { Row } from "../../ui/row";
 import { useAction } from "../../ui/use-action";
-import { tasksChanged } from "../tasks/tasks-changed";
 
-type Props = { schedule: Schedule; onDeleted: () => Promise<void> };
+type Props = { schedule: Schedule; onDeleted: () => void };
 
 export function ScheduleControls({ schedule, onDeleted }: Props): ReactNode {
   const session = useSession();
@@ -29,18 +25,14 @@ export function ScheduleControls({ schedule, onDeleted }: Props): ReactNode {
 
   const pausing = useAction(async () => {
     if (!paused && !(await confirm("Pause"))) return;
-    await session.api.post(
-      `/schedules/${id}/${paused ? "resume" : "pause"}`,
-      {},
-      scheduleSchema,
-    );
-    await tasksChanged(session);
+    const step = paused ? "resume" : "pause";
+    await sendChange(session, "POST", `/schedules/${id}/${step}`);
   });
 
   const deleting = useAction(async () => {
     if (!(await confirm("Delete"))) return;
-    await session.api.delete(`/schedules/${id}`, nothing);
-    await onDeleted();
+    await sendChange(session, "DELETE", `/schedules/${id}`);
+    onDeleted();
   });
 
   return (

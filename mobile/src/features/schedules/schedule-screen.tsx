@@ -6,6 +6,7 @@ import { dateIn } from "@fieldwork/core/calendar";
 import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useSession } from "../../account/session-context";
+import { sendChange } from "../../api/send-change";
 import { useRemote } from "../../api/use-remote";
 import { Banner } from "../../ui/banner";
 import { Loaded } from "../../ui/loaded";
@@ -16,7 +17,6 @@ import { useAction } from "../../ui/use-action";
 import { AssignmentFields } from "../tasks/assignment-fields";
 import { DueFields, END_OF_WORKING_DAY } from "../tasks/due-fields";
 import { SaveFooter } from "../tasks/save-footer";
-import { tasksChanged } from "../tasks/tasks-changed";
 import { RepeatFields } from "./repeat-fields";
 import { ScheduleControls } from "./schedule-controls";
 import {
@@ -67,8 +67,7 @@ function ScheduleEditor({ schedule, initial }: Props): ReactNode {
   const edit = (change: Partial<ScheduleInput>): void =>
     setEdits({ ...edits, ...change });
 
-  async function leave(message: string): Promise<void> {
-    await tasksChanged(session);
+  function leave(message: string): void {
     toast({ message });
     allowLeaving();
     goBack();
@@ -77,13 +76,9 @@ function ScheduleEditor({ schedule, initial }: Props): ReactNode {
   const saving = useAction(async () => {
     const request = scheduleRequestOf(input);
     if (schedule)
-      await session.api.put(
-        `/schedules/${schedule.id}`,
-        request,
-        scheduleSchema,
-      );
-    else await session.api.post("/schedules", request, scheduleSchema);
-    await leave("Schedule saved.");
+      await sendChange(session, "PUT", `/schedules/${schedule.id}`, request);
+    else await sendChange(session, "POST", "/schedules", request);
+    leave("Schedule saved.");
   });
 
   const errors = saving.fieldErrors;

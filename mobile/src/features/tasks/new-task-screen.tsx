@@ -1,4 +1,4 @@
-import { task, taskRequest } from "@fieldwork/core/api/tasks";
+import { taskRequest } from "@fieldwork/core/api/tasks";
 import {
   addDays,
   dateIn,
@@ -8,6 +8,7 @@ import {
 import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useSession } from "../../account/session-context";
+import { sendChange } from "../../api/send-change";
 import { goBack, Screen } from "../../ui/screen";
 import { useToast } from "../../ui/toast";
 import { useAskBeforeLeaving } from "../../ui/unsaved";
@@ -16,7 +17,6 @@ import { requestOf, type Assignment } from "./assignment";
 import { AssignmentFields } from "./assignment-fields";
 import { DueFields, END_OF_WORKING_DAY } from "./due-fields";
 import { SaveFooter } from "./save-footer";
-import { tasksChanged } from "./tasks-changed";
 
 export function NewTaskScreen(): ReactNode {
   const { site } = useLocalSearchParams<{ site?: string }>();
@@ -40,9 +40,8 @@ export function NewTaskScreen(): ReactNode {
       ...requestOf(input),
       due_at: instantAt(input.due, zone),
     });
-    const { assignee_name } = await session.api.post("/tasks", request, task);
-    await tasksChanged(session);
-    toast({ message: `Assigned to ${assignee_name}.` });
+    await sendChange(session, "POST", "/tasks", request);
+    toast({ message: "Task assigned." });
     allowLeaving();
     goBack();
   });

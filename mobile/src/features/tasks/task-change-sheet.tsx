@@ -1,4 +1,4 @@
-import { task as taskSchema, type Task } from "@fieldwork/core/api/tasks";
+import type { Task } from "@fieldwork/core/api/tasks";
 import {
   instantAt,
   wallClockIn,
@@ -6,6 +6,7 @@ import {
 } from "@fieldwork/core/calendar";
 import { useState, type ReactNode } from "react";
 import { useSession } from "../../account/session-context";
+import { sendChange } from "../../api/send-change";
 import { Banner } from "../../ui/banner";
 import { Button } from "../../ui/button";
 import { Sheet } from "../../ui/sheet";
@@ -13,7 +14,6 @@ import { useToast } from "../../ui/toast";
 import { useAction } from "../../ui/use-action";
 import { AssigneeField } from "./assignment-fields";
 import { DueFields } from "./due-fields";
-import { tasksChanged } from "./tasks-changed";
 
 type Props = { task: Task; onClose: () => void };
 
@@ -30,8 +30,7 @@ export function TaskChangeSheet({ task, onClose }: Props): ReactNode {
       assignee_id: assigneeId,
       due_at: due && instantAt(due, zone),
     };
-    await session.api.patch(`/tasks/${task.id}`, change, taskSchema);
-    await tasksChanged(session);
+    await sendChange(session, "PATCH", `/tasks/${task.id}`, change);
     toast({ message: "Task changed." });
     onClose();
   });

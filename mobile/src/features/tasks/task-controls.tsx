@@ -1,14 +1,14 @@
-import { task as taskSchema, type Task } from "@fieldwork/core/api/tasks";
+import type { Task } from "@fieldwork/core/api/tasks";
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { useSession } from "../../account/session-context";
+import { sendChange } from "../../api/send-change";
 import { Banner } from "../../ui/banner";
 import { LinkRow } from "../../ui/link-row";
 import { Panel } from "../../ui/panel";
 import { useAction } from "../../ui/use-action";
 import { TaskChangeSheet } from "./task-change-sheet";
-import { tasksChanged } from "./tasks-changed";
 
 /** What a supervisor can do with a task that is still to do. */
 export function TaskControls({ task }: { task: Task }): ReactNode {
@@ -23,8 +23,7 @@ export function TaskControls({ task }: { task: Task }): ReactNode {
       destructive: true,
     });
     if (!confirmed) return;
-    await session.api.post(`/tasks/${task.id}/cancel`, {}, taskSchema);
-    await tasksChanged(session);
+    await sendChange(session, "POST", `/tasks/${task.id}/cancel`);
   });
 
   return (

@@ -1,47 +1,39 @@
 import { task, taskCounts } from "@fieldwork/core/api/tasks";
+import { TASK_STATES } from "@fieldwork/core/workflow/task-states";
 import { router, useLocalSearchParams } from "expo-router";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { withQuery } from "../../api/api";
-import { useRemote, useRemotePages } from "../../api/use-remote";
 import { Button } from "../../ui/button";
 import { EmptyState } from "../../ui/empty-state";
 import { IconButton } from "../../ui/icon-button";
-import { List } from "../../ui/list";
-import { Loaded } from "../../ui/loaded";
-import { Screen } from "../../ui/screen";
-import { TaskFilters } from "./task-filters";
-import { TaskGroups, type TaskGroup } from "./task-groups";
+import { TASK_LOOKS } from "./task-look";
 import { TaskTag } from "./task-tag";
+import { TeamListScreen, type ListParams } from "./team-list-screen";
 import { useNow } from "./use-now";
 
+const GROUPS = (["to_do", "overdue", ...TASK_STATES] as const).map((value) => ({
+  value,
+  label: value === "to_do" ? "To do" : TASK_LOOKS[value].label,
+}));
+
 export function TasksScreen(): ReactNode {
-  const { assignee_id, site_id } = useLocalSearchParams<{
-    assignee_id?: string;
-    site_id?: string;
-  }>();
-  const [group, setGroup] = useState<TaskGroup>("to_do");
+  const { site_id: site } = useLocalSearchParams<ListParams>();
   const now = useNow();
-
-  const filter = { assignee_id, site_id };
-  const selection =
-    group === "to_do" || group === "overdue"
-      ? { only: group }
-      : { state: group };
-  const counts = useRemote(
-    ["task"],
-    withQuery("/task-counts", filter),
-    taskCounts,
-  );
-  const pages = useRemotePages(
-    ["task", "member"],
-    withQuery("/tasks", { ...filter, ...selection }),
-    task,
-  );
-
   return (
-    <Screen
+    <TeamListScreen
+      entity="task"
       title="Tasks"
-      scroll={false}
+      item={task}
+      counts={taskCounts}
+      groups={GROUPS}
+      render={(item) => <TaskTag task={item} now={now} withAssignee />}
+      empty={
+        <EmptyState
+          icon="clipboard-check-outline"
+          title="No tasks here"
+          message="Assign one, or choose another state or filter above."
+        />
+      }
       actions={
         <>
           <IconButton
@@ -58,43 +50,13 @@ export function TasksScreen(): ReactNode {
           />
         </>
       }
-      pinned={
-        <TaskGroups counts={counts.data} value={group} onChange={setGroup} />
-      }
       footer={
         <Button
           label="New task"
           icon="plus"
-          onPress={() =>
-            router.navigate(withQuery("/tasks/new", { site: site_id }))
-          }
+          onPress={() => router.navigate(withQuery("/tasks/new", { site }))}
         />
       }
-    >
-      <Loaded query={pages}>
-        {(tasks) => (
-          <List
-            items={tasks}
-            keyOf={({ id }) => id}
-            render={(item) => <TaskTag task={item} now={now} withAssignee />}
-            header={
-              <TaskFilters
-                value={filter}
-                onChange={(change) => router.setParams(change)}
-              />
-            }
-            empty={
-              <EmptyState
-                icon="clipboard-check-outline"
-                title="No tasks here"
-                message="Assign one, or choose another state or filter above."
-              />
-            }
-            onRefresh={() => Promise.all([pages.refetch(), counts.refetch()])}
-            onEndReached={pages.loadMore}
-          />
-        )}
-      </Loaded>
-    </Screen>
+    />
   );
 }

@@ -4,9 +4,9 @@ import {
 } from "@fieldwork/core/api/submissions";
 import { useState, type ReactNode } from "react";
 import { useSession } from "../../../account/session-context";
+import { sendChange } from "../../../api/send-change";
 import { CommentSheet } from "../../../ui/comment-sheet";
 import { useToast } from "../../../ui/toast";
-import { sendReview } from "./send-review";
 
 type Props = { submission: Submission; onClose: () => void };
 
@@ -18,7 +18,7 @@ export function ReturnSheet({ submission, onClose }: Props): ReactNode {
 
   async function sendBack(comment: string): Promise<void> {
     const request = returnRequest.parse({ revision, comment });
-    await sendReview(session, id, "return", request);
+    await sendChange(session, "POST", `/submissions/${id}/return`, request);
     toast({ message: `Returned to ${author_name}.` });
   }
 

@@ -2,13 +2,13 @@ import type { Submission } from "@fieldwork/core/api/submissions";
 import { submissionAllows } from "@fieldwork/core/workflow/submission";
 import type { ReactNode } from "react";
 import { useSession } from "../../../account/session-context";
+import { sendChange } from "../../../api/send-change";
 import { Banner } from "../../../ui/banner";
 import { Button } from "../../../ui/button";
 import { Row } from "../../../ui/row";
 import { useToast } from "../../../ui/toast";
 import { useAction } from "../../../ui/use-action";
 import { receivedText } from "./received-files";
-import { sendReview } from "./send-review";
 
 type Props = { submission: Submission; onReturn: () => void };
 
@@ -37,7 +37,7 @@ export function ReviewButtons({ submission, onReturn }: Props): ReactNode {
     );
     if (!confirmed) return;
 
-    await sendReview(session, id, "approve", {
+    await sendChange(session, "POST", `/submissions/${id}/approve`, {
       revision,
       state,
       accept_missing_media: received !== undefined,
