@@ -8,6 +8,7 @@ import {
   type Session,
 } from "./account/session";
 import type { Device } from "./device/device";
+import { keepShortcutsOf } from "./features/shortcuts/add-shortcut";
 import { takeTurns } from "./in-turn";
 import { createFormat, type Format } from "./ui/format";
 
@@ -103,6 +104,9 @@ export function createRuntime(device: Device): Runtime {
     signIn: (signIn) =>
       inTurn(async () => {
         await saveSignIn(device.secrets, signIn);
+        await Promise.allSettled([
+          keepShortcutsOf(device.shortcuts, signIn.organization.id),
+        ]);
         await open(signIn);
       }),
     signOut,

@@ -30,7 +30,7 @@ export const inPlannableYears = z.regex(
 );
 
 export const taskRequest = workplaceRequest.extend({
-  template_id: z.string("Choose a template.").pipe(id),
+  template_id: z.string("Choose a form.").pipe(id),
   assignee_id: z.string("Choose who does it.").pipe(id),
   due_at: instant.check(inPlannableYears),
 });

@@ -39,7 +39,7 @@ function stateOf(
   if (isUploading) return { stamp: { label: "Sending", tone: "info" } };
 
   const stamp: StampProps = { label: "Pending", tone: "caution" };
-  if (item.afterId !== null) return { stamp, waitsFor: "Follows its answers" };
+  if (item.afterId !== null) return { stamp, waitsFor: "Waiting for its turn" };
   if (item.mediaKind && filesWaitForWifi)
     return { stamp, waitsFor: "Waiting for Wi-Fi" };
   return { stamp };

@@ -110,7 +110,7 @@ describe("Sent", () => {
     second.network.become("offline");
     await launch(second, `/sent/${sent.id}`);
 
-    await tap("Correct");
+    await tap("Correct answers");
     await screen.findByDisplayValue("Guard rail loose");
     await see(/Which rail\?/);
     await seePhotos(1);

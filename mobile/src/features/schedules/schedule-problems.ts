@@ -15,9 +15,9 @@ export const PROBLEMS: Record<
   { label: string; advice: string }
 > = {
   template_archived: {
-    label: "Template archived",
+    label: "Form archived",
     advice:
-      "No tasks are made while the template is archived. Choose another, or delete the schedule.",
+      "No tasks are made while the form is archived. Choose another, or delete the schedule.",
   },
   site_archived: {
     label: "Site archived",

@@ -16,6 +16,7 @@ import { Row } from "../../ui/row";
 import { Screen } from "../../ui/screen";
 import { Stamp } from "../../ui/stamp";
 import { useFormat } from "../../ui/use-format";
+import { SubmissionActions } from "../actions/submission-actions";
 import { useCorrect } from "../home/use-correct";
 import { AnswerList } from "../submissions/answers/answer-list";
 import { viewableFiles } from "../submissions/detail/received-files";
@@ -62,7 +63,7 @@ export function SentDetailScreen(): ReactNode {
           <>
             <Banner tone="stop" message={correcting.error} />
             <Button
-              label="Correct"
+              label="Correct answers"
               icon="pencil"
               onPress={() => correcting.run(id)}
             />
@@ -96,6 +97,7 @@ function KeptAnswers({ sent }: { sent: Kept }): ReactNode {
       header={
         <>
           <Overview sent={sent} isOnServer={onServer.data !== undefined} />
+          <SubmissionActions id={sent.id} />
           {onServer.error && onPhone.length < sent.media.length && (
             <Banner
               tone="caution"

@@ -24,7 +24,7 @@ export const SENT_LOOKS: Record<
   StampProps & { icon: IconName }
 > = {
   queued: { label: "Queued", tone: "caution", icon: "tray-arrow-up" },
-  failed: { label: "Not accepted", tone: "stop", icon: "alert" },
+  failed: { label: "Failed", tone: "stop", icon: "alert" },
   synced: TASK_LOOKS.submitted,
   returned: TASK_LOOKS.returned,
   approved: TASK_LOOKS.approved,

@@ -13,7 +13,7 @@ export function AccountPanel(): ReactNode {
   const { signOut } = useRuntime();
   const { device, member, organization, store } = useSession();
   const unsent = useStored(
-    ["drafts", "outbox"],
+    ["drafts", "completions", "template_edits", "outbox"],
     ["unsent-text"],
     unsentText,
   ).data;

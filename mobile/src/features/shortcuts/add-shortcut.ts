@@ -7,9 +7,12 @@ export type Added =
   | { how: "asked" | "unsupported" }
   | { how: "quick_action"; displaced: Shortcut | undefined };
 
-export function shortcutTo(template: { id: string; name: string }): Shortcut {
+export function shortcutTo(
+  organizationId: string,
+  template: { id: string; name: string },
+): Shortcut {
   return {
-    id: template.id,
+    id: `${organizationId}/${template.id}`,
     label: template.name,
     path: `/forms/${template.id}`,
   };
@@ -29,4 +32,19 @@ export async function addShortcut(
   ];
   await shortcuts.replaceAll(newestFirst.slice(0, MAX_QUICK_ACTIONS));
   return { how: "quick_action", displaced: newestFirst[MAX_QUICK_ACTIONS] };
+}
+
+/**
+ * Shortcuts outlast signing out, since they lead through Sign-in to their form.
+ * Another organization's lead nowhere. An app cannot take a pinned icon away.
+ */
+export async function keepShortcutsOf(
+  shortcuts: Shortcuts,
+  organizationId: string,
+): Promise<void> {
+  if (shortcuts.kind === "pinned") return;
+  const all = await shortcuts.list();
+  await shortcuts.replaceAll(
+    all.filter(({ id }) => id.startsWith(organizationId)),
+  );
 }

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from "react";
-import { useDevice } from "../../runtime-context";
+import { useSession } from "../../account/session-context";
 import type { LinkRowProps } from "../../ui/link-row";
 import { useToast } from "../../ui/toast";
 import { addShortcut, shortcutTo, type Added } from "./add-shortcut";
@@ -10,14 +10,14 @@ export function useAddToHomeScreen(template: { id: string; name: string }): {
   menuItem: LinkRowProps;
   sheet: ReactNode;
 } {
-  const { shortcuts } = useDevice();
+  const { device, organization } = useSession();
   const toast = useToast();
   const [added, setAdded] = useState<Added>();
-  const shortcut = shortcutTo(template);
+  const shortcut = shortcutTo(organization.id, template);
 
   async function add(): Promise<void> {
     try {
-      const result = await addShortcut(shortcuts, shortcut);
+      const result = await addShortcut(device.shortcuts, shortcut);
       if (result.how === "asked")
         toast({ message: "Confirm the shortcut if your phone asks." });
       else setAdded(result);

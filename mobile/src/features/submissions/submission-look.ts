@@ -13,8 +13,8 @@ export const STATE_LOOKS: Record<
   { icon: IconName; tone: Tone }
 > = {
   synced: { icon: "inbox-arrow-down", tone: "info" },
-  approved: { icon: "check-bold", tone: "go" },
-  returned: { icon: "arrow-u-left-top", tone: "stop" },
+  approved: { icon: "check-decagram", tone: "go" },
+  returned: { icon: "undo-variant", tone: "stop" },
 };
 
 /** Its state, then its findings if it has any. */

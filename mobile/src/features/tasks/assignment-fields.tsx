@@ -24,17 +24,22 @@ export function AssignmentFields({
   onChange,
   children,
 }: Props): ReactNode {
-  const templates =
-    useStored(["templates"], ["templates"], listTemplates).data ?? [];
+  const templates = useStored(["templates"], ["templates"], listTemplates).data;
+  const forms = templates
+    ?.filter(({ state }) => state === "published")
+    .map(({ id, name }) => ({ value: id, label: name }));
   return (
     <>
       <Panel>
         <SelectField
-          label="Template"
+          label="Form"
           error={errors.template_id}
-          choices={templates
-            .filter(({ state }) => state === "published")
-            .map(({ id, name }) => ({ value: id, label: name }))}
+          hint={
+            forms?.length === 0
+              ? "A designer must publish a template first."
+              : undefined
+          }
+          choices={forms ?? []}
           value={value.template_id}
           onChange={(template_id) => onChange({ template_id })}
         />

@@ -82,6 +82,9 @@ function TaskDetail({ task }: { task: Task }): ReactNode {
   const now = useNow();
   const zone = organization.time_zone;
   const siteLabel = task.site_label || "Marked on the map";
+  const isSupervisor = hasRole(member, "supervisor");
+  // Sent has the phone's own copy, which opens without signal.
+  const submissionsPath = isSupervisor ? "/submissions" : "/sent";
   return (
     <>
       <Panel>
@@ -104,14 +107,14 @@ function TaskDetail({ task }: { task: Task }): ReactNode {
           label={zone === device.locale.timeZone ? "Due" : `Due (${zone} time)`}
           value={capitalized(dueText(task.due_at, now, zone, format))}
         />
-        <Fact label="Assigned to" value={task.assignee_name} />
+        <Fact label="Assignee" value={task.assignee_name} />
         {task.submission_id && (
           <Button
             kind="secondary"
             icon="file-document-outline"
-            label="View submission"
+            label="Open the submission"
             onPress={() =>
-              router.navigate(`/submissions/${task.submission_id}`)
+              router.navigate(`${submissionsPath}/${task.submission_id}`)
             }
           />
         )}
@@ -125,9 +128,7 @@ function TaskDetail({ task }: { task: Task }): ReactNode {
       {task.site_id && isToDo(task.state) && (
         <SiteActions siteId={task.site_id} />
       )}
-      {hasRole(member, "supervisor") && isToDo(task.state) && (
-        <TaskControls task={task} />
-      )}
+      {isSupervisor && isToDo(task.state) && <TaskControls task={task} />}
     </>
   );
 }

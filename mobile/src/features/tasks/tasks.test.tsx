@@ -9,7 +9,7 @@ async function tasksOf(reader) {
 }
 
 async function chooseTemplateAndAssignee() {
-  await tap("Template");
+  await tap("Form");
   await tap("Scaffold check", "radio");
   await tap("Assignee");
   await tap("Olga Operator", "radio");
@@ -45,7 +45,7 @@ test("acceptance 7: the operator starts and submits a task, and it reads submitt
   await type("Note", "Guard rail loose");
   await tap("Submit");
 
-  await see("View submission");
+  await see("Open the submission");
   expect(screen.getByText("Submitted")).toBeOnTheScreen();
   expect(await tasksOf(supervisor)).toMatchObject([{ state: "submitted" }]);
 });
@@ -55,7 +55,7 @@ test("acceptance 7: the supervisor returns a task, and the operator sees returne
   const task = await assign();
   await submit(operator, version, { note: "Loose" }, { task_id: task.id });
   await launchAs(supervisor, `/tasks/${task.id}`);
-  await tap("View submission");
+  await tap("Open the submission");
   await tap("Return");
   await type("Comment", "Which rail?");
   await tap("Send back");

@@ -54,7 +54,7 @@ export function TimeSpentScreen(): ReactNode {
           ) : (
             <>
               <Shares title="By member" shares={by_member} />
-              <Shares title="By template" shares={by_template} />
+              <Shares title="By form" shares={by_template} />
             </>
           )
         }

@@ -31,7 +31,7 @@ export function Overview({ submission, onOpenAudit }: Props): ReactNode {
       {review_comment ? (
         <Banner
           tone="stop"
-          icon="arrow-u-left-top"
+          icon="undo-variant"
           message="Waiting for a correction"
         >
           <Text selectable>{review_comment}</Text>
