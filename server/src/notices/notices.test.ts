@@ -56,6 +56,18 @@ test("a daily schedule tells of its first task only", async () => {
   ]);
 });
 
+test("whoever covers two days of a daily schedule is told of both", async () => {
+  const { supervisor, schedule } = await safetyTeam(server);
+  const cover = await server.colleague(supervisor, ["operator"]);
+  await schedule({ kind: "daily", every: 1 });
+  const [first, second] = (await ok(supervisor.get("/tasks"))).items;
+
+  await ok(supervisor.patch(`/tasks/${first.id}`, { assignee_id: cover.id }));
+  await ok(supervisor.patch(`/tasks/${second.id}`, { assignee_id: cover.id }));
+
+  expect(await newsOf(cover)).toEqual(["2 new tasks"]);
+});
+
 test("a finding reaches the supervisor, and its action the owner", async () => {
   const { supervisor, inspector, owner, raise } = await safetyTeam(server);
 

@@ -21,10 +21,11 @@ type Topic = {
   read: (org: Org, ids: string[]) => Promise<Item[]>;
 };
 
-/** Of a schedule that repeats more than once a week, only the first task is news. */
+/** To the assignee of a schedule that repeats more than once a week, only the first task is news. */
 const IS_ROUTINE = sql<boolean>`exists (
-  select from tasks earlier
-  where earlier.schedule_id = tasks.schedule_id and earlier.assignee_id = tasks.assignee_id
+  select from tasks earlier join schedules on schedules.id = earlier.schedule_id
+  where schedules.id = tasks.schedule_id
+    and schedules.assignee_id = tasks.assignee_id and earlier.assignee_id = tasks.assignee_id
     and earlier.state <> 'cancelled'
     and earlier.due_at < tasks.due_at and earlier.due_at > tasks.due_at - interval '6.5 days'
 )`;
