@@ -11,6 +11,7 @@ const CONFIRMED = "confirmed";
 type DialogProps = {
   title: string;
   confirmLabel: string;
+  declineLabel?: string;
   destructive?: boolean;
   cancellable: boolean;
   onClose: (confirmed: boolean) => void;
@@ -24,6 +25,7 @@ function showOnMount(dialog: HTMLDialogElement | null): void {
 function SystemDialog({
   title,
   confirmLabel,
+  declineLabel = "Cancel",
   destructive,
   cancellable,
   onClose,
@@ -50,7 +52,7 @@ function SystemDialog({
                 event.currentTarget.closest("dialog")?.close()
               }
             >
-              Cancel
+              {declineLabel}
             </button>
           )}
           <button

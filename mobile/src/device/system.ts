@@ -33,6 +33,8 @@ export type Question = {
   title: string;
   message: string;
   confirmLabel: string;
+  /** The default is "Cancel". */
+  declineLabel?: string;
   destructive?: boolean;
 };
 

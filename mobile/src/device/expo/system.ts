@@ -45,13 +45,23 @@ export const onBackPress: OnBackPress = (handler) => {
 };
 
 export const systemDialogs: Dialogs = {
-  confirm: ({ title, message, confirmLabel, destructive }) =>
+  confirm: ({
+    title,
+    message,
+    confirmLabel,
+    declineLabel = "Cancel",
+    destructive,
+  }) =>
     new Promise((resolve) => {
       Alert.alert(
         title,
         message,
         [
-          { text: "Cancel", style: "cancel", onPress: () => resolve(false) },
+          {
+            text: declineLabel,
+            style: "cancel",
+            onPress: () => resolve(false),
+          },
           {
             text: confirmLabel,
             style: destructive ? "destructive" : "default",

@@ -31,6 +31,7 @@ export function ActionControls({ action, onReopen }: Props): ReactNode {
       title: "Cancel this action?",
       message: `${action.owner_name} will no longer be asked to do it. You can reopen it later.`,
       confirmLabel: "Yes, cancel it",
+      declineLabel: "Keep it",
       destructive: true,
     });
     if (confirmed)

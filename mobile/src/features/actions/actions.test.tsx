@@ -1,5 +1,10 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { readAction, safetyTeam, verify } from "../../../../core/test/actions";
+import {
+  readAction,
+  safetyTeam,
+  stepsOf,
+  verify,
+} from "../../../../core/test/actions";
 import { download, submit } from "../../../../core/test/submissions";
 import { launch, launchAs, see, tap, type } from "../../../test/app";
 import { pdfText } from "../../../test/pdf-text";
@@ -140,6 +145,20 @@ test("a reopened action returns to its owner's Home with the comment", async () 
   await launchAs(owner);
 
   expect(await seeTag(/Refit the rail.*Still loose/)).toBeOnTheScreen();
+});
+
+test("a half-written completion can still be sent after its action was cancelled", async () => {
+  const { supervisor, owner, raise } = await safetyTeam(server);
+  const action = await raise();
+  await launchAs(owner, `/actions/${action.id}/complete`);
+  await type("What was done", "New coupler fitted");
+
+  await ok(supervisor.post(`/actions/${action.id}/cancel`, { revision: 1 }));
+  await tap("Send anyway");
+
+  await waitFor(async () =>
+    expect(await stepsOf(supervisor, action)).toContain("completed_late"),
+  );
 });
 
 test("a supervisor raises an action from an answer in review", async () => {

@@ -22,6 +22,7 @@ import { useAction } from "../../ui/use-action";
 import { MediaCapture } from "../media/media-capture";
 import { useKeptMedia } from "../media/use-kept-media";
 import { SaveFooter } from "../tasks/save-footer";
+import { useOwnAction } from "./use-shown-action";
 
 /** Says what was done about an action. Each change is saved at once. */
 export function CompletionForm({ draft }: { draft: Completion }): ReactNode {
@@ -31,6 +32,7 @@ export function CompletionForm({ draft }: { draft: Completion }): ReactNode {
   const [note, setNote] = useState(draft.note);
   const [isUnsaved, setIsUnsaved] = useState(false);
   const allowLeaving = useAskBeforeLeaving(isUnsaved);
+  const hasMovedOn = useOwnAction(draft.actionId) === null;
 
   function changeNote(text: string): void {
     setNote(text);
@@ -51,7 +53,7 @@ export function CompletionForm({ draft }: { draft: Completion }): ReactNode {
     close(
       (await network.state()) === "offline"
         ? "Done. It will be sent when you are back online."
-        : "Done. A supervisor will verify it.",
+        : "Done. It is on its way to your supervisor.",
     );
   });
   const discarding = useAction(async () => {
@@ -78,7 +80,12 @@ export function CompletionForm({ draft }: { draft: Completion }): ReactNode {
           onPress={discarding.run}
         />
       }
-      footer={<SaveFooter label="Mark as done" action={submitting} />}
+      footer={
+        <SaveFooter
+          label={hasMovedOn ? "Send anyway" : "Mark as done"}
+          action={submitting}
+        />
+      }
     >
       <Banner
         tone="stop"
@@ -88,6 +95,12 @@ export function CompletionForm({ draft }: { draft: Completion }): ReactNode {
             : discarding.error
         }
       />
+      {hasMovedOn && (
+        <Banner
+          tone="caution"
+          message="This action has ended, or gone to someone else. What you send still goes into its audit trail."
+        />
+      )}
       <Panel>
         <Text role="heading" variant="title">
           {draft.title}

@@ -6,7 +6,11 @@ import {
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useSession } from "../../account/session-context";
 import { Refusal } from "../../api/http";
-import { ACTION_TABLES, getOwnAction } from "../../store/actions";
+import {
+  ACTION_TABLES,
+  getOwnAction,
+  type OwnAction,
+} from "../../store/actions";
 import { useStored } from "../../store/use-stored";
 import { READ_AGAIN_MS } from "../submissions/detail/steady-links";
 
@@ -16,12 +20,17 @@ type Reading = {
   remote: UseQueryResult<Action>;
 };
 
+/** Null if it is not one of the member's current actions. */
+export function useOwnAction(id: string): OwnAction | null | undefined {
+  return useStored(ACTION_TABLES, ["own-action", id], (sql) =>
+    getOwnAction(sql, id),
+  ).data;
+}
+
 /** A member's own action is read from the phone too, so that it opens without signal. */
 export function useShownAction(id: string): Reading {
   const { api } = useSession();
-  const own = useStored(ACTION_TABLES, ["own-action", id], (sql) =>
-    getOwnAction(sql, id),
-  ).data;
+  const own = useOwnAction(id);
   const remote = useQuery({
     queryKey: ["remote", "action", id],
     meta: { watches: ["action", "member"] },

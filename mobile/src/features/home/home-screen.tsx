@@ -15,15 +15,8 @@ import { WorkList } from "./work-list";
 export function HomeScreen(): ReactNode {
   const { member, organization } = useSession();
   const stored = useWork();
-  const header = !hasRole(member, "operator") && (
-    <>
-      {hasRole(member, "supervisor") && <TeamGlance />}
-      <Banner
-        tone="neutral"
-        message="To fill in forms yourself, you need the operator role."
-      />
-    </>
-  );
+  const isOperator = hasRole(member, "operator");
+  const isSupervisor = hasRole(member, "supervisor");
   return (
     <Screen
       title="Home"
@@ -37,8 +30,14 @@ export function HomeScreen(): ReactNode {
             work={work}
             header={
               <>
-                {header}
-                {hasRole(member, "supervisor") && <ActionsToVerify />}
+                {isSupervisor && !isOperator && <TeamGlance />}
+                {isSupervisor && <ActionsToVerify />}
+                {!isOperator && (
+                  <Banner
+                    tone="neutral"
+                    message="To fill in forms yourself, you need the operator role."
+                  />
+                )}
                 {work.tasks.length + work.actions.length > 0 && (
                   <ReminderOffer />
                 )}

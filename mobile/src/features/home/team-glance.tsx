@@ -17,7 +17,7 @@ export function TeamGlance(): ReactNode {
   return (
     <Tag
       title="Your team's tasks"
-      details={[`${to_do} to do · ${submitted} to review`]}
+      details={[`${to_do} to do · ${submitted} submitted`]}
       stamps={
         overdue > 0 ? [{ label: `${overdue} overdue`, tone: "stop" }] : []
       }

@@ -95,7 +95,7 @@ describe("Sent", () => {
     const { phone, supervisor } = await crew({ live: true });
     const sent = await fillIn(phone);
     await launch(phone, "/sent");
-    await see("Submitted");
+    await see("To review");
 
     await ok(sendBack(supervisor, sent, "Which rail?"));
 

@@ -133,7 +133,7 @@ function Overview({
           message={sent.reviewComment ?? undefined}
         />
       )}
-      <Fact label="Submitted on" value={format.moment(sent.submittedAt)} />
+      <Fact label="Submitted" value={format.moment(sent.submittedAt)} />
       <Fact label="Time spent" value={durationText(sent.request.duration_s)} />
       {sent.state === "failed" && (
         <Button

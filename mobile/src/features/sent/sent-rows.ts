@@ -1,5 +1,6 @@
 import type { SubmissionSummary } from "@fieldwork/core/api/submissions";
 import { counted } from "@fieldwork/core/wording";
+import { SUBMISSION_STATE_NAMES } from "@fieldwork/core/workflow/submission";
 import type { Sql } from "../../device/storage";
 import { listUnsentByOwner } from "../../store/outbox";
 import {
@@ -8,7 +9,7 @@ import {
 } from "../../store/submissions";
 import type { IconName } from "../../ui/icon";
 import type { StampProps } from "../../ui/stamp";
-import { TASK_LOOKS } from "../tasks/task-look";
+import { STATE_LOOKS } from "../submissions/submission-look";
 
 export type SentRow = Pick<
   OwnSubmissionSummary,
@@ -25,9 +26,9 @@ export const SENT_LOOKS: Record<
 > = {
   queued: { label: "Queued", tone: "caution", icon: "tray-arrow-up" },
   failed: { label: "Failed", tone: "stop", icon: "alert" },
-  synced: TASK_LOOKS.submitted,
-  returned: TASK_LOOKS.returned,
-  approved: TASK_LOOKS.approved,
+  synced: { label: SUBMISSION_STATE_NAMES.synced, ...STATE_LOOKS.synced },
+  returned: { label: SUBMISSION_STATE_NAMES.returned, ...STATE_LOOKS.returned },
+  approved: { label: SUBMISSION_STATE_NAMES.approved, ...STATE_LOOKS.approved },
 };
 
 export function stampsOf({ state, filesToSend }: SentRow): StampProps[] {

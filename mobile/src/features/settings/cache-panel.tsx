@@ -15,9 +15,9 @@ import { Text } from "../../ui/text";
 import { useAction } from "../../ui/use-action";
 
 const LIMITS = [
-  { label: "100 MB", value: 100 * MEGABYTE },
-  { label: "500 MB", value: 500 * MEGABYTE },
-  { label: "2 GB", value: 2048 * MEGABYTE },
+  { label: "100\u00a0MB", value: 100 * MEGABYTE },
+  { label: "500\u00a0MB", value: 500 * MEGABYTE },
+  { label: "2\u00a0GB", value: 2048 * MEGABYTE },
 ];
 
 export function CachePanel(): ReactNode {

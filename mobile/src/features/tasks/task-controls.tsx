@@ -20,6 +20,7 @@ export function TaskControls({ task }: { task: Task }): ReactNode {
       title: "Cancel this task?",
       message: `${task.assignee_name} will no longer be asked to do it. Work that is already done still arrives.`,
       confirmLabel: "Yes, cancel it",
+      declineLabel: "Keep it",
       destructive: true,
     });
     if (!confirmed) return;

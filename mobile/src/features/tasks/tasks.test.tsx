@@ -105,6 +105,23 @@ test("a task gives directions without signal", async () => {
   ]);
 });
 
+test("the team's tasks narrow to one assignee's overdue ones", async () => {
+  const { supervisor, assign } = await fieldTeam(server);
+  const due_at = "2026-01-05T09:00:00Z";
+  await assign();
+  await assign({ due_at, site_label: "Gate 1" });
+  await assign({ due_at, assignee_id: supervisor.id });
+  await launchAs(supervisor, "/tasks");
+
+  await tap("Overdue: 2", "radio");
+  await tap("Assignee");
+  await tap("Olga Operator", "radio");
+
+  await screen.findByRole("radio", { name: "Overdue: 1" });
+  expect(await see("Olga Operator · Gate 1")).toBeOnTheScreen();
+  expect(screen.getAllByText("Scaffold check")).toHaveLength(1);
+});
+
 test("a supervisor hands their own task to someone else", async () => {
   const { supervisor, assign } = await fieldTeam(server);
   await assign({ assignee_id: supervisor.id });
