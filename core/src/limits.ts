@@ -9,7 +9,7 @@ export const MAX_LABEL_CHARACTERS = 10_000;
 export const MAX_NAME_CHARACTERS = 200;
 export const MAX_REPEAT_ENTRIES = 500;
 
-export const MAX_REQUEST_BYTES = MEGABYTE;
+export const MAX_REQUEST_BYTES = 1 * MEGABYTE;
 export const MAX_SUBMISSION_BYTES = 2 * MEGABYTE;
 export const MAX_TEMPLATE_BYTES = 10 * MEGABYTE;
 export const MAX_IMPORT_BYTES = 10 * MEGABYTE;

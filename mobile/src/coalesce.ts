@@ -1,4 +1,4 @@
-export type Coalescer<Name> = {
+type Coalescer<Name> = {
   add: (names: readonly Name[]) => void;
   stop: () => void;
 };

@@ -12,7 +12,7 @@ import { keepShortcutsOf } from "./features/shortcuts/add-shortcut";
 import { takeTurns } from "./in-turn";
 import { createFormat, type Format } from "./ui/format";
 
-export type Account =
+type Account =
   | { status: "starting" }
   /** The saved sign-in or the member's data cannot be read now: the phone is locked, say. */
   | { status: "unavailable"; reason: string }

@@ -4,7 +4,7 @@
 import { utils, write } from "@e965/xlsx";
 import importFile from "../src/import/import-file";
 
-export function cellsOf(sheet) {
+function cellsOf(sheet) {
   if (Array.isArray(sheet)) return sheet;
   return sheet
     .trim()
@@ -59,7 +59,7 @@ export function importCsv(text) {
   return importBytes(Buffer.from(text), "form.csv");
 }
 
-export const YES_NO = `
+const YES_NO = `
   list_name | name | label
   yn        | yes  | Yes
   yn        | no   | No`;

@@ -117,4 +117,3 @@ export type LayoutQuery = z.infer<typeof layoutQuery>;
 
 /** The picture itself, as a `data:` URL, or null if the organization has none. */
 export const logo = z.object({ url: z.string().nullable() });
-export type Logo = z.infer<typeof logo>;

@@ -30,7 +30,7 @@ export type UsedMedia = {
   path: Path;
 };
 
-export type LocationFlag = "manual" | "low_accuracy" | "mocked_location";
+type LocationFlag = "manual" | "low_accuracy" | "mocked_location";
 
 export type CheckedSubmission = {
   ok: true;

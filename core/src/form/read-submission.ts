@@ -2,7 +2,7 @@ import { entriesOf, isBlank, own, type Answer, type Values } from "./answer";
 import { answerText, fillAnswers } from "./answer-text";
 import type { Field, Form, Page } from "./compile";
 import { hasOptions, isRepeat, type FieldDef } from "./field";
-import { pathOf, splitPath, type EntryPlace, type Path } from "./path";
+import { pathOf, type EntryPlace, type Path } from "./path";
 import type { Remark, Remarks } from "./remarks";
 import { addScore, isFinding, scoreOf, type Score } from "./scoring";
 
@@ -29,12 +29,6 @@ export type AnswerSection = {
 };
 
 export type StoredAnswers = { values: Values; remarks?: Remarks };
-
-/** The answer at a path of stored values. */
-export function answerAt(values: Values, path: Path): Answer | undefined {
-  const { key, entry } = splitPath(path);
-  return answerIn(values, key, entry);
-}
 
 function answerIn(
   values: Values,

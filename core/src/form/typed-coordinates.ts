@@ -1,7 +1,7 @@
 import { BAD_LATITUDE, BAD_LONGITUDE } from "./answer-schema";
 import { withPlainDigits } from "./typed-number";
 
-export type TypedCoordinates =
+type TypedCoordinates =
   { ok: true; lat: number; lng: number } | { ok: false; message: string };
 
 const MAX_TYPED_CHARACTERS = 100;

@@ -9,7 +9,7 @@ import {
 import { parse, SyntaxError as ParserError } from "./parser.generated";
 import { patternOf } from "./pattern";
 
-export type ParsedFormula =
+type ParsedFormula =
   { ok: true; formula: Formula } | { ok: false; problem: FormulaProblem };
 
 /** What people type out of habit from spreadsheets and other languages. */

@@ -7,7 +7,7 @@ const MAX_PROGRAM_INSTRUCTIONS = 2_500;
 const MAX_CACHED_PATTERNS = 1_000;
 
 /** `size` counts the instructions that were compiled, even if they were too many. */
-export type Pattern =
+type Pattern =
   | { ok: true; size: number; matches: (text: string) => boolean }
   | { ok: false; size: number; message: string };
 

@@ -10,7 +10,7 @@ const CONNECT_TIMEOUT_MS = 5_000;
 const NO_SUCH_DATABASE = "3D000";
 const NOT_PERMITTED = "42501";
 
-export type DevDatabase = { url: string; name: string };
+type DevDatabase = { url: string; name: string };
 
 /** The database that DATABASE_URL names, created if it is missing. */
 export async function ensureDatabase(

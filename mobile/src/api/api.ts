@@ -47,10 +47,7 @@ export type Api = {
   getAll: <Item>(path: string, item: z.ZodType<Item>) => Promise<Item[]>;
 };
 
-export type QueryValues = Record<
-  string,
-  string | number | boolean | null | undefined
->;
+type QueryValues = Record<string, string | number | boolean | null | undefined>;
 
 /** Adds the values that are set to a path, which may have a query already. */
 export function withQuery(path: string, values: QueryValues): string {

@@ -39,7 +39,7 @@ export function useRemoteList<Item>(
   });
 }
 
-export type RemotePages<Item> = {
+type RemotePages<Item> = {
   data: Item[] | undefined;
   error: Error | null;
   hasMore: boolean;

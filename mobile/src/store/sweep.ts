@@ -6,7 +6,7 @@ import type { Local } from "./store";
 // A file is deleted only after the rows that name it. If the app is stopped
 // between the two, there is a file too many, and never one too few.
 
-export type Released = { path: string | null }[];
+type Released = { path: string | null }[];
 
 const NOT_SUBMITTED = `
   not exists (select 1 from outbox where outbox.kind = 'media' and ref_id = media.id)

@@ -11,7 +11,7 @@ const LOWEST_CEILING_BYTES = MEGABYTE / 2;
 const LARGEST_BYTES = 4 * MEGABYTE;
 
 /** The ceiling drops below a size that failed: a proxy may refuse large bodies. */
-export type ChunkSize = { bytes: number; ceiling: number };
+type ChunkSize = { bytes: number; ceiling: number };
 
 export const FIRST_CHUNK: ChunkSize = {
   bytes: FIRST_BYTES,

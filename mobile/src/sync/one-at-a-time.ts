@@ -1,4 +1,4 @@
-export type Runner = {
+type Runner = {
   /** Starts the work, or has it run once more if it is under way. Never rejects. */
   run: () => Promise<void>;
   idle: () => Promise<void>;

@@ -30,7 +30,7 @@ const PULLS: Pull[] = [
 ];
 
 /** Knows which mirrors may be out of date. */
-export type Puller = {
+type Puller = {
   markStale: (entities?: readonly Entity[]) => void;
   /** Pulls one stale mirror. False if there was none. */
   pullNext: () => Promise<boolean>;

@@ -9,7 +9,7 @@ import { Problem } from "../http/problem";
 import type { Parts } from "../parts";
 import { ACCESS_TOKEN } from "./tokens";
 
-export type Membership = { member: Member; organization: Organization };
+type Membership = { member: Member; organization: Organization };
 
 type MembershipRow = Member & Omit<Organization, "id">;
 

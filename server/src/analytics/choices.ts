@@ -6,7 +6,7 @@ import type { SubmissionsQuery } from "../submissions/filter";
 import { generalLabel } from "../templates/general-label";
 import { answerRows } from "./answer-rows";
 
-export type ChoiceFigures = { answered: number; counts: OptionCount[] };
+type ChoiceFigures = { answered: number; counts: OptionCount[] };
 
 const YES_AND_NO: Omit<OptionCount, "count">[] = [
   { value: true, label: "Yes" },

@@ -9,7 +9,7 @@ import { answerRows } from "./answer-rows";
 
 const ABOUT_BINS = 10;
 
-export type NumberFigures = {
+type NumberFigures = {
   answered: number;
   min: number;
   mean: number;

@@ -10,7 +10,7 @@ const IDLE_SWEEP_MS = 50;
 /** With Node's 5 s, a proxy or a busy client can reuse a connection just as it is closed. */
 const KEEP_ALIVE_MS = 120_000;
 
-export type Listener = { port: number; close: () => Promise<void> };
+type Listener = { port: number; close: () => Promise<void> };
 
 export async function listen(
   app: Hono<PublicEnv>,

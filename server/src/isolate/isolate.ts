@@ -4,8 +4,10 @@ import { pathToFileURL } from "node:url";
 import pLimit from "p-limit";
 import type { Order, Reply } from "./messages";
 
+const require = createRequire(import.meta.url);
+
 const CHILD = new URL("./child.ts", import.meta.url);
-const TSX = pathToFileURL(createRequire(import.meta.url).resolve("tsx"));
+const TSX = pathToFileURL(require.resolve("tsx"));
 
 type Isolation = {
   /** The module whose default export does the work. */

@@ -23,7 +23,7 @@ export const VIEW_TOKEN: TokenKind<ViewedMedia> = {
 export const linkQuery = z.object({ token: z.string().default("") });
 
 /** A file as the API shows it. Whoever is given this can view the file. */
-export async function withLinks(
+async function withLinks(
   { tokens, settings }: Parts,
   media: MediaRow,
 ): Promise<MediaItem> {

@@ -13,7 +13,7 @@ export type Item = AppScreen & {
   details: string[];
 };
 
-export type List = { heading: string; items: Item[] };
+type List = { heading: string; items: Item[] };
 
 type Letter = { to: string; subject: string; lists: List[] };
 

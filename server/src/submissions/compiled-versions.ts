@@ -4,7 +4,7 @@ import { LRUCache } from "lru-cache";
 import type { Org } from "../db/org";
 import { getVersion } from "../templates/queries";
 
-export type CompiledVersion = { templateId: string; form: Form };
+type CompiledVersion = { templateId: string; form: Form };
 
 // A version never changes, so no process's copy can go stale. Sizes are those
 // of the fields as JSON, which a compiled form's memory grows with.

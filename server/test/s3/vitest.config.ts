@@ -1,3 +1,4 @@
+import path from "node:path";
 import { defineConfig } from "vitest/config";
 import base from "../../../vitest.config.ts";
 
@@ -5,7 +6,7 @@ export default defineConfig({
   test: {
     ...base.test,
     projects: undefined,
-    globalSetup: "server/test/s3/seaweed.ts",
+    globalSetup: path.join(import.meta.dirname, "seaweed.ts"),
     include: [
       "server/test/s3/*.check.ts",
       // Their server keeps its files in the bucket, once there is one.

@@ -15,7 +15,7 @@ import { isPageVisible, pageStateOf, type PageState } from "./page-state";
 import { createTally, type Summary } from "./tally";
 
 /** The states that screens read. Each is the same object until it changes. */
-export type View = {
+type View = {
   field: (path: Path) => FieldState;
   pages: () => PageState[];
   summary: () => Summary;

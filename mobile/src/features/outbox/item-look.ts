@@ -18,7 +18,7 @@ type Look = {
   waitsFor?: string;
 };
 
-export type Circumstances = { isUploading: boolean; filesWaitForWifi: boolean };
+type Circumstances = { isUploading: boolean; filesWaitForWifi: boolean };
 
 export function lookOf(item: OutboxItem, circumstances: Circumstances): Look {
   const { mediaKind, bytes } = item;

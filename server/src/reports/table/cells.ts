@@ -44,7 +44,7 @@ function answerCell(
   return text;
 }
 
-export type AnswerColumn = Column<AnswerRow> & { key: string };
+type AnswerColumn = Column<AnswerRow> & { key: string };
 
 /** One column for each question, and after a GPS question its two coordinates. */
 export function answerColumns(

@@ -7,7 +7,7 @@ import type { ReportedSubmission } from "../model/submissions";
 import { rowsWhere, type PlacedRow } from "../model/wording";
 import { linksCell, type Cell, type Column } from "./cells";
 
-export type RecordColumn = Column<ReportedSubmission>;
+type RecordColumn = Column<ReportedSubmission>;
 
 /** What tells one submission from another. Every sheet starts with these. */
 export function identityColumns(model: ReportModel): RecordColumn[] {

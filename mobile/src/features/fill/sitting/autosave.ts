@@ -5,7 +5,7 @@ import { messageOf } from "../../../message-of";
 const SAVE_DELAY_MS = 400;
 const RETRY_DELAY_MS = 3_000;
 
-export type Autosave = {
+type Autosave = {
   changed: () => void;
   /** Saves any change now, and says whether all is saved. It never throws. */
   flush: () => Promise<boolean>;

@@ -19,7 +19,7 @@ export type OpenForm = {
 export type Obstacle =
   "not_operator" | "archived" | "offline" | "not_found" | "draft_closed";
 
-export type FormLink = { templateId: string; taskId?: string; siteId?: string };
+type FormLink = { templateId: string; taskId?: string; siteId?: string };
 
 async function withVersion(
   sql: Sql,

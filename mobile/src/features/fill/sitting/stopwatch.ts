@@ -1,7 +1,7 @@
 import type { Device } from "../../../device/device";
 import type { Unsubscribe } from "../../../device/system";
 
-export type Stopwatch = {
+type Stopwatch = {
   elapsedMs: () => number;
   /** Counts while the app is in front, until the result is called. */
   run: () => Unsubscribe;

@@ -8,7 +8,7 @@ const EVENT_NAMES: Record<AuditEvent["action"], string> = {
   returned: "Returned",
 };
 
-export type AuditRow =
+type AuditRow =
   | { kind: "event"; key: string; event: AuditEvent }
   | { kind: "change"; key: string; change: AuditChange };
 
