@@ -1,9 +1,14 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { launch, see, tap } from "../../../test/app";
+import { launch, see, tap, type } from "../../../test/app";
 import { phoneOf } from "../../../test/phone";
 import { server } from "../../../test/server";
-import { begin, crew, crewWithReturned } from "../../../test/steps/fieldwork";
-import { saveDraft } from "../../store/drafts";
+import {
+  begin,
+  crew,
+  crewWithReturned,
+  stored,
+} from "../../../test/steps/fieldwork";
+import { listDrafts, saveDraft } from "../../store/drafts";
 
 test("a phone that never synced does not claim that there are no forms", async () => {
   const phone = await phoneOf(await server.founder());
@@ -20,6 +25,20 @@ test("a returned submission without a task shows its comment and reopens", async
   await launch(phone);
 
   await tap(/Returned.*Which rail\?/);
+
+  expect(await screen.findByDisplayValue("Guard rail loose")).toBeOnTheScreen();
+});
+
+test("text that was still being typed is in a draft after a restart", async () => {
+  const { phone, version } = await crew();
+  await launch(phone, `/forms/${version.template_id}`);
+  await type("Note", "Guard rail loose");
+  await waitFor(async () =>
+    expect(await stored(phone, listDrafts)).toHaveLength(1),
+  );
+
+  await launch(phone);
+  await tap(/Saved.*Draft/);
 
   expect(await screen.findByDisplayValue("Guard rail loose")).toBeOnTheScreen();
 });

@@ -45,7 +45,7 @@ async function formWithShortcut(shortcutKind?) {
   return scene;
 }
 
-test("a shortcut starts the app at its form", async () => {
+test("acceptance 10: a shortcut starts the app at its form", async () => {
   const { phone } = await formWithShortcut();
 
   await startFromShortcut(phone);
