@@ -10,6 +10,7 @@ import {
 import type { Device } from "./device/device";
 import { keepShortcutsOf } from "./features/shortcuts/add-shortcut";
 import { takeTurns } from "./in-turn";
+import { messageOf } from "./message-of";
 import { createFormat, type Format } from "./ui/format";
 
 type Account =
@@ -81,7 +82,7 @@ export function createRuntime(device: Device): Runtime {
       const session = await open(saved);
       void Promise.allSettled([session.credentials.refresh()]);
     } catch (error) {
-      const reason = error instanceof Error ? error.message : String(error);
+      const reason = messageOf(error);
       atoms.set(accountAtom, { status: "unavailable", reason });
     }
   }

@@ -1,6 +1,8 @@
 import { waitFor } from "@testing-library/react-native";
+import { listDrafts } from "../../src/store/drafts";
 import { launchAs, see, tap } from "../app";
 import { ok, publish, server } from "../server";
+import { stored } from "./fieldwork";
 
 /** Founds an organization, publishes these fields, and opens the form on the founder's phone. */
 export async function startForm(fields, phoneOptions?) {
@@ -26,6 +28,14 @@ export async function capturePosition(phone, fix?) {
   await tap("Get position");
   await waitFor(() => expect(phone.location.isWatched()).toBe(true));
   phone.location.report(fix);
+}
+
+/** Waits for autosave. */
+export async function firstSavedDraft(phone) {
+  await waitFor(async () =>
+    expect(await stored(phone, listDrafts)).toHaveLength(1),
+  );
+  return (await stored(phone, listDrafts))[0];
 }
 
 export async function submitForm() {

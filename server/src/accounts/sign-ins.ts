@@ -119,7 +119,7 @@ function lockHolder(
     .executeTakeFirst();
 }
 
-/** A token stays valid until a successor is used, so a lost reply signs nobody out. */
+/** The reply may never reach the phone, so the old token ends only when the new one comes back. */
 export async function refreshSignIn(
   parts: Parts,
   refreshToken: string,

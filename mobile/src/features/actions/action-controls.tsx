@@ -8,7 +8,7 @@ import { sendChange } from "../../api/send-change";
 import { Banner } from "../../ui/banner";
 import { LinkRow } from "../../ui/link-row";
 import { Panel } from "../../ui/panel";
-import { useAction } from "../../ui/use-action";
+import { useConfirmedAction } from "../../ui/use-action";
 import { ActionSheet } from "../fill/remarks/action-sheet";
 
 type Props = { action: ActionSummary; onReopen: () => void };
@@ -26,17 +26,16 @@ export function ActionControls({ action, onReopen }: Props): ReactNode {
     setEditing(undefined);
   }
 
-  const cancelling = useAction(async () => {
-    const confirmed = await session.device.dialogs.confirm({
+  const cancelling = useConfirmedAction(
+    {
       title: "Cancel this action?",
       message: `${action.owner_name} will no longer be asked to do it. You can reopen it later.`,
       confirmLabel: "Yes, cancel it",
       declineLabel: "Keep it",
       destructive: true,
-    });
-    if (confirmed)
-      await sendChange(session, "POST", `/actions/${id}/cancel`, { revision });
-  });
+    },
+    () => sendChange(session, "POST", `/actions/${id}/cancel`, { revision }),
+  );
 
   return (
     <Panel>

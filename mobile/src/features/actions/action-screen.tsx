@@ -12,6 +12,7 @@ import { Screen } from "../../ui/screen";
 import { StampRow } from "../../ui/stamp";
 import { Text } from "../../ui/text";
 import { useFormat } from "../../ui/use-format";
+import { useToday } from "../../ui/use-today";
 import { SyncBadge } from "../outbox/sync-badge";
 import { dayText } from "../tasks/due-text";
 import { ActionControls } from "./action-controls";
@@ -20,7 +21,6 @@ import { ActionTrail, WorkDone } from "./action-trail";
 import { FindingPanel } from "./finding-panel";
 import { ReopenSheet } from "./reopen-sheet";
 import { useShownAction } from "./use-shown-action";
-import { useToday } from "./use-today";
 import { VerifyButtons } from "./verify-buttons";
 
 export function ActionScreen(): ReactNode {

@@ -3,9 +3,9 @@ import { ACTION_STATE_NAMES } from "@fieldwork/core/workflow/action-states";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { EmptyState } from "../../ui/empty-state";
+import { useToday } from "../../ui/use-today";
 import { TeamListScreen } from "../tasks/team-list-screen";
 import { CorrectiveActionTag } from "./corrective-action-tag";
-import { useToday } from "./use-today";
 
 const GROUPS = (
   ["open", "overdue", "completed", "verified", "cancelled"] as const

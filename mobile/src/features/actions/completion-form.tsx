@@ -12,22 +12,22 @@ import { Banner } from "../../ui/banner";
 import { FieldFrame } from "../../ui/field-frame";
 import { IconButton } from "../../ui/icon-button";
 import { Panel } from "../../ui/panel";
+import { SaveFooter } from "../../ui/save-footer";
 import { goBack, Screen } from "../../ui/screen";
 import { Text } from "../../ui/text";
 import { TextField } from "../../ui/text-field";
 import { useToast } from "../../ui/toast";
 import { size } from "../../ui/tokens";
 import { useAskBeforeLeaving } from "../../ui/unsaved";
-import { useAction } from "../../ui/use-action";
+import { useAction, useConfirmedAction } from "../../ui/use-action";
 import { MediaCapture } from "../media/media-capture";
 import { useKeptMedia } from "../media/use-kept-media";
-import { SaveFooter } from "../tasks/save-footer";
 import { useOwnAction } from "./use-shown-action";
 
 /** Says what was done about an action. Each change is saved at once. */
 export function CompletionForm({ draft }: { draft: Completion }): ReactNode {
   const session = useSession();
-  const { dialogs, network } = session.device;
+  const { network } = session.device;
   const toast = useToast();
   const [note, setNote] = useState(draft.note);
   const [isUnsaved, setIsUnsaved] = useState(false);
@@ -56,17 +56,18 @@ export function CompletionForm({ draft }: { draft: Completion }): ReactNode {
         : "Done. It is on its way to your supervisor.",
     );
   });
-  const discarding = useAction(async () => {
-    const confirmed = await dialogs.confirm({
+  const discarding = useConfirmedAction(
+    {
       title: "Discard this draft?",
       message: "Its note and photos are deleted. The action stays as it is.",
       confirmLabel: "Discard",
       destructive: true,
-    });
-    if (!confirmed) return;
-    await discardCompletion(session, draft.id);
-    close("Draft discarded.");
-  });
+    },
+    async () => {
+      await discardCompletion(session, draft.id);
+      close("Draft discarded.");
+    },
+  );
 
   return (
     <Screen

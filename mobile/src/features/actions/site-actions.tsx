@@ -9,8 +9,8 @@ import { useStored } from "../../store/use-stored";
 import { List } from "../../ui/list";
 import { Sheet } from "../../ui/sheet";
 import { Tag } from "../../ui/tag";
+import { useToday } from "../../ui/use-today";
 import { CorrectiveActionTag } from "./corrective-action-tag";
-import { useToday } from "./use-today";
 
 const TITLES_AT_A_GLANCE = 3;
 

@@ -4,8 +4,8 @@ import type { ReactNode } from "react";
 import { withQuery } from "../../api/api";
 import { useRemoteList } from "../../api/use-remote";
 import { Heading } from "../../ui/panel";
+import { useToday } from "../../ui/use-today";
 import { CorrectiveActionTag } from "./corrective-action-tag";
-import { useToday } from "./use-today";
 
 /** How a submission's actions stand now. Its answers show them as they were raised. */
 export function SubmissionActions({ id }: { id: string }): ReactNode {

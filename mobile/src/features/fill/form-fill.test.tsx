@@ -1,20 +1,17 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { field, options } from "../../../../core/test/form-engine";
 import { launch, launchAs, see, tap, type } from "../../../test/app";
 import { ok, publish, server } from "../../../test/server";
 import { outboxOf, stored, sync } from "../../../test/steps/fieldwork";
-import { startForm, submitAndFetch } from "../../../test/steps/fill";
+import {
+  firstSavedDraft,
+  startForm,
+  submitAndFetch,
+} from "../../../test/steps/fill";
 import { listDrafts } from "../../store/drafts";
 
 const submitButton = () => screen.getByRole("button", { name: "Submit" });
-
-async function firstSavedDraft(phone) {
-  await waitFor(async () =>
-    expect(await stored(phone, listDrafts)).toHaveLength(1),
-  );
-  return (await stored(phone, listDrafts))[0];
-}
 
 test("acceptance 3: a number out of range shows its error, and Submit stays disabled", async () => {
   await startForm([

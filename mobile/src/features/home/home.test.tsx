@@ -2,13 +2,9 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { launch, see, tap, type } from "../../../test/app";
 import { phoneOf } from "../../../test/phone";
 import { server } from "../../../test/server";
-import {
-  begin,
-  crew,
-  crewWithReturned,
-  stored,
-} from "../../../test/steps/fieldwork";
-import { listDrafts, saveDraft } from "../../store/drafts";
+import { begin, crew, crewWithReturned } from "../../../test/steps/fieldwork";
+import { firstSavedDraft } from "../../../test/steps/fill";
+import { saveDraft } from "../../store/drafts";
 
 test("a phone that never synced does not claim that there are no forms", async () => {
   const phone = await phoneOf(await server.founder());
@@ -33,9 +29,7 @@ test("text that was still being typed is in a draft after a restart", async () =
   const { phone, version } = await crew();
   await launch(phone, `/forms/${version.template_id}`);
   await type("Note", "Guard rail loose");
-  await waitFor(async () =>
-    expect(await stored(phone, listDrafts)).toHaveLength(1),
-  );
+  await firstSavedDraft(phone);
 
   await launch(phone);
   await tap(/Saved.*Draft/);

@@ -13,7 +13,7 @@ import { Loaded } from "../../ui/loaded";
 import { Fact, Panel } from "../../ui/panel";
 import { Row } from "../../ui/row";
 import { goBack, Screen } from "../../ui/screen";
-import { useAction } from "../../ui/use-action";
+import { useAction, useConfirmedAction } from "../../ui/use-action";
 import { fieldsText } from "./layouts/field-choice";
 import { MailSheet } from "./mail-sheet";
 import { LINKS_NOTICE } from "./report-look";
@@ -101,20 +101,21 @@ function SendButtons({ report }: { report: Report }): ReactNode {
 }
 
 function DeleteButton({ report }: { report: Report }): ReactNode {
-  const { api, device, queries } = useSession();
-  const deleting = useAction(async () => {
-    const confirmed = await device.dialogs.confirm({
+  const { api, queries } = useSession();
+  const deleting = useConfirmedAction(
+    {
       title: "Delete this report?",
       message:
         "Copies that were sent stay with their readers, but the links in them stop working.",
       confirmLabel: "Delete",
       destructive: true,
-    });
-    if (!confirmed) return;
-    await api.delete(`/reports/${report.id}`, nothing);
-    goBack();
-    await queries.remoteChanged(["report"]);
-  });
+    },
+    async () => {
+      await api.delete(`/reports/${report.id}`, nothing);
+      goBack();
+      await queries.remoteChanged(["report"]);
+    },
+  );
   return (
     <>
       <Banner tone="stop" message={deleting.error} />

@@ -2,21 +2,21 @@ import {
   schedule as scheduleSchema,
   type Schedule,
 } from "@fieldwork/core/api/schedules";
-import { dateIn } from "@fieldwork/core/calendar";
 import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useSession } from "../../account/session-context";
+import { todayOf } from "../../account/today";
 import { sendChange } from "../../api/send-change";
 import { useRemote } from "../../api/use-remote";
 import { Banner } from "../../ui/banner";
 import { Loaded } from "../../ui/loaded";
+import { SaveFooter } from "../../ui/save-footer";
 import { goBack, Screen } from "../../ui/screen";
 import { useToast } from "../../ui/toast";
 import { useAskBeforeLeaving } from "../../ui/unsaved";
 import { useAction } from "../../ui/use-action";
 import { AssignmentFields } from "../tasks/assignment-fields";
 import { DueFields, END_OF_WORKING_DAY } from "../tasks/due-fields";
-import { SaveFooter } from "../tasks/save-footer";
 import { RepeatFields } from "./repeat-fields";
 import { ScheduleControls } from "./schedule-controls";
 import {
@@ -28,8 +28,7 @@ import {
 import { PROBLEMS, SCHEDULE_ENTITIES } from "./schedule-problems";
 
 export function NewScheduleScreen(): ReactNode {
-  const { device, organization } = useSession();
-  const today = dateIn(device.clock.now(), organization.time_zone);
+  const today = todayOf(useSession());
   return (
     <ScheduleEditor
       initial={newScheduleInput({ date: today, time: END_OF_WORKING_DAY })}

@@ -16,8 +16,8 @@ import { Screen } from "../../ui/screen";
 import type { StampProps } from "../../ui/stamp";
 import { Tag } from "../../ui/tag";
 import { useFormat } from "../../ui/use-format";
+import { useNow } from "../../ui/use-now";
 import { dueText } from "../tasks/due-text";
-import { useNow } from "../tasks/use-now";
 import { repeatText } from "./repeat-text";
 import { PROBLEMS, SCHEDULE_ENTITIES } from "./schedule-problems";
 

@@ -12,9 +12,8 @@ import { Banner } from "../../ui/banner";
 import { Button } from "../../ui/button";
 import { Loaded } from "../../ui/loaded";
 import { Fact, Panel } from "../../ui/panel";
-import { Row } from "../../ui/row";
 import { Screen } from "../../ui/screen";
-import { Stamp } from "../../ui/stamp";
+import { StampRow } from "../../ui/stamp";
 import { useFormat } from "../../ui/use-format";
 import { SubmissionActions } from "../actions/submission-actions";
 import { useCorrect } from "../home/use-correct";
@@ -121,11 +120,7 @@ function Overview({
   const format = useFormat();
   return (
     <Panel>
-      <Row>
-        {stampsOf(sent).map((stamp) => (
-          <Stamp key={stamp.label} {...stamp} />
-        ))}
-      </Row>
+      <StampRow stamps={stampsOf(sent)} />
       {sent.state === "returned" && (
         <Banner
           tone="stop"

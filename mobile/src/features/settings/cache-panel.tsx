@@ -12,7 +12,7 @@ import { Button } from "../../ui/button";
 import { Heading, Panel } from "../../ui/panel";
 import { Segments } from "../../ui/segments";
 import { Text } from "../../ui/text";
-import { useAction } from "../../ui/use-action";
+import { useAction, useConfirmedAction } from "../../ui/use-action";
 
 const LIMITS = [
   { label: "100\u00a0MB", value: 100 * MEGABYTE },
@@ -30,15 +30,15 @@ export function CachePanel(): ReactNode {
     await setPreference(session, "cacheLimitBytes", bytes);
     await trimCache(session, bytes);
   });
-  const clearing = useAction(async () => {
-    const confirmed = await session.device.dialogs.confirm({
+  const clearing = useConfirmedAction(
+    {
       title: "Clear the cache?",
       message: `This frees ${bytesText(usedBytes)}. You will need a connection to look at the files you have sent.`,
       confirmLabel: "Clear",
       destructive: true,
-    });
-    if (confirmed) await trimCache(session, 0);
-  });
+    },
+    () => trimCache(session, 0),
+  );
 
   return (
     <>

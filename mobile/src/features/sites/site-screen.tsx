@@ -8,12 +8,12 @@ import { useStored } from "../../store/use-stored";
 import { Banner } from "../../ui/banner";
 import { Button } from "../../ui/button";
 import { Loaded } from "../../ui/loaded";
+import { NotOnPhone } from "../../ui/not-on-phone";
 import { Screen } from "../../ui/screen";
 import { SiteActions } from "../actions/site-actions";
 import { workAtSite } from "../home/home-sections";
 import { useWork } from "../home/use-work";
 import { WorkList } from "../home/work-list";
-import { NotOnPhone } from "../tasks/not-on-phone";
 import { SiteControls } from "./site-controls";
 import { WayThere } from "./way-there";
 

@@ -4,14 +4,10 @@ import {
   SUBMISSION_STATE_NAMES,
   type SubmissionState,
 } from "@fieldwork/core/workflow/submission";
-import type { IconName } from "../../ui/icon";
 import type { StampProps } from "../../ui/stamp";
-import type { Tone } from "../../ui/tokens";
+import type { Band } from "../../ui/tag";
 
-export const STATE_LOOKS: Record<
-  SubmissionState,
-  { icon: IconName; tone: Tone }
-> = {
+export const STATE_LOOKS: Record<SubmissionState, Band> = {
   synced: { icon: "inbox-arrow-down", tone: "info" },
   approved: { icon: "check-decagram", tone: "go" },
   returned: { icon: "undo-variant", tone: "stop" },

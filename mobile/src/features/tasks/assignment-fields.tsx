@@ -1,11 +1,11 @@
 import { hasRole } from "@fieldwork/core/workflow/roles";
 import type { ReactNode } from "react";
 import { listTemplates } from "../../store/templates";
+import { useColleagues } from "../../store/use-colleagues";
 import { useStored } from "../../store/use-stored";
 import { Panel } from "../../ui/panel";
 import { SelectField } from "../../ui/select-field";
 import { TextField } from "../../ui/text-field";
-import { useColleagues } from "../fill/remarks/use-colleagues";
 import { PointField } from "../sites/point-field";
 import { SiteField } from "../sites/site-field";
 import type { Assignment } from "./assignment";

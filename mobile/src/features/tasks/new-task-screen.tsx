@@ -1,14 +1,11 @@
 import { taskRequest } from "@fieldwork/core/api/tasks";
-import {
-  addDays,
-  dateIn,
-  instantAt,
-  type WallClock,
-} from "@fieldwork/core/calendar";
+import { addDays, instantAt, type WallClock } from "@fieldwork/core/calendar";
 import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useSession } from "../../account/session-context";
+import { todayOf } from "../../account/today";
 import { sendChange } from "../../api/send-change";
+import { SaveFooter } from "../../ui/save-footer";
 import { goBack, Screen } from "../../ui/screen";
 import { useToast } from "../../ui/toast";
 import { useAskBeforeLeaving } from "../../ui/unsaved";
@@ -16,7 +13,6 @@ import { useAction } from "../../ui/use-action";
 import { requestOf, type Assignment } from "./assignment";
 import { AssignmentFields } from "./assignment-fields";
 import { DueFields, END_OF_WORKING_DAY } from "./due-fields";
-import { SaveFooter } from "./save-footer";
 
 export function NewTaskScreen(): ReactNode {
   const { site } = useLocalSearchParams<{ site?: string }>();
@@ -24,7 +20,7 @@ export function NewTaskScreen(): ReactNode {
   const toast = useToast();
   const zone = session.organization.time_zone;
   const [initial] = useState((): Assignment & { due: WallClock } => {
-    const tomorrow = addDays(dateIn(session.device.clock.now(), zone), 1);
+    const tomorrow = addDays(todayOf(session), 1);
     return {
       site_id: site,
       site_label: "",

@@ -7,7 +7,7 @@ import { sendChange } from "../../api/send-change";
 import { Banner } from "../../ui/banner";
 import { LinkRow } from "../../ui/link-row";
 import { Panel } from "../../ui/panel";
-import { useAction } from "../../ui/use-action";
+import { useConfirmedAction } from "../../ui/use-action";
 import { TaskChangeSheet } from "./task-change-sheet";
 
 /** What a supervisor can do with a task that is still to do. */
@@ -15,17 +15,16 @@ export function TaskControls({ task }: { task: Task }): ReactNode {
   const session = useSession();
   const [changing, setChanging] = useState(false);
 
-  const cancelling = useAction(async () => {
-    const confirmed = await session.device.dialogs.confirm({
+  const cancelling = useConfirmedAction(
+    {
       title: "Cancel this task?",
       message: `${task.assignee_name} will no longer be asked to do it. Work that is already done still arrives.`,
       confirmLabel: "Yes, cancel it",
       declineLabel: "Keep it",
       destructive: true,
-    });
-    if (!confirmed) return;
-    await sendChange(session, "POST", `/tasks/${task.id}/cancel`);
-  });
+    },
+    () => sendChange(session, "POST", `/tasks/${task.id}/cancel`),
+  );
 
   return (
     <Panel>

@@ -11,21 +11,20 @@ import { useStored } from "../../store/use-stored";
 import { Banner } from "../../ui/banner";
 import { Button } from "../../ui/button";
 import { Loaded } from "../../ui/loaded";
+import { NotOnPhone } from "../../ui/not-on-phone";
 import { Fact, Panel } from "../../ui/panel";
-import { Row } from "../../ui/row";
 import { Screen } from "../../ui/screen";
-import { Stamp } from "../../ui/stamp";
+import { StampRow } from "../../ui/stamp";
 import { Text } from "../../ui/text";
 import { useFormat } from "../../ui/use-format";
+import { useNow } from "../../ui/use-now";
 import { SiteActions } from "../actions/site-actions";
 import { SyncBadge } from "../outbox/sync-badge";
 import { WayThere } from "../sites/way-there";
 import { AssigneeButtons } from "./assignee-buttons";
 import { dueText } from "./due-text";
-import { NotOnPhone } from "./not-on-phone";
 import { TaskControls } from "./task-controls";
 import { stampsOf } from "./task-look";
-import { useNow } from "./use-now";
 
 /** A member's own task is read from the phone, so that it opens without signal. */
 export function TaskScreen(): ReactNode {
@@ -88,11 +87,7 @@ function TaskDetail({ task }: { task: Task }): ReactNode {
   return (
     <>
       <Panel>
-        <Row>
-          {stampsOf(task, now).map((stamp) => (
-            <Stamp key={stamp.label} {...stamp} />
-          ))}
-        </Row>
+        <StampRow stamps={stampsOf(task, now)} />
         <Text role="heading" variant="title">
           {task.template_name}
         </Text>

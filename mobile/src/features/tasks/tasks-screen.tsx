@@ -6,10 +6,10 @@ import { withQuery } from "../../api/api";
 import { Button } from "../../ui/button";
 import { EmptyState } from "../../ui/empty-state";
 import { IconButton } from "../../ui/icon-button";
+import { useNow } from "../../ui/use-now";
 import { TASK_LOOKS } from "./task-look";
 import { TaskTag } from "./task-tag";
 import { TeamListScreen, type ListParams } from "./team-list-screen";
-import { useNow } from "./use-now";
 
 const GROUPS = (["to_do", "overdue", ...TASK_STATES] as const).map((value) => ({
   value,

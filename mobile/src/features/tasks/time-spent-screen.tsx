@@ -1,10 +1,11 @@
 import type { SubmissionFilter } from "@fieldwork/core/api/submissions";
 import { timeSpent, type TimeShare } from "@fieldwork/core/api/tasks";
-import { addDays, dateIn } from "@fieldwork/core/calendar";
+import { addDays } from "@fieldwork/core/calendar";
 import { counted, durationText } from "@fieldwork/core/wording";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSession } from "../../account/session-context";
+import { todayOf } from "../../account/today";
 import { withQuery } from "../../api/api";
 import { useRemote } from "../../api/use-remote";
 import { EmptyState } from "../../ui/empty-state";
@@ -19,9 +20,9 @@ import { FilterBar } from "../submissions/filter/filter-bar";
 const DEFAULT_RANGE_DAYS = 30;
 
 export function TimeSpentScreen(): ReactNode {
-  const { device, organization } = useSession();
+  const session = useSession();
   const [filter, setFilter] = useState((): SubmissionFilter => {
-    const today = dateIn(device.clock.now(), organization.time_zone);
+    const today = todayOf(session);
     return { from: addDays(today, 1 - DEFAULT_RANGE_DAYS), to: today };
   });
   const remote = useRemote(

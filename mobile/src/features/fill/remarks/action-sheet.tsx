@@ -1,4 +1,4 @@
-import { addDays, dateIn } from "@fieldwork/core/calendar";
+import { addDays } from "@fieldwork/core/calendar";
 import {
   PRIORITIES,
   raisedAction,
@@ -8,6 +8,8 @@ import { capitalized } from "@fieldwork/core/wording";
 import { useState, type ReactNode } from "react";
 import type { Session } from "../../../account/session";
 import { useSession } from "../../../account/session-context";
+import { todayOf } from "../../../account/today";
+import { useColleagues } from "../../../store/use-colleagues";
 import { Banner } from "../../../ui/banner";
 import { Button } from "../../../ui/button";
 import { DateField } from "../../../ui/date-field";
@@ -20,7 +22,6 @@ import { TextField } from "../../../ui/text-field";
 import { useAction } from "../../../ui/use-action";
 import { useAskToRemove } from "../../media/use-ask-to-remove";
 import { PRIORITY_TONES } from "./priorities";
-import { useColleagues } from "./use-colleagues";
 
 const SUGGESTED_DAYS_TO_FIX = 7;
 
@@ -41,17 +42,12 @@ type Props = {
   onClose: () => void;
 };
 
-function suggestedAction({
-  device,
-  member,
-  organization,
-}: Session): RaisedAction {
-  const today = dateIn(device.clock.now(), organization.time_zone);
+function suggestedAction(session: Session): RaisedAction {
   return {
-    id: device.newId(),
+    id: session.device.newId(),
     title: "",
-    owner_id: member.id,
-    due_on: addDays(today, SUGGESTED_DAYS_TO_FIX),
+    owner_id: session.member.id,
+    due_on: addDays(todayOf(session), SUGGESTED_DAYS_TO_FIX),
     priority: "medium",
   };
 }

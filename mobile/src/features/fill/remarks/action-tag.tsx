@@ -1,9 +1,9 @@
 import type { RaisedAction } from "@fieldwork/core/form/remarks";
 import type { ReactNode } from "react";
+import { useColleagues } from "../../../store/use-colleagues";
 import { Tag } from "../../../ui/tag";
 import { useFormat } from "../../../ui/use-format";
 import { PRIORITY_TONES } from "./priorities";
-import { useColleagues } from "./use-colleagues";
 
 export function ActionTag({
   action,

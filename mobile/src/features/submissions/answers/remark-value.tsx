@@ -2,11 +2,11 @@ import type { RaisedAction, Remark } from "@fieldwork/core/form/remarks";
 import { capitalized } from "@fieldwork/core/wording";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useColleagues } from "../../../store/use-colleagues";
 import { Text } from "../../../ui/text";
 import { themedStyles } from "../../../ui/theme";
 import { border, space } from "../../../ui/tokens";
 import { useFormat } from "../../../ui/use-format";
-import { useColleagues } from "../../fill/remarks/use-colleagues";
 import { Files } from "./files";
 
 type Props = { label: string; remark: Remark };

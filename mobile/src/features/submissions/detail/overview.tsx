@@ -9,8 +9,7 @@ import { Banner } from "../../../ui/banner";
 import { LinkRow } from "../../../ui/link-row";
 import { FactGrid, Panel } from "../../../ui/panel";
 import { ProgressBar } from "../../../ui/progress-bar";
-import { Row } from "../../../ui/row";
-import { Stamp } from "../../../ui/stamp";
+import { StampRow } from "../../../ui/stamp";
 import { Text } from "../../../ui/text";
 import { themedStyles } from "../../../ui/theme";
 import { border, space } from "../../../ui/tokens";
@@ -51,11 +50,7 @@ export function Overview({ submission, onOpenAudit }: Props): ReactNode {
         />
       ))}
       <Panel>
-        <Row>
-          {resultStamps(submission).map((stamp) => (
-            <Stamp key={stamp.label} {...stamp} />
-          ))}
-        </Row>
+        <StampRow stamps={resultStamps(submission)} />
         {score && <ScoreBar score={score} />}
         <Facts submission={submission} />
         <View style={styles.links}>

@@ -1,6 +1,7 @@
-import { addDays, dateIn } from "@fieldwork/core/calendar";
+import { addDays } from "@fieldwork/core/calendar";
 import type { ReactNode } from "react";
 import { useSession } from "../../../account/session-context";
+import { todayOf } from "../../../account/today";
 import { Button } from "../../../ui/button";
 import { DateField } from "../../../ui/date-field";
 import { Row } from "../../../ui/row";
@@ -70,11 +71,11 @@ export function FilterFields({
 }
 
 function DateFields({ filter, onChange }: FilterProps): ReactNode {
-  const { device, organization } = useSession();
+  const session = useSession();
   const isBackwards = filter.from && filter.to && filter.to < filter.from;
 
   function chooseLast(days: number): void {
-    const today = dateIn(device.clock.now(), organization.time_zone);
+    const today = todayOf(session);
     onChange({ ...filter, from: addDays(today, 1 - days), to: today });
   }
 

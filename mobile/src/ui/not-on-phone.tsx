@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
-import { useSession } from "../../account/session-context";
-import { Button } from "../../ui/button";
-import { EmptyState } from "../../ui/empty-state";
-import { useAction } from "../../ui/use-action";
+import { useSession } from "../account/session-context";
+import { Button } from "./button";
+import { EmptyState } from "./empty-state";
+import { useAction } from "./use-action";
 
 /** For a link to something that sync has not brought, or has taken away. */
 export function NotOnPhone(words: {

@@ -1,8 +1,8 @@
 import { counted } from "@fieldwork/core/wording";
 import type { ReactNode } from "react";
-import { Banner } from "../../ui/banner";
-import { Button } from "../../ui/button";
-import type { Action } from "../../ui/use-action";
+import { Banner } from "./banner";
+import { Button } from "./button";
+import type { Action } from "./use-action";
 
 type Props = { label: string; action: Action<[]> };
 

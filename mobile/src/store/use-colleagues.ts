@@ -1,6 +1,6 @@
 import type { Colleague } from "@fieldwork/core/api/accounts";
-import { listColleagues } from "../../../store/colleagues";
-import { useStored } from "../../../store/use-stored";
+import { listColleagues } from "./colleagues";
+import { useStored } from "./use-stored";
 
 export function useColleagues(): Colleague[] {
   return useStored(["colleagues"], ["colleagues"], listColleagues).data ?? [];

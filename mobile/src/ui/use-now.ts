@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { useDevice } from "../../runtime-context";
+import { useDevice } from "../runtime-context";
 
 const TICK_MS = 60_000;
 
