@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { checkSubmission } from "../src/form/check-submission";
 import { compileForm } from "../src/form/compile";
-import { openSession } from "../src/form/fill/session";
+import { openFillSession } from "../src/form/fill/session";
 
 export const context = {
   today: "2027-03-01",
@@ -44,7 +44,7 @@ export function errorsOf(fields, values, remarks?) {
 
 /** A new form on the phone or, given values, a draft of it. */
 export function open(fields, values?) {
-  return openSession(compileForm(fields), context, values && { values });
+  return openFillSession(compileForm(fields), context, values && { values });
 }
 
 export function throughJson(value) {
@@ -53,7 +53,7 @@ export function throughJson(value) {
 
 /** The session that comes back after the app was closed. */
 export function reopen(fields, session) {
-  return openSession(
+  return openFillSession(
     compileForm(fields),
     context,
     throughJson(session.draft()),

@@ -1,11 +1,11 @@
 import { expect, test } from "vitest";
 import { context, field } from "../../../test/form-engine";
 import { compileForm } from "../compile";
-import { openSession } from "./session";
+import { openFillSession } from "./session";
 
 /** Opened at 18:00, and edited at 18:20. */
 function openEarlier(fields) {
-  return openSession(compileForm(fields), context, undefined, () => ({
+  return openFillSession(compileForm(fields), context, undefined, () => ({
     ...context,
     now: "2027-03-01T18:20:00+13:00",
   }));

@@ -87,7 +87,7 @@ function withoutNul(text: string): string {
  * Opens a saved draft or, without one, a new form with its defaults. Time stands
  * still at `context` unless `contextNow` gives it anew for each edit.
  */
-export function openSession(
+export function openFillSession(
   form: Form,
   context: FormContext,
   draft?: Draft,

@@ -9,7 +9,7 @@ import { Banner } from "../../ui/banner";
 import { LinkRow } from "../../ui/link-row";
 import { Panel } from "../../ui/panel";
 import { useConfirmedAction } from "../../ui/use-action";
-import { ActionSheet } from "../fill/remarks/action-sheet";
+import { ActionSheet } from "./action-sheet";
 
 type Props = { action: ActionSummary; onReopen: () => void };
 

@@ -7,7 +7,7 @@ import {
 import type { OwnAction } from "../../store/actions";
 import type { StampProps } from "../../ui/stamp";
 import type { Band } from "../../ui/tag";
-import { PRIORITY_TONES } from "../fill/remarks/priorities";
+import { PRIORITY_TONES } from "./priorities";
 
 /** An action, with as much as its reader may know. */
 export type ShownAction = ActionOutline & Partial<OwnAction>;

@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 import { EmptyState } from "../../ui/empty-state";
 import { useToday } from "../../ui/use-today";
 import { TeamListScreen } from "../tasks/team-list-screen";
-import { CorrectiveActionTag } from "./corrective-action-tag";
+import { ActionTag } from "./action-tag";
 
 const GROUPS = (
   ["open", "overdue", "completed", "verified", "cancelled"] as const
@@ -24,7 +24,7 @@ export function ActionsScreen(): ReactNode {
       counts={actionCounts}
       groups={GROUPS}
       render={(action) => (
-        <CorrectiveActionTag
+        <ActionTag
           action={action}
           today={today}
           withOwner

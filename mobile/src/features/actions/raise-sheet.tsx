@@ -5,7 +5,7 @@ import { useState, type ReactNode } from "react";
 import { useSession } from "../../account/session-context";
 import { sendChange } from "../../api/send-change";
 import { useToast } from "../../ui/toast";
-import { ActionSheet } from "../fill/remarks/action-sheet";
+import { ActionSheet } from "./action-sheet";
 
 type Props = { submission: Submission; answer: AnswerRow; onClose: () => void };
 

@@ -10,7 +10,7 @@ import { List } from "../../ui/list";
 import { Sheet } from "../../ui/sheet";
 import { Tag } from "../../ui/tag";
 import { useToday } from "../../ui/use-today";
-import { CorrectiveActionTag } from "./corrective-action-tag";
+import { ActionTag } from "./action-tag";
 
 const TITLES_AT_A_GLANCE = 3;
 
@@ -54,7 +54,7 @@ export function SiteActions({ siteId }: { siteId: string }): ReactNode {
             items={actions}
             keyOf={({ id }) => id}
             render={(action) => (
-              <CorrectiveActionTag
+              <ActionTag
                 action={action}
                 today={today}
                 withOwner

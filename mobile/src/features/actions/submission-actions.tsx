@@ -5,7 +5,7 @@ import { withQuery } from "../../api/api";
 import { useRemoteList } from "../../api/use-remote";
 import { Heading } from "../../ui/panel";
 import { useToday } from "../../ui/use-today";
-import { CorrectiveActionTag } from "./corrective-action-tag";
+import { ActionTag } from "./action-tag";
 
 /** How a submission's actions stand now. Its answers show them as they were raised. */
 export function SubmissionActions({ id }: { id: string }): ReactNode {
@@ -21,7 +21,7 @@ export function SubmissionActions({ id }: { id: string }): ReactNode {
     <>
       <Heading>Corrective actions</Heading>
       {actions.map((action) => (
-        <CorrectiveActionTag
+        <ActionTag
           key={action.id}
           action={action}
           today={today}

@@ -1,6 +1,6 @@
 import { compileForm } from "@fieldwork/core/form/compile";
 import type { FieldDef } from "@fieldwork/core/form/field";
-import { openSession } from "@fieldwork/core/form/fill/session";
+import { openFillSession } from "@fieldwork/core/form/fill/session";
 import type { FormContext } from "@fieldwork/core/formula/context";
 import { useEffect, useState, type ReactNode } from "react";
 import { useSession } from "../../account/session-context";
@@ -21,7 +21,7 @@ function openPreview({ device, atoms }: Runtime, fields: FieldDef[]): Filling {
       firstSubmittedOn: null,
       durationMs: 0,
     });
-  const session = openSession(
+  const session = openFillSession(
     compileForm(fields),
     contextNow(),
     undefined,

@@ -10,7 +10,7 @@ import { MAX_CHOICES_AT_A_GLANCE } from "../../ui/picker-sheet";
 import { NoMatches, SearchBox } from "../../ui/search-box";
 import { useNow } from "../../ui/use-now";
 import { CompletionTag } from "../actions/completion-tag";
-import { CorrectiveActionTag } from "../actions/corrective-action-tag";
+import { ActionTag } from "../actions/action-tag";
 import { TaskTag } from "../tasks/task-tag";
 import { DraftTag } from "./draft-tag";
 import { FormTag } from "./form-tag";
@@ -68,7 +68,7 @@ export function WorkList({ work, siteId, header, empty }: Props): ReactNode {
         return <TaskTag task={row.task} now={now} />;
       case "action":
         return (
-          <CorrectiveActionTag
+          <ActionTag
             action={row.action}
             today={dateIn(now, zone)}
             onPress={() => router.navigate(`/actions/${row.id}`)}

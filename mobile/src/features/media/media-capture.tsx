@@ -17,6 +17,7 @@ import { Row } from "../../ui/row";
 import { Text } from "../../ui/text";
 import { space } from "../../ui/tokens";
 import { useAction } from "../../ui/use-action";
+import { useAskToRemove } from "../../ui/use-ask-to-remove";
 import { CameraScreen } from "./camera-screen";
 import { DeniedBanner } from "./denied-banner";
 import { takeFromGallery, takeIn } from "./intake";
@@ -24,7 +25,6 @@ import { MediaGrid } from "./media-grid";
 import type { MediaItem } from "./media-item";
 import { deniedSensor, type Sensor, type WhileAway } from "./permissions";
 import { RecorderSheet } from "./recorder-sheet";
-import { useAskToRemove } from "./use-ask-to-remove";
 
 const SOURCES = {
   photo: { name: "Camera", icon: "camera-outline", length: "" },

@@ -115,7 +115,7 @@ function TeamTag({
     <Tag
       title={display_name}
       details={[email, rolesText(roles)]}
-      stamps={active ? [] : [{ label: "Inactive", tone: "neutral" }]}
+      stamps={active ? [] : [{ label: "Deactivated", tone: "neutral" }]}
       icon={active ? "account-hard-hat" : "account-off"}
       tone={active ? "go" : "neutral"}
       onPress={onPress}

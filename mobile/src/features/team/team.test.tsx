@@ -70,12 +70,12 @@ test("an admin gives a member another role", async () => {
   expect(await see("Designer, operator")).toBeOnTheScreen();
 });
 
-test("a deactivated member is stamped inactive", async () => {
+test("a deactivated member is stamped as such", async () => {
   await teamWithOperator();
 
   await tap("Deactivate");
 
-  expect(await see("Inactive")).toBeOnTheScreen();
+  expect(await see("Deactivated")).toBeOnTheScreen();
 });
 
 test("a reactivated member is let in again", async () => {

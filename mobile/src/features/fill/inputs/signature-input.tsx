@@ -4,9 +4,9 @@ import { Keyboard } from "react-native";
 import { Button } from "../../../ui/button";
 import { FieldFrame } from "../../../ui/field-frame";
 import { Row } from "../../../ui/row";
+import { useAskToRemove } from "../../../ui/use-ask-to-remove";
 import { SignaturePad } from "../../media/signature-pad";
 import { SignaturePicture } from "../../media/signature-picture";
-import { useAskToRemove } from "../../media/use-ask-to-remove";
 import type { InputProps } from "./input-props";
 
 export function SignatureInput({

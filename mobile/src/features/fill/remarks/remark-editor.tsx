@@ -9,10 +9,10 @@ import { Stamp } from "../../../ui/stamp";
 import { TextField } from "../../../ui/text-field";
 import { themedStyles } from "../../../ui/theme";
 import { border, space } from "../../../ui/tokens";
+import { ActionSheet } from "../../actions/action-sheet";
 import { useFilling } from "../filling-context";
 import { FormMedia } from "../inputs/media-input";
-import { ActionSheet } from "./action-sheet";
-import { ActionTag } from "./action-tag";
+import { RaisedActionTag } from "./raised-action-tag";
 import { AddButton } from "./add-button";
 
 /** An answer's note, photos and corrective action. Each takes up room only once it is wanted or required. */
@@ -68,7 +68,7 @@ export function RemarkEditor({ state }: { state: FieldState }): ReactNode {
         </FieldFrame>
       )}
       {remark.action && (
-        <ActionTag
+        <RaisedActionTag
           action={remark.action}
           onPress={() => setEditingAction(true)}
         />

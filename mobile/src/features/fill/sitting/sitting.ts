@@ -1,5 +1,5 @@
 import { compileForm } from "@fieldwork/core/form/compile";
-import { openSession } from "@fieldwork/core/form/fill/session";
+import { openFillSession } from "@fieldwork/core/form/fill/session";
 import type { FormContext } from "@fieldwork/core/formula/context";
 import { atom, type Atom } from "jotai/vanilla";
 import type { Session } from "../../../account/session";
@@ -47,7 +47,7 @@ export function openSitting(
   const stopwatch = createStopwatch(device, draft.durationMs);
   const contextNow = (): FormContext =>
     formContextOf(device, { ...draft, durationMs: stopwatch.elapsedMs() });
-  const session = openSession(
+  const session = openFillSession(
     compileForm(version.fields),
     contextNow(),
     isNew ? undefined : draft.content,

@@ -11,7 +11,7 @@ import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controlle
 import { Button } from "../../../ui/button";
 import { Row } from "../../../ui/row";
 import { space } from "../../../ui/tokens";
-import { useAskToRemove } from "../../media/use-ask-to-remove";
+import { useAskToRemove } from "../../../ui/use-ask-to-remove";
 import { useFilling } from "../filling-context";
 import { Question } from "../question";
 import { StepHeading } from "./step-heading";

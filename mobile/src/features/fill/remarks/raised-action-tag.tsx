@@ -3,9 +3,9 @@ import type { ReactNode } from "react";
 import { useColleagues } from "../../../store/use-colleagues";
 import { Tag } from "../../../ui/tag";
 import { useFormat } from "../../../ui/use-format";
-import { PRIORITY_TONES } from "./priorities";
+import { PRIORITY_TONES } from "../../actions/priorities";
 
-export function ActionTag({
+export function RaisedActionTag({
   action,
   onPress,
 }: {

@@ -13,7 +13,7 @@ type Props = {
   onPress: (() => void) | undefined;
 };
 
-export function CorrectiveActionTag({
+export function ActionTag({
   action,
   today,
   withOwner,

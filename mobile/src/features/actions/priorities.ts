@@ -1,5 +1,5 @@
 import type { Priority } from "@fieldwork/core/form/remarks";
-import type { Tone } from "../../../ui/tokens";
+import type { Tone } from "../../ui/tokens";
 
 export const PRIORITY_TONES: Record<Priority, Tone> = {
   low: "neutral",

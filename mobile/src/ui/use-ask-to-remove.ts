@@ -1,4 +1,4 @@
-import { useDevice } from "../../runtime-context";
+import { useDevice } from "../runtime-context";
 
 /** Asks "Remove this photo?", say, and removes it only on a yes. */
 export function useAskToRemove(): (noun: string, remove: () => void) => void {
