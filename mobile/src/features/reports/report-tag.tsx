@@ -23,7 +23,7 @@ export function ReportTag({
       details={[
         report.filter_text,
         dotted(label, counted(report.submission_count, "submission"), size),
-        `Made ${format.moment(report.created_at)}`,
+        `${report.state === "ready" ? "Made" : "Asked for"} ${format.moment(report.created_at)}`,
       ]}
       stamps={[stamp]}
       icon={icon}

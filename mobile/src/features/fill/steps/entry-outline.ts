@@ -20,7 +20,9 @@ export function outlineOf(
   return {
     gist: answered
       .slice(0, ANSWERS_IN_A_GIST)
-      .map(({ field, answer }) => answerText(field, answer))
+      .map(({ field, options, answer }) =>
+        answerText({ ...field, options }, answer),
+      )
       .join(" · "),
     progress: {
       total: questions.length,
