@@ -51,12 +51,11 @@ async function moveFlushed(from: string, to: string): Promise<void> {
   const firstMade = await fs.mkdir(path.dirname(to), { recursive: true });
   await fs.rename(from, to);
 
-  const changed: string[] = [];
-  for (let name = to; name.startsWith(firstMade ?? to);) {
-    name = path.dirname(name);
-    changed.push(name);
-  }
-  await Promise.all(changed.map(flushFolder));
+  const outermostNew = firstMade ?? to;
+  const newNames: string[] = [];
+  for (let name = to; name.startsWith(outermostNew); name = path.dirname(name))
+    newNames.push(name);
+  await Promise.all(newNames.map((name) => flushFolder(path.dirname(name))));
 }
 
 async function flushFolder(folder: string): Promise<void> {

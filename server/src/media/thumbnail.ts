@@ -1,4 +1,5 @@
 import { buffer } from "node:stream/consumers";
+import pLimit from "p-limit";
 import { notFound, Problem } from "../http/problem";
 import { objectKey, thumbnailKey, type MediaPlace } from "./keys";
 import type { MediaStore } from "./media-store";
@@ -7,7 +8,7 @@ import { shrinkPhoto } from "./shrink-photo";
 const THUMBNAIL_EDGE_PIXELS = 480;
 
 /** One at a time, so that opening a large gallery takes the memory of one photo. */
-let lastInLine: Promise<unknown> = Promise.resolve();
+const inTurn = pLimit(1);
 
 /** Makes and stores a photo's thumbnail, unless it is there already. */
 export async function ensureThumbnail(
@@ -15,9 +16,7 @@ export async function ensureThumbnail(
   photo: MediaPlace,
 ): Promise<void> {
   if (await store.size(thumbnailKey(photo))) return;
-  const made = lastInLine.then(() => makeThumbnail(store, photo));
-  lastInLine = Promise.allSettled([made]);
-  await made;
+  await inTurn(() => makeThumbnail(store, photo));
 }
 
 async function makeThumbnail(
