@@ -1,26 +1,18 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { createServer } from "node:net";
 import { createInterface } from "node:readline";
 import { fileURLToPath } from "node:url";
 import { peopleOf } from "../../core/test/people";
+import { freePorts } from "./free-ports";
 
 const ENTRY = fileURLToPath(new URL("../src/main.ts", import.meta.url));
-
-async function freePort() {
-  const probe = createServer();
-  await once(probe.listen(0, "127.0.0.1"), "listening");
-  const { port } = probe.address();
-  await once(probe.close(), "close");
-  return port;
-}
 
 /**
  * What `npm start` runs, as a process of its own on the result of `openServices`.
  * After `stop`, `start` brings it back at the same address.
  */
 export async function startServerProcess({ variables, inbox }) {
-  const port = await freePort();
+  const [port] = await freePorts(1);
   const reach = {
     url: `http://127.0.0.1:${port}`,
     fetch,

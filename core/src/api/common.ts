@@ -19,11 +19,12 @@ export const calendarDate = z.iso
   .date("Write the date as YYYY-MM-DD.")
   .regex(AFTER_YEAR_ZERO, "There is no year 0000.");
 
-export const name = z
+export const shortText = z
   .string()
   .trim()
-  .min(1, "Enter a name.")
   .max(MAX_NAME_CHARACTERS, `Use at most ${MAX_NAME_CHARACTERS} characters.`);
+
+export const name = shortText.min(1, "Enter a name.");
 
 export const email = z
   .string()

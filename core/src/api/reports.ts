@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { MAX_NAME_CHARACTERS, MEGABYTE } from "../limits";
-import { email, id, instant, pageQuery } from "./common";
+import { email, id, instant, pageQuery, shortText } from "./common";
 import { submissionFilter } from "./submissions";
 
 export const REPORT_FORMATS = ["pdf", "xlsx", "csv", "html", "rtf"] as const;
@@ -21,11 +21,6 @@ export const MAX_LOGO_BYTES = 10 * MEGABYTE;
 const MAX_RECIPIENTS = 20;
 const MAX_MESSAGE_CHARACTERS = 2_000;
 
-const title = z
-  .string()
-  .trim()
-  .max(MAX_NAME_CHARACTERS, `Use at most ${MAX_NAME_CHARACTERS} characters.`);
-
 /** In the report's order. A section's key alone stands for its fields, and an empty list for all. */
 const fieldKeys = z.array(z.string().max(MAX_NAME_CHARACTERS));
 
@@ -39,7 +34,7 @@ export const reportRequest = z.object({
   filter: reportFilter.default({}),
   fields: fieldKeys.default([]),
   /** Left blank, it is the template's name. */
-  title: title.default(""),
+  title: shortText.default(""),
   format: z.enum(REPORT_FORMATS),
 });
 export type ReportRequest = z.infer<typeof reportRequest>;
@@ -104,7 +99,7 @@ export const reportFields = z.object({ items: z.array(reportField) });
 
 export const layoutRequest = z.object({
   template_id: id,
-  title: title.min(1, "Enter a title."),
+  title: shortText.min(1, "Enter a title."),
   fields: fieldKeys.default([]),
 });
 export type LayoutRequest = z.infer<typeof layoutRequest>;

@@ -1,6 +1,5 @@
 import { z } from "zod";
-import { MAX_NAME_CHARACTERS } from "../limits";
-import { id, name } from "./common";
+import { id, name, shortText } from "./common";
 
 const LATITUDE_RANGE = "A latitude is between -90 and 90.";
 const LONGITUDE_RANGE = "A longitude is between -180 and 180.";
@@ -44,11 +43,7 @@ export type Workplace = z.infer<typeof workplace>;
 /** With `site_id`, the label and the point are the saved site's. */
 export const workplaceRequest = z.object({
   site_id: id.nullish(),
-  site_label: z
-    .string()
-    .trim()
-    .max(MAX_NAME_CHARACTERS, `Use at most ${MAX_NAME_CHARACTERS} characters.`)
-    .optional(),
+  site_label: shortText.optional(),
   site_lat: latitude.nullish(),
   site_lng: longitude.nullish(),
 });

@@ -10,7 +10,7 @@ import type { Org } from "../db/org";
 import { notFound, Problem } from "../http/problem";
 import { notify } from "../notices/notify";
 import { compiledVersion } from "../submissions/compiled-versions";
-import { lockSubmission } from "../submissions/lock";
+import { lockRevision } from "../submissions/lock";
 import type { SubmissionRow } from "../submissions/tables";
 import { announceAction } from "./announce";
 import { requireActiveOwner } from "./owners";
@@ -87,14 +87,8 @@ export function raiseInReview(
   actor: Actor,
 ): Promise<void> {
   return org.transaction(async (org) => {
-    const locked = await lockSubmission(org, request.submission_id);
-    if (!locked) throw notFound("submission");
-    const { submission } = locked;
-    if (submission.revision !== request.revision)
-      throw new Problem(
-        "conflict",
-        "This submission has been corrected meanwhile. Read it again first.",
-      );
+    const { submission_id, revision } = request;
+    const { submission } = await lockRevision(org, submission_id, revision);
 
     const answers = await answersOf(org, submission);
     const answer = answers.find(({ path }) => path === request.path);

@@ -1,4 +1,5 @@
 import type { Org } from "../db/org";
+import { notFound, Problem } from "../http/problem";
 import { lockTask } from "../tasks/queries";
 import type { TaskRow } from "../tasks/tables";
 import type { SubmissionRow } from "./tables";
@@ -21,4 +22,20 @@ export async function lockSubmission(
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow();
   return { submission, task };
+}
+
+/** The same, for a supervisor who acts on the revision that they have read. */
+export async function lockRevision(
+  org: Org,
+  id: string,
+  revision: number,
+): Promise<Locked> {
+  const locked = await lockSubmission(org, id);
+  if (!locked) throw notFound("submission");
+  if (locked.submission.revision !== revision)
+    throw new Problem(
+      "conflict",
+      "This submission has been corrected meanwhile. Read it again first.",
+    );
+  return locked;
 }

@@ -5,11 +5,11 @@ import type {
 import { counted } from "@fieldwork/core/wording";
 import { submissionAllows } from "@fieldwork/core/workflow/submission";
 import type { Org } from "../db/org";
-import { notFound, Problem } from "../http/problem";
+import { Problem } from "../http/problem";
 import { findMedia, isUploaded } from "../media/queries";
 import { notify } from "../notices/notify";
 import { announceSubmission } from "./announce";
-import { lockSubmission, type Locked } from "./lock";
+import { lockRevision, type Locked } from "./lock";
 import type { SubmissionRow } from "./tables";
 import { moveTask } from "./task-rules";
 
@@ -78,16 +78,8 @@ async function lockAsSeen(
   seen: Review,
   step: "approve" | "return",
 ): Promise<Locked> {
-  const locked = await lockSubmission(org, seen.id);
-  if (!locked) throw notFound("submission");
-
-  const { revision, state } = locked.submission;
-  if (revision !== seen.revision) {
-    throw new Problem(
-      "conflict",
-      "This submission has been corrected meanwhile. Read it again first.",
-    );
-  }
+  const locked = await lockRevision(org, seen.id, seen.revision);
+  const { state } = locked.submission;
   if (!submissionAllows(state, step) || state !== (seen.state ?? state))
     throw new Problem("conflict", `This submission is already ${state}.`);
   return locked;

@@ -2,10 +2,10 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { mkdtemp, rm } from "node:fs/promises";
-import { createServer } from "node:net";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { S3 } from "@aws-sdk/client-s3";
+import { freePorts } from "../free-ports";
 
 const BUCKET = "fieldwork";
 /** With the SDK's back-off, these wait minutes for it to start. */
@@ -32,16 +32,6 @@ const PORT_FLAGS = ["s3", "master", "volume", "filer"].flatMap((service) => [
   `-${service}.port`,
   `-${service}.port.grpc`,
 ]);
-
-async function freePorts(count) {
-  const servers = Array.from({ length: count }, () =>
-    createServer().listen(0, "127.0.0.1"),
-  );
-  await Promise.all(servers.map((server) => once(server, "listening")));
-  const ports = servers.map((server) => server.address().port);
-  await Promise.all(servers.map((server) => once(server.close(), "close")));
-  return ports;
-}
 
 async function createBucket(endpoint) {
   const s3 = new S3({
