@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { isOverdue, taskStateAfter } from "./task-states";
+import { isTaskOverdue, taskStateAfter } from "./task-states";
 
 test.each([
   ["open", "start", "in_progress"],
@@ -31,5 +31,5 @@ test.each([
 ])("past its due time, a task that is %s is overdue: %s", (state, overdue) => {
   const task = { state, due_at: "2027-03-01T12:00:00Z" };
 
-  expect(isOverdue(task, new Date("2027-03-01T12:00:01Z"))).toBe(overdue);
+  expect(isTaskOverdue(task, new Date("2027-03-01T12:00:01Z"))).toBe(overdue);
 });

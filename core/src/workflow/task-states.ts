@@ -46,7 +46,7 @@ export function isToDo(state: TaskState): boolean {
   return TO_DO_STATES.includes(state);
 }
 
-export function isOverdue(
+export function isTaskOverdue(
   task: { state: TaskState; due_at: string },
   now: Date,
 ): boolean {

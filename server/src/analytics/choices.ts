@@ -4,7 +4,7 @@ import { sql } from "kysely";
 import type { Org } from "../db/org";
 import type { SubmissionsQuery } from "../submissions/filter";
 import { generalLabel } from "../templates/general-label";
-import { answerRows } from "./answer-rows";
+import { selectAnswers } from "./select-answers";
 
 type ChoiceFigures = { answered: number; counts: OptionCount[] };
 
@@ -24,7 +24,7 @@ export async function countChoices(
 ): Promise<Map<string, ChoiceFigures>> {
   if (fields.length === 0) return new Map();
 
-  const answers = answerRows(
+  const answers = selectAnswers(
     submissions,
     fields,
     ({ key }) => sql`answers ->> ${key}::text`,

@@ -5,7 +5,7 @@ import { roundEdges, type Spread } from "@fieldwork/core/round-edges";
 import { sql, type RawBuilder } from "kysely";
 import type { Org } from "../db/org";
 import type { SubmissionsQuery } from "../submissions/filter";
-import { answerRows } from "./answer-rows";
+import { selectAnswers } from "./select-answers";
 
 const ABOUT_BINS = 10;
 
@@ -33,7 +33,7 @@ export async function countNumbers(
     figures.set(key, { answered, min, mean, max, bins: emptyBins(summary) });
   }
 
-  const binned = answerRows(submissions, fields, (field) => {
+  const binned = selectAnswers(submissions, fields, (field) => {
     const bins = figures.get(field.key)?.bins ?? [];
     const innerEdges = bins.slice(1).map((bin) => bin.from);
     return sql`width_bucket(${numberOf(field)}, ${innerEdges}::numeric[])`;
@@ -60,7 +60,7 @@ async function summarize(
     select ${keyOf(fields)}, count(*) as answered,
       min(answer)::float8, to_json(avg(answer)) as mean, max(answer)::float8,
       max(scale(answer)) as decimals
-    from ${answerRows(submissions, fields, numberOf)} as answer_rows
+    from ${selectAnswers(submissions, fields, numberOf)} as answer_rows
     where answer is not null group by field
   `.execute(org.db);
   return rows;

@@ -11,7 +11,7 @@ const DAYS = new Intl.DateTimeFormat("en-GB", {
   timeZone: "UTC",
 });
 
-function dayText(date: string): string {
+function longDayText(date: string): string {
   return DAYS.format(new Date(date));
 }
 
@@ -26,13 +26,15 @@ export function taskItem(task: Task, timeZone: string): Item {
     id: task.id,
     member_id: task.assignee_id,
     title: atSite(task.template_name, task.site_label),
-    details: [`Task for ${task.assignee_name}, due ${dayText(date)}, ${time}`],
+    details: [
+      `Task for ${task.assignee_name}, due ${longDayText(date)}, ${time}`,
+    ],
   };
 }
 
 export function actionItem(action: ActionSummary): Item {
   const { owner_name, due_on, priority, reopen_comment } = action;
-  const terms = `Action for ${owner_name}, due ${dayText(due_on)}, ${priority} priority`;
+  const terms = `Action for ${owner_name}, due ${longDayText(due_on)}, ${priority} priority`;
   return {
     screen: "actions",
     id: action.id,

@@ -1,6 +1,6 @@
 import type { Task } from "@fieldwork/core/api/tasks";
 import {
-  isOverdue,
+  isTaskOverdue,
   isToDo,
   type TaskState,
 } from "@fieldwork/core/workflow/task-states";
@@ -25,7 +25,7 @@ export const TASK_LOOKS: Record<TaskState | "overdue", Look> = {
 
 export function stampsOf(task: Task, now: Date): StampProps[] {
   const stamps: StampProps[] = [TASK_LOOKS[task.state]];
-  if (isOverdue(task, now)) stamps.push(TASK_LOOKS.overdue);
+  if (isTaskOverdue(task, now)) stamps.push(TASK_LOOKS.overdue);
   if (isToDo(task.state) && !task.assignee_available)
     stamps.push({ label: "Needs reassigning", tone: "stop" });
   return stamps;

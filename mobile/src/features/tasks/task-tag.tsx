@@ -1,6 +1,6 @@
 import type { Task } from "@fieldwork/core/api/tasks";
 import { dotted } from "@fieldwork/core/wording";
-import { isOverdue } from "@fieldwork/core/workflow/task-states";
+import { isTaskOverdue } from "@fieldwork/core/workflow/task-states";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useSession } from "../../account/session-context";
@@ -16,7 +16,7 @@ export function TaskTag({ task, now, withAssignee }: Props): ReactNode {
   const { time_zone } = useSession().organization;
   const format = useFormat();
   const { icon, tone } =
-    TASK_LOOKS[isOverdue(task, now) ? "overdue" : task.state];
+    TASK_LOOKS[isTaskOverdue(task, now) ? "overdue" : task.state];
   return (
     <Tag
       title={task.template_name}

@@ -11,7 +11,7 @@ type Read = (field: FieldDef) => RawBuilder<unknown>;
  * `field`, and what `read` gives as `answer`, which is null if there is none.
  * A column for each field would pass PostgreSQL's limit of 1,664.
  */
-export function answerRows(
+export function selectAnswers(
   submissions: SubmissionsQuery,
   fields: MergedField[],
   read: Read,
