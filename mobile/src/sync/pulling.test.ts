@@ -183,3 +183,17 @@ test("a line that has gone silent is replaced, and what it missed is fetched", a
     .poll(() => templateNames(phone))
     .toEqual(["Audit", "Site check"]);
 });
+
+test("the live stream closes when the app goes to the background", async () => {
+  const { phone } = await crew();
+  const lines = [];
+  phone.network.interceptOnly("GET /events", ({ signal }, pass) => {
+    lines.push(signal);
+    return pass();
+  });
+  phone.system.setForeground(true);
+
+  phone.system.setForeground(false);
+
+  expect(lines.map((line) => line.aborted)).toEqual([true]);
+});
