@@ -72,11 +72,16 @@ export function peopleOf(server) {
     return lastCode(email);
   }
 
+  function redeem(email, code) {
+    return client().post("/auth/verify", { email, code });
+  }
+
   async function verify(email) {
-    return client().post("/auth/verify", {
-      email,
-      code: await askForCode(email),
-    });
+    return redeem(email, await askForCode(email));
+  }
+
+  function refresh({ refresh_token }) {
+    return client().post("/auth/refresh", { refresh_token });
   }
 
   /** Founds a new organization. Its founder has all four roles. */
@@ -110,7 +115,17 @@ export function peopleOf(server) {
     );
   }
 
-  return { client, person, lastCode, askForCode, verify, founder, colleague };
+  return {
+    client,
+    person,
+    lastCode,
+    askForCode,
+    redeem,
+    verify,
+    refresh,
+    founder,
+    colleague,
+  };
 }
 
 /** Creates and publishes a template. Answers with its version. */

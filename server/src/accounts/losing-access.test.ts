@@ -5,8 +5,6 @@ const server = await serverForFile();
 
 const setActive = (admin, member, active) =>
   ok(admin.patch(`/members/${member.id}`, { active }));
-const refresh = ({ refresh_token }) =>
-  server.client().post("/auth/refresh", { refresh_token });
 
 /** Demotes `admin` after their request has been let in, and before it acts. */
 async function demotedDuring(admin, request) {
@@ -37,7 +35,7 @@ test("a deactivated member's refresh token is told why it no longer works", asyn
 
   await setActive(admin, operator, false);
 
-  expect(refusalOf(await refresh(operator.signIn))).toBe(
+  expect(refusalOf(await server.refresh(operator.signIn))).toBe(
     "403 account_inactive",
   );
 });
@@ -85,11 +83,11 @@ test("an admin can sign a member out of every phone, and nobody else with them",
 
   await ok(admin.post(`/members/${operator.id}/sign-out`));
 
-  expect(refusalOf(await refresh(operator.signIn))).toBe(
+  expect(refusalOf(await server.refresh(operator.signIn))).toBe(
     "401 invalid_refresh_token",
   );
-  expect(refusalOf(await refresh(secondPhone))).toBe(
+  expect(refusalOf(await server.refresh(secondPhone))).toBe(
     "401 invalid_refresh_token",
   );
-  expect((await refresh(admin.signIn)).status).toBe(200);
+  expect((await server.refresh(admin.signIn)).status).toBe(200);
 });

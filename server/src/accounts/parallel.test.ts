@@ -33,16 +33,11 @@ async function atOnce(count, request) {
   return counts;
 }
 
-const redeem = (at, email, code) =>
-  at.client().post("/auth/verify", { email, code });
-const refresh = (at, { refresh_token }) =>
-  at.client().post("/auth/refresh", { refresh_token });
-
 /** Asks for a new code, and guesses it wrongly. */
 async function guessWrongly(email, count) {
   const code = await server.askForCode(email);
   const wrong = code === "000000" ? "111111" : "000000";
-  return atOnce(count, (at) => redeem(at, email, wrong));
+  return atOnce(count, (at) => at.redeem(email, wrong));
 }
 
 describe("a sign-in code", () => {
@@ -56,7 +51,7 @@ describe("a sign-in code", () => {
       [email],
     );
     expect(rows).toEqual([{ tries: 5 }]);
-    expect(refusalOf(await redeem(server, email, server.lastCode(email)))).toBe(
+    expect(refusalOf(await server.redeem(email, server.lastCode(email)))).toBe(
       "401 invalid_code",
     );
   });
@@ -65,7 +60,7 @@ describe("a sign-in code", () => {
     const email = newEmail();
     const code = await server.askForCode(email);
 
-    expect(await atOnce(4, (at) => redeem(at, email, code))).toEqual({
+    expect(await atOnce(4, (at) => at.redeem(email, code))).toEqual({
       200: 1,
       401: 3,
     });
@@ -106,7 +101,7 @@ describe("an address", () => {
     const founder = await server.founder();
     await guessWrongly(founder.email, 21);
 
-    expect((await refresh(server, founder.signIn)).status).toBe(200);
+    expect((await server.refresh(founder.signIn)).status).toBe(200);
   });
 
   test("founds one organization with one sign-up token", async () => {
@@ -150,10 +145,10 @@ test("no renewal outlives being signed out of every phone", async () => {
   const { id, signIn } = await server.colleague(admin, ["operator"]);
 
   await Promise.all([
-    atOnce(20, () => refresh(second, signIn)),
-    refresh(server, signIn).then(() =>
-      ok(admin.post(`/members/${id}/sign-out`)),
-    ),
+    atOnce(20, () => second.refresh(signIn)),
+    server
+      .refresh(signIn)
+      .then(() => ok(admin.post(`/members/${id}/sign-out`))),
   ]);
 
   const left = await server.parts.pool.query(

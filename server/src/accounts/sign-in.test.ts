@@ -11,9 +11,6 @@ import {
 const server = await serverForFile();
 const anyone = server.client();
 
-const redeem = (email, code) => anyone.post("/auth/verify", { email, code });
-const refresh = ({ refresh_token }) =>
-  anyone.post("/auth/refresh", { refresh_token });
 const otherThan = (code) => (code === "000000" ? "111111" : "000000");
 const repeat = (times, request) =>
   Promise.all(Array.from({ length: times }, request));
@@ -29,7 +26,10 @@ describe("a sign-in code", () => {
     const founder = await server.founder();
     const code = await server.askForCode(founder.email);
 
-    const { body } = await redeem(` ${founder.email.toUpperCase()} `, code);
+    const { body } = await server.redeem(
+      ` ${founder.email.toUpperCase()} `,
+      code,
+    );
 
     expect(body).toMatchObject({
       status: "signed_in",
@@ -40,9 +40,11 @@ describe("a sign-in code", () => {
   test("works once", async () => {
     const email = newEmail();
     const code = await server.askForCode(email);
-    await ok(redeem(email, code));
+    await ok(server.redeem(email, code));
 
-    expect(refusalOf(await redeem(email, code))).toBe("401 invalid_code");
+    expect(refusalOf(await server.redeem(email, code))).toBe(
+      "401 invalid_code",
+    );
   });
 
   test("expires after ten minutes", async () => {
@@ -50,7 +52,9 @@ describe("a sign-in code", () => {
     const code = await server.askForCode(email);
     server.clock.aheadMs = 10 * MINUTE_MS;
 
-    expect(refusalOf(await redeem(email, code))).toBe("401 invalid_code");
+    expect(refusalOf(await server.redeem(email, code))).toBe(
+      "401 invalid_code",
+    );
   });
 
   test.each([
@@ -59,9 +63,9 @@ describe("a sign-in code", () => {
   ])("after %i wrong tries answers %i", async (tries, status) => {
     const email = newEmail();
     const code = await server.askForCode(email);
-    await repeat(tries, () => redeem(email, otherThan(code)));
+    await repeat(tries, () => server.redeem(email, otherThan(code)));
 
-    expect((await redeem(email, code)).status).toBe(status);
+    expect((await server.redeem(email, code)).status).toBe(status);
   });
 
   test("is sent at most ten times an hour to one address", async () => {
@@ -118,30 +122,36 @@ describe("tokens", () => {
 
   test("a refresh token still works when the reply to its first use was lost", async () => {
     const { signIn } = await server.founder();
-    await refresh(signIn);
+    await server.refresh(signIn);
 
-    expect((await refresh(signIn)).body.status).toBe("signed_in");
+    expect((await server.refresh(signIn)).body.status).toBe("signed_in");
   });
 
   test("a refresh token ends when its successor is used", async () => {
     const { signIn } = await server.founder();
-    await ok(refresh(await ok(refresh(signIn))));
+    await ok(server.refresh(await ok(server.refresh(signIn))));
 
-    expect(refusalOf(await refresh(signIn))).toBe("401 invalid_refresh_token");
+    expect(refusalOf(await server.refresh(signIn))).toBe(
+      "401 invalid_refresh_token",
+    );
   });
 
   test("a refresh token ends after 90 days unused", async () => {
     const { signIn } = await server.founder();
     server.clock.aheadMs = 90 * DAY_MS;
 
-    expect(refusalOf(await refresh(signIn))).toBe("401 invalid_refresh_token");
+    expect(refusalOf(await server.refresh(signIn))).toBe(
+      "401 invalid_refresh_token",
+    );
   });
 
   test("signing out ends the refresh token and the one before it", async () => {
     const { signIn } = await server.founder();
-    const { refresh_token } = await ok(refresh(signIn));
+    const { refresh_token } = await ok(server.refresh(signIn));
     await ok(anyone.post("/auth/sign-out", { refresh_token }));
 
-    expect(refusalOf(await refresh(signIn))).toBe("401 invalid_refresh_token");
+    expect(refusalOf(await server.refresh(signIn))).toBe(
+      "401 invalid_refresh_token",
+    );
   });
 });
