@@ -1,3 +1,4 @@
+import { HOUR_SECONDS } from "@fieldwork/core/calendar";
 import { sql, type UpdateObject } from "kysely";
 import { findOrg, type Org } from "../db/org";
 import type { Tables } from "../db/tables";
@@ -25,7 +26,7 @@ function queue(name: string, concurrency: number): Job<Ticket> {
     options: {
       // A job whose process was killed is handed on once its heartbeat stops.
       heartbeatSeconds: 10,
-      expireInSeconds: 2 * 60 * 60,
+      expireInSeconds: 2 * HOUR_SECONDS,
       // The report counts its own attempts. Runs that cannot reach it cost none.
       retryLimit: 4 * MAX_ATTEMPTS,
     },

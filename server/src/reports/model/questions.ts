@@ -2,7 +2,7 @@ import type { ReportField } from "@fieldwork/core/api/reports";
 import type { FieldType } from "@fieldwork/core/form/field";
 import type { MergedField } from "@fieldwork/core/form/merge-versions";
 import type { Org } from "../../db/org";
-import { notFound, Problem } from "../../http/problem";
+import { fieldProblem, notFound } from "../../http/problem";
 import { generalLabel } from "../../templates/general-label";
 import { mergedFields } from "../../templates/merged-fields";
 
@@ -49,8 +49,11 @@ function namedBy(keys: string[], all: MergedField[]): MergedField[] {
   return [...listed].flatMap((key) => {
     const field = byKey.get(key);
     if (!field) {
-      const message = `No version of this template has the field "${key}".`;
-      throw new Problem("broken_rule", message, { fields: message });
+      throw fieldProblem(
+        "broken_rule",
+        "fields",
+        `No version of this template has the field "${key}".`,
+      );
     }
     if (field.def.type !== "section") return [field];
 
