@@ -23,3 +23,8 @@ export function fillPlaceholders(
     return filled;
   });
 }
+
+/** For where there is no one answer to put in for `${key}`, as in a chart of many submissions. */
+export function generalLabel(label: string): string {
+  return fillPlaceholders(label, () => "…");
+}

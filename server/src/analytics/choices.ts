@@ -1,9 +1,9 @@
 import type { OptionCount } from "@fieldwork/core/api/analytics";
 import type { MergedField } from "@fieldwork/core/form/merge-versions";
+import { generalLabel } from "@fieldwork/core/form/placeholders";
 import { sql } from "kysely";
 import type { Org } from "../db/org";
 import type { SubmissionsQuery } from "../submissions/filter";
-import { generalLabel } from "../templates/general-label";
 import { selectAnswers } from "./select-answers";
 
 type ChoiceFigures = { answered: number; counts: OptionCount[] };

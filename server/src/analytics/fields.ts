@@ -1,13 +1,13 @@
 import type { FieldAnalytics } from "@fieldwork/core/api/analytics";
 import { isWorkingStep, type FieldType } from "@fieldwork/core/form/field";
 import type { MergedField } from "@fieldwork/core/form/merge-versions";
+import { generalLabel } from "@fieldwork/core/form/placeholders";
 import { sql } from "kysely";
 import type { Org } from "../db/org";
 import {
   filteredSubmissions,
   type SubmissionsQuery,
 } from "../submissions/filter";
-import { generalLabel } from "../templates/general-label";
 import { mergedFields } from "../templates/merged-fields";
 import { countChoices } from "./choices";
 import { countNumbers } from "./numbers";

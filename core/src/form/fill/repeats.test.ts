@@ -94,6 +94,16 @@ test("lowering a count hides the last entries without losing them", () => {
   expect(session.draft().values.kits).toEqual([{ weight: 1 }, { weight: 2 }]);
 });
 
+test("a count past the limit is refused, naming the limit", () => {
+  const session = open(kits({ count: { formula: "${wanted}" } }), {
+    wanted: 0,
+  });
+
+  session.setAnswer("wanted", 501);
+
+  expect(session.field("kits").error).toContain("at most 500 times");
+});
+
 test("a label that lists a repeat's answers is cut short when they are very long", () => {
   const session = open([field("note", "all", { label: "${why}" }), ...kits()], {
     kits: Array(100).fill({ weight: 9, why: "x".repeat(6000) }),

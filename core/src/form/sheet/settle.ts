@@ -5,13 +5,7 @@ import { isBlank, itemsOf, type Answer } from "../answer";
 import type { Field } from "../compile";
 import { isRepeat } from "../field";
 import { optionOf } from "../options";
-import {
-  appendEntry,
-  awaitDefaults,
-  entryLimits,
-  type Cell,
-  type Sheet,
-} from "./cells";
+import { appendEntry, awaitDefaults, type Cell, type Sheet } from "./cells";
 import { resultAsAnswer } from "./result-answer";
 import { offeredAmong, run } from "./run-formula";
 
@@ -36,8 +30,12 @@ function countEntries(sheet: Sheet, section: Cell): number {
   const { def, formulas } = section.field;
   if (!formulas.count) return section.entries.length;
   const wanted = Math.trunc(toNumber(run(sheet, section, formulas.count)));
-  const count =
-    wanted > 0 ? Math.min(wanted, entryLimits(sheet.form, def).max) : 0;
+  const count = wanted > 0 ? Math.min(wanted, def.repeat?.max ?? wanted) : 0;
+  if (count > sheet.form.maxEntries) {
+    throw new FormulaLimit(
+      `This section repeats at most ${sheet.form.maxEntries} times. Lower the answer that says how often.`,
+    );
+  }
   while (section.entries.length < count)
     awaitDefaults(sheet, appendEntry(section));
   return count;

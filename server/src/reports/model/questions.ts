@@ -1,9 +1,9 @@
 import type { ReportField } from "@fieldwork/core/api/reports";
 import type { FieldType } from "@fieldwork/core/form/field";
 import type { MergedField } from "@fieldwork/core/form/merge-versions";
+import { generalLabel } from "@fieldwork/core/form/placeholders";
 import type { Org } from "../../db/org";
 import { fieldProblem, notFound } from "../../http/problem";
-import { generalLabel } from "../../templates/general-label";
 import { mergedFields } from "../../templates/merged-fields";
 
 /** A field that holds answers, under its latest label. */

@@ -51,7 +51,7 @@ export function answerColumns(
   model: ReportModel,
   questions: Question[],
 ): AnswerColumn[] {
-  return toldApart(questions).flatMap(({ key, label, type }) => {
+  return questions.flatMap(({ key, label, type }) => {
     const axes = type === "gps" ? (["lat", "lng"] as const) : [];
     const coordinates = axes.map((axis): AnswerColumn => ({
       key,
@@ -62,17 +62,6 @@ export function answerColumns(
       { key, heading: label, cell: (row) => answerCell(model, row) },
       ...coordinates,
     ];
-  });
-}
-
-/** A program that reads columns by heading would keep only one of two alike, so a repeated label gains its key. */
-function toldApart(questions: Question[]): Question[] {
-  const taken = new Set<string>();
-  return questions.map((question) => {
-    const { key, label } = question;
-    if (taken.has(label)) return { ...question, label: `${label} (${key})` };
-    taken.add(label);
-    return question;
   });
 }
 

@@ -6,7 +6,12 @@ import {
   type GpsAnswer,
 } from "@fieldwork/core/form/answer";
 import { answerText } from "@fieldwork/core/form/answer-text";
-import { isMediaKind, type FieldDef } from "@fieldwork/core/form/field";
+import {
+  hasOptions,
+  isMediaKind,
+  type FieldDef,
+} from "@fieldwork/core/form/field";
+import { generalLabel } from "@fieldwork/core/form/placeholders";
 import type { ReactNode } from "react";
 import { useDevice } from "../../../runtime-context";
 import { Text } from "../../../ui/text";
@@ -42,11 +47,16 @@ export function AnswerValue({
         variant={field.type === "text" ? "body" : "strong"}
         tone={tone}
       >
-        {text ?? answerText(field, answer)}
+        {text ?? textAlone(field, answer)}
       </Text>
       {isGps(answer) && <MiniMap label={label} position={answer} />}
     </>
   );
+}
+
+function textAlone(field: FieldDef, answer: Answer): string {
+  const text = answerText(field, answer);
+  return hasOptions(field) ? generalLabel(text) : text;
 }
 
 /** Where no map can be drawn, the answer's text has already named the place. */
