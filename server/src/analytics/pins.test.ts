@@ -131,3 +131,15 @@ test("a position that is all but zero is clustered like any other", async () => 
 
   expect(sorted(pins.map(({ count }) => count))).toEqual([1, 200]);
 });
+
+test("pins that spread far beyond the first 200 are all counted, in few clusters", async () => {
+  const template = await placed(Array(200).fill(at(45, 9)));
+  await template.sendAll(
+    Array.from({ length: 210 }, (_, n) => at(45, 10 + n / 10)),
+  );
+
+  const pins = await template.pins();
+
+  expect(pins.reduce((sum, { count }) => sum + count, 0)).toBe(410);
+  expect(pins.length).toBeLessThan(10);
+});

@@ -6,13 +6,15 @@ import {
 import type { Bbox } from "@fieldwork/core/api/bbox";
 import { sql } from "kysely";
 import type { Org } from "../db/org";
+import type { Tables } from "../db/tables";
 import {
   filteredSubmissions,
   type SubmissionsQuery,
 } from "../submissions/filter";
 import type { TemplateFilter } from "./snapshot";
 
-const MAX_SINGLE_PINS = 200;
+const MAX_PINS = 200;
+const SAMPLE_SIZE = 200;
 
 /** 64 pixels at zoom 0, which leaves room between clusters for a thumb. */
 const WIDEST_CELL_DEGREES = 90;
@@ -31,32 +33,25 @@ export async function findPins(
     null,
   );
 
-  const pins = await singlePins(org, placed);
-  if (pins.length <= MAX_SINGLE_PINS) return pins;
+  const some = await singlePins(org, placed);
+  if (some.length <= MAX_PINS) return some;
 
-  // With whole zooms the grid stays put, and so do the clusters of a map that is dragged.
-  const wholeZoom = Math.floor(await gridZoom(placed, zoom, filter.bbox));
-  return clusters(placed, WIDEST_CELL_DEGREES / 2 ** wholeZoom);
+  // A sample mostly spreads as far as all do, which saves a pass to measure them.
+  const sample = sql<
+    Tables["submissions"]
+  >`${placed.selectAll().limit(SAMPLE_SIZE)}`;
+  const sampleSpan = await spanOf(org.db.selectFrom(sample.as("submissions")));
+  const guessed = await clusters(placed, cellSize(sampleSpan, zoom));
+  if (guessed.length <= MAX_PINS) return guessed;
+  return clusters(placed, cellSize(await spanOf(placed), zoom));
 }
 
-async function gridZoom(
-  placed: SubmissionsQuery,
-  zoom: number | undefined,
-  bbox: Bbox | undefined,
-): Promise<number> {
-  if (zoom === undefined)
-    return zoomFor(PHONE_CELLS_ACROSS, await spanOf(placed));
-  if (bbox && zoom <= zoomFor(MAX_CELLS_ACROSS, spanOfBox(bbox))) return zoom;
-  return Math.min(zoom, zoomFor(MAX_CELLS_ACROSS, await spanOf(placed)));
-}
-
-function zoomFor(cells: number, spanDegrees: number): number {
-  const zoom = Math.log2((WIDEST_CELL_DEGREES * cells) / spanDegrees);
-  return Math.min(zoom, DEEPEST_ZOOM);
-}
-
-function spanOfBox([west, south, east, north]: Bbox): number {
-  return Math.max(north - south, east - west + (west > east ? 360 : 0));
+/** In degrees. With whole zooms the grid stays put, and so do the clusters of a map that is dragged. */
+function cellSize(spanDegrees: number, zoom: number | undefined): number {
+  const cells = zoom === undefined ? PHONE_CELLS_ACROSS : MAX_CELLS_ACROSS;
+  const fitting = Math.log2((WIDEST_CELL_DEGREES * cells) / spanDegrees);
+  const deepest = Math.min(fitting, zoom ?? fitting, DEEPEST_ZOOM);
+  return WIDEST_CELL_DEGREES / 2 ** Math.floor(deepest);
 }
 
 /** At most one more than can be shown. */
@@ -66,7 +61,7 @@ function singlePins(
 ): Promise<SubmissionPin[]> {
   const some = placed
     .select(["id", "gps_lat", "gps_lng", "filed_at", "author_id"])
-    .limit(MAX_SINGLE_PINS + 1);
+    .limit(MAX_PINS + 1);
   return org.db
     .selectFrom(some.as("some"))
     .innerJoin("members", "members.id", "some.author_id")
@@ -115,6 +110,7 @@ async function clusters(
       // Counted from -180, since PostgreSQL refuses a quotient that underflows.
       sql`floor((gps_lat + 180) / ${cellDegrees}), floor((gps_lng + 180) / ${cellDegrees})`,
     )
+    .limit(MAX_PINS + 1)
     .execute();
 
   return cells.map(({ bbox, submission_id, ...pin }) =>
