@@ -30,6 +30,8 @@ export const inPlannableYears = z.regex(
 );
 
 export const taskRequest = workplaceRequest.extend({
+  /** For a new one. With it, sending again after a lost reply cannot make a second. */
+  id: id.optional(),
   template_id: z.string("Choose a form.").pipe(id),
   assignee_id: z.string("Choose who does it.").pipe(id),
   due_at: instant.check(inPlannableYears),

@@ -3,6 +3,7 @@ import type { Schedule, ScheduleRequest } from "@fieldwork/core/api/schedules";
 import type { Insertable } from "kysely";
 import type { Org } from "../db/org";
 import type { Tables } from "../db/tables";
+import { Problem } from "../http/problem";
 import { resolveWorkplace } from "../sites/workplace";
 import { requireAssignable, requirePublished } from "../tasks/assignment";
 import { lastDatePassed } from "./occurrences";
@@ -22,9 +23,21 @@ export function createSchedule(
     const columns = await columnsOf(org, request, now);
     const { id } = await org.db
       .insertInto("schedules")
-      .values({ ...columns, org_id: org.id, created_by: supervisor.id })
+      .values({
+        ...columns,
+        id: request.id,
+        org_id: org.id,
+        created_by: supervisor.id,
+      })
+      .onConflict((conflict) => conflict.doNothing())
       .returning("id")
-      .executeTakeFirstOrThrow();
+      .executeTakeFirstOrThrow(
+        () =>
+          new Problem(
+            "conflict",
+            "This schedule was already saved. Find it under Schedules.",
+          ),
+      );
     return planAndAnnounce(org, supervisor, id, now);
   });
 }
@@ -90,7 +103,7 @@ export function deleteSchedule(org: Org, id: string, now: Date): Promise<void> {
 
 async function columnsOf(
   org: Org,
-  request: ScheduleRequest,
+  { id, ...request }: ScheduleRequest,
   now: Date,
 ): Promise<Columns> {
   await requirePublished(org, request.template_id);

@@ -21,7 +21,7 @@ export function createTask(
   request: TaskRequest,
 ): Promise<Task> {
   return org.transaction(async (org) => {
-    const { template_id, assignee_id, due_at } = request;
+    const { id, template_id, assignee_id, due_at } = request;
     await requirePublished(org, template_id);
     await requireAssignable(org, assignee_id);
     const workplace = await resolveWorkplace(org, request);
@@ -29,6 +29,7 @@ export function createTask(
     const task = await org.db
       .insertInto("tasks")
       .values({
+        id,
         org_id: org.id,
         created_by: supervisor.id,
         template_id,
@@ -36,8 +37,15 @@ export function createTask(
         due_at,
         ...workplace,
       })
+      .onConflict((conflict) => conflict.doNothing())
       .returning(AUDIENCE_COLUMNS)
-      .executeTakeFirstOrThrow();
+      .executeTakeFirstOrThrow(
+        () =>
+          new Problem(
+            "conflict",
+            "This task was already assigned. Find it under Tasks.",
+          ),
+      );
     announceTask(org, task);
     await tellAssignee(org, task, supervisor.id);
     return getTask(org, task.id);

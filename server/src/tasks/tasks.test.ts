@@ -31,6 +31,30 @@ test("a new task is open, and names its template, assignee and place", async () 
   });
 });
 
+test.each([
+  ["/tasks", { due_at: LONG_AGO }],
+  [
+    "/schedules",
+    {
+      repeat: { kind: "daily", every: 1 },
+      starts_on: "2099-01-01",
+      due_time: "17:00",
+    },
+  ],
+])(
+  "POST %s makes one, however often it is sent with one id",
+  async (path, timing) => {
+    const { supervisor, assignment } = await fieldTeam(server);
+    const request = { ...assignment, ...timing, id: crypto.randomUUID() };
+    await ok(supervisor.post(path, request));
+
+    expect(refusalOf(await supervisor.post(path, request))).toBe(
+      "409 conflict",
+    );
+    expect((await ok(supervisor.get(path))).items).toHaveLength(1);
+  },
+);
+
 test("an operator cannot assign a task", async () => {
   const { operator, assignment } = await fieldTeam(server);
 

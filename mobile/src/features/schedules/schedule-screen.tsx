@@ -72,11 +72,16 @@ function ScheduleEditor({ schedule, initial }: Props): ReactNode {
     goBack();
   }
 
+  const [newId] = useState(session.device.newId);
   const saving = useAction(async () => {
     const request = scheduleRequestOf(input);
     if (schedule)
       await sendChange(session, "PUT", `/schedules/${schedule.id}`, request);
-    else await sendChange(session, "POST", "/schedules", request);
+    else
+      await sendChange(session, "POST", "/schedules", {
+        ...request,
+        id: newId,
+      });
     leave("Schedule saved.");
   });
 

@@ -28,11 +28,13 @@ export function NewTaskScreen(): ReactNode {
       due: { date: tomorrow, time: END_OF_WORKING_DAY },
     };
   });
+  const [id] = useState(session.device.newId);
   const [input, setInput] = useState(initial);
   const allowLeaving = useAskBeforeLeaving(input !== initial);
 
   const assigning = useAction(async () => {
     const request = taskRequest.parse({
+      id,
       ...requestOf(input),
       due_at: instantAt(input.due, zone),
     });
