@@ -12,6 +12,7 @@ export const standing = submissionSummary
     revision: true,
     state: true,
     review_comment: true,
+    submitted_at: true,
     received_at: true,
   })
   .extend({ first_submitted_on: calendarDate, missing_media: z.array(id) });

@@ -20,6 +20,7 @@ import {
   submissionsOf,
   submitOn,
   sync,
+  syncedPhoneOf,
   uploadStatesOf,
 } from "../../test/steps/fieldwork";
 import { cacheBytes, trimCache } from "../store/cache";
@@ -95,6 +96,23 @@ test("a correction that a restored server lost is sent again", async () => {
     revision: 2,
     values: { note: "North rail" },
   });
+});
+
+test("a lost correction whose place another phone took fails as a conflict", async () => {
+  const { phone, operator, sent } = await crewWithReturned();
+  phone.network.become("offline");
+  await submitOn(phone, answered(await reopen(phone, sent), { note: "North" }));
+  await sendWhatTheServerThenLoses(phone);
+  const other = await syncedPhoneOf(await signInAgain(operator));
+  await submitOn(other, answered(await reopen(other, sent), { note: "South" }));
+  await sync(other);
+
+  await sync(phone);
+
+  expect(await outboxOf(phone)).toMatchObject([
+    { kind: "submission", refusal: { code: "conflict" } },
+    { kind: "media" },
+  ]);
 });
 
 test("a photo whose submission the server lost meanwhile follows it when it is sent again", async () => {

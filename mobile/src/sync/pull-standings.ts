@@ -55,6 +55,10 @@ async function reconcile(
   if (standing.revision > own.revision) return fetchCopy(parts, standing, own);
   if (standing.revision < own.revision)
     return queueAgain(parts, own, standing.revision + 1);
+  // After a restore, another phone's correction may hold this one's number.
+  // Sending it again shows the member the conflict.
+  if (Date.parse(standing.submitted_at) !== Date.parse(own.submittedAt))
+    return queueAgain(parts, own, own.revision);
 
   if (
     standing.state !== own.state ||

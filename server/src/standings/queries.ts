@@ -21,6 +21,7 @@ export function listStandings(
       "revision",
       "state",
       "review_comment",
+      "submitted_at",
       "received_at",
       "today as first_submitted_on",
       missingMedia("submissions", "media_ids").as("missing_media"),
