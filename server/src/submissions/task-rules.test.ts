@@ -7,6 +7,7 @@ import {
   send,
   sendBack,
   submit,
+  upload,
 } from "../../../core/test/submissions";
 import { ok, publish, refusalOf, serverForFile } from "../../test/harness";
 
@@ -162,23 +163,21 @@ test("supervisors and the author hear of a submission, of its file and of its re
     }),
   );
   const photo = newPhoto("photos");
-
-  const { id } = await submit(
-    sam,
-    form,
-    { photos: [photo.id] },
-    { files: [photo] },
+  const { id } = await ok(
+    send(sam, form, { photos: [photo.id] }, { files: [photo] }),
   );
-  await ok(approve(fran, { id, revision: 1 }));
+  const change = {
+    entity: "submission",
+    id,
+    roles: ["supervisor"],
+    members: [sam.id],
+  };
+  const heardOfIt = () => heard.filter((change) => change.id === id);
 
-  await expect
-    .poll(() => heard.filter((change) => change.id === id))
-    .toEqual(
-      Array(3).fill({
-        entity: "submission",
-        id,
-        roles: ["supervisor"],
-        members: [sam.id],
-      }),
-    );
+  // Each is awaited, because equal changes in one batch are heard as one.
+  await expect.poll(heardOfIt).toEqual([change]);
+  await ok(upload(sam, photo));
+  await expect.poll(heardOfIt).toEqual([change, change]);
+  await ok(approve(fran, { id, revision: 1 }));
+  await expect.poll(heardOfIt).toEqual([change, change, change]);
 });
