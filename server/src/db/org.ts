@@ -22,9 +22,9 @@ export type Org = Organization & {
 export function openOrg(parts: Parts, organization: Organization): Org {
   function handle(db: Db, announce: Org["announce"]): Org {
     const org: Org = {
-      ...organization,
       db,
       announce,
+      ...organization,
       enqueue: (job, data) => parts.jobs.enqueue(db, job, data),
       async transaction(work) {
         if (db.isTransaction) return work(org);

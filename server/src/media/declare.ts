@@ -23,5 +23,5 @@ export function pendingMedia(file: DeclaredMedia, owners: Owners): MediaRow {
       `Each ${kind} file can be at most ${bytesText(MAX_MEDIA_BYTES[kind])}.`,
     );
   }
-  return { ...file, ...owners, received_bytes: 0, last_part_at: null };
+  return { received_bytes: 0, last_part_at: null, ...file, ...owners };
 }

@@ -1,24 +1,45 @@
 import { randomUUID } from "node:crypto";
-import fs from "node:fs/promises";
+import fs, { type FileHandle } from "node:fs/promises";
 import path from "node:path";
 import { DAY_MS } from "@fieldwork/core/calendar";
+import { flushFolder, makeFlushedFolder } from "./flushed-folders";
 import { storageFull, type Content, type MediaStore } from "./media-store";
 
 /** No write takes this long, so an older unfinished file was left by a crash. */
 const ABANDONED_MS = DAY_MS;
+const WRITE_BYTES = 500_000;
+
+type Write = { chunks: Uint8Array[]; bytes: number };
 
 export async function openDiskStore(directory: string): Promise<MediaStore> {
-  const pathOf = (key: string): string => path.resolve(directory, key);
+  const root = path.resolve(directory);
+  const pathOf = (key: string): string => path.resolve(root, key);
   const unfinished = pathOf("unfinished");
   await fs.mkdir(unfinished, { recursive: true });
   await removeAbandoned(unfinished);
+
+  async function writeThrough(
+    temporary: string,
+    target: string,
+    content: Content,
+  ): Promise<void> {
+    const folder = path.dirname(target);
+    const file = await fs.open(temporary, "wx");
+    try {
+      await writeAll(file, content);
+      await Promise.all([file.sync(), makeFlushedFolder(root, folder)]);
+    } finally {
+      await file.close();
+    }
+    await fs.rename(temporary, target);
+    await flushFolder(folder);
+  }
 
   return {
     async write(key, content) {
       const temporary = path.join(unfinished, randomUUID());
       try {
-        await writeFlushed(temporary, content);
-        await moveFlushed(temporary, pathOf(key));
+        await writeThrough(temporary, pathOf(key), content);
       } catch (error) {
         await fs.rm(temporary, { force: true });
         throw hasCode(error, "ENOSPC", "EDQUOT") ? storageFull() : error;
@@ -36,33 +57,25 @@ export async function openDiskStore(directory: string): Promise<MediaStore> {
   };
 }
 
-async function writeFlushed(file: string, content: Content): Promise<void> {
-  const handle = await fs.open(file, "wx");
-  try {
-    await fs.writeFile(handle, content);
-    await handle.sync();
-  } finally {
-    await handle.close();
+async function writeAll(file: FileHandle, content: Content): Promise<void> {
+  for await (const { chunks, bytes } of gathered(content)) {
+    const { bytesWritten } = await file.writev(chunks);
+    // A disk that fills up midway cuts the write short, and gives no error.
+    if (bytesWritten < bytes) throw storageFull();
   }
 }
 
-/** A new name survives a power cut only once the folder that holds it is flushed. */
-async function moveFlushed(from: string, to: string): Promise<void> {
-  const firstMade = await fs.mkdir(path.dirname(to), { recursive: true });
-  await fs.rename(from, to);
-
-  const outermostNew = firstMade ?? to;
-  const newNames: string[] = [];
-  for (let name = to; name.startsWith(outermostNew); name = path.dirname(name))
-    newNames.push(name);
-  await Promise.all(newNames.map((name) => flushFolder(path.dirname(name))));
-}
-
-async function flushFolder(folder: string): Promise<void> {
-  // Windows cannot flush a folder.
-  if (process.platform === "win32") return;
-  const handle = await fs.open(folder);
-  await handle.sync().finally(() => handle.close());
+/** Each write is a trip to another thread, which costs more than a chunk's bytes do. */
+async function* gathered(content: Content): AsyncIterable<Write> {
+  let write: Write = { chunks: [], bytes: 0 };
+  for await (const chunk of content) {
+    write.chunks.push(chunk);
+    write.bytes += chunk.length;
+    if (write.bytes < WRITE_BYTES) continue;
+    yield write;
+    write = { chunks: [], bytes: 0 };
+  }
+  if (write.bytes > 0) yield write;
 }
 
 async function removeAbandoned(folder: string): Promise<void> {

@@ -1,5 +1,6 @@
 import type { UploadProgress } from "@fieldwork/core/api/media";
 import { sql, type RawBuilder } from "kysely";
+import type { Pool } from "pg";
 import type { Org } from "../db/org";
 import { notFound } from "../http/problem";
 import type { MediaRow } from "./tables";
@@ -35,6 +36,43 @@ export function getMedia(org: Org, id: string): Promise<MediaRow> {
     .selectAll()
     .where("id", "=", id)
     .executeTakeFirstOrThrow(() => notFound("file"));
+}
+
+/** Prepared, like `markUploaded`, because every upload runs it. */
+export async function getOwnMedia(
+  pool: Pool,
+  uploader: { org_id: string; id: string },
+  id: string,
+): Promise<MediaRow> {
+  const { rows } = await pool.query<MediaRow>({
+    name: "own-media",
+    // With `*`, a column that a newer server adds would break the statement here.
+    text: `
+      select org_id, id, submission_id, uploader_id, bytes, received_bytes,
+             last_part_at, field_key, kind, mime, sha256
+      from media where org_id = $1 and uploader_id = $2 and id = $3`,
+    values: [uploader.org_id, uploader.id, id],
+  });
+  if (!rows[0]) throw notFound("file");
+  return rows[0];
+}
+
+/** Also tells whether the file's submission has actions, which saves most uploads a query. */
+export async function markUploaded(
+  pool: Pool,
+  { org_id, id }: MediaRow,
+): Promise<{ hasActions: boolean }> {
+  const { rows } = await pool.query<{ hasActions: boolean }>({
+    name: "mark-uploaded",
+    text: `
+      update media set received_bytes = bytes where org_id = $1 and id = $2
+      returning exists(
+        select from actions where org_id = $1 and submission_id = media.submission_id
+      ) as "hasActions"`,
+    values: [org_id, id],
+  });
+  if (!rows[0]) throw notFound("file");
+  return rows[0];
 }
 
 /** The rows that exist, in the order of `ids`. */

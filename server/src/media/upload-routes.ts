@@ -7,7 +7,7 @@ import { describe } from "../http/openapi";
 import { notFound } from "../http/problem";
 import { validate } from "../http/validate";
 import { incomingPart } from "./incoming-part";
-import { getMedia, progressOf } from "./queries";
+import { getMedia, getOwnMedia, progressOf } from "./queries";
 import { receiveUpload } from "./upload";
 
 // These ask for no role: once a file is declared, its bytes are wanted even
@@ -24,11 +24,11 @@ routes.put(
   validate("param", idParam),
   async (c) => {
     const { org, member, parts } = c.var;
-    const media = await getMedia(org, c.req.valid("param").id);
-    if (media.uploader_id !== member.id) throw notFound("file");
+    const { pool, mediaStore: store } = parts;
+    const media = await getOwnMedia(pool, member, c.req.valid("param").id);
 
     const latest = await receiveUpload(
-      { org, store: parts.mediaStore, media },
+      { pool, org, store, media },
       incomingPart(c.env.incoming, media.bytes),
     );
     return c.json(progressOf(latest));

@@ -2,6 +2,7 @@ import { createHash } from "node:crypto";
 import { Readable } from "node:stream";
 import { finished } from "node:stream/promises";
 import { MEGABYTE } from "@fieldwork/core/limits";
+import type { Pool } from "pg";
 import { announcePhotoToActions } from "../actions/announce";
 import type { Org } from "../db/org";
 import { Problem } from "../http/problem";
@@ -9,14 +10,19 @@ import { announceFileArrived } from "../submissions/announce";
 import { hashMismatch, type IncomingPart } from "./incoming-part";
 import { objectKey, partsFolder } from "./keys";
 import type { Content, MediaStore } from "./media-store";
-import { getMedia, isUploaded, setReceivedBytes } from "./queries";
+import {
+  getMedia,
+  isUploaded,
+  markUploaded,
+  setReceivedBytes,
+} from "./queries";
 import { joinParts, storePart } from "./stored-parts";
 import type { MediaRow } from "./tables";
 
 /** A whole file up to this size waits in memory, and so is written only once. */
 const SMALL_FILE_BYTES = MEGABYTE;
 
-type Upload = { org: Org; store: MediaStore; media: MediaRow };
+type Upload = { pool: Pool; org: Org; store: MediaStore; media: MediaRow };
 
 /**
  * Takes a file or a part of one, and gives its row as it then is. No database
@@ -100,28 +106,22 @@ async function receivePart(
 }
 
 async function finish(
-  { org, store, media }: Upload,
+  { pool, org, store, media }: Upload,
   content: Content,
 ): Promise<MediaRow> {
-  const whilePending = { from: 0, below: media.bytes };
   try {
     await store.write(objectKey(media), checked(content, media.sha256));
   } catch (error) {
     if (error instanceof Problem && error.code === "hash_mismatch") {
       await store.remove(partsFolder(media));
-      await setReceivedBytes(org, media.id, 0, whilePending);
+      await setReceivedBytes(org, media.id, 0, { from: 0, below: media.bytes });
     }
     throw error;
   }
-  const uploaded = await setReceivedBytes(
-    org,
-    media.id,
-    media.bytes,
-    whilePending,
-  );
+  const { hasActions } = await markUploaded(pool, media);
   announceFileArrived(org, media);
-  await announcePhotoToActions(org, media);
-  return uploaded;
+  if (hasActions) await announcePhotoToActions(org, media);
+  return { ...media, received_bytes: media.bytes };
 }
 
 /** Keeps a client that starts over again and again from filling the store. */

@@ -21,11 +21,12 @@ export function canonicalJson(sent: object): string {
 
 /** The same for the same content, in any order of keys and with or without its empty parts. */
 export function fingerprintOf(request: SubmissionRequest): string {
+  const { task_id, site_id, remarks, ...rest } = request;
   const json = canonicalJson({
-    ...request,
-    task_id: request.task_id ?? null,
-    site_id: request.site_id ?? null,
-    remarks: request.remarks ?? {},
+    task_id: task_id ?? null,
+    site_id: site_id ?? null,
+    remarks: remarks ?? {},
+    ...rest,
   });
   return createHash("sha256").update(json).digest("base64url");
 }

@@ -33,11 +33,11 @@ routes.put(
     const { parts, org, member } = c.var;
     const request = c.req.valid("json");
     const arrival = {
+      fingerprint: fingerprintOf(request),
       ...request,
       id: c.req.valid("param").id,
       author_id: member.id,
       received_at: parts.now().toISOString(),
-      fingerprint: fingerprintOf(request),
     };
     if (hasRole(member, "operator"))
       return c.json(await receiveRevision(parts.pool, org, arrival));
