@@ -1,6 +1,8 @@
+import { randomBytes } from "node:crypto";
 import fs from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
+import { buffer } from "node:stream/consumers";
 import { afterAll, describe, expect, test } from "vitest";
 import { mediaStoreContract } from "../../test/media-store-contract";
 import { memoryStore } from "../../test/memory-store";
@@ -15,6 +17,26 @@ describe("in memory", () => mediaStoreContract(memoryStore));
 
 describe("on disk", () => {
   mediaStoreContract(async () => openDiskStore(await newFolder()));
+
+  test("a file that takes several writes reads back whole", async () => {
+    const store = await openDiskStore(await newFolder());
+    const chunks = Array.from({ length: 19 }, () => randomBytes(65_536));
+
+    await store.write("file", chunks);
+
+    const stored = await buffer(await store.read("file"));
+    expect(stored.equals(Buffer.concat(chunks))).toBe(true);
+  });
+
+  test("a folder that was removed takes files again", async () => {
+    const store = await openDiskStore(await newFolder());
+    await store.write("a/b/first", []);
+    await store.remove("a");
+
+    await store.write("a/b/second", []);
+
+    expect(await store.list("a/b")).toEqual(["second"]);
+  });
 
   test("the system's error for a full disk becomes storage_full, and frees what was written", async () => {
     const store = await openDiskStore(await newFolder());

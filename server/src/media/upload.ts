@@ -16,6 +16,7 @@ import {
   markUploaded,
   setReceivedBytes,
 } from "./queries";
+import { freeingSpentChunks } from "./spent-chunks";
 import { joinParts, storePart } from "./stored-parts";
 import type { MediaRow } from "./tables";
 
@@ -90,7 +91,7 @@ async function receivePart(
     store,
     folder,
     from,
-    skipping(from - start, body),
+    skipping(from - start, freeingSpentChunks(body)),
   );
 
   // The last byte counts only with the receipt. If joining fails, it alone is sent again.
@@ -100,7 +101,7 @@ async function receivePart(
     below: safe,
   });
   if (reached === media.bytes && !isUploaded(latest))
-    latest = await finish(upload, joinParts(store, folder));
+    latest = await finish(upload, freeingSpentChunks(joinParts(store, folder)));
   if (isUploaded(latest)) await store.remove(folder);
   return latest;
 }
