@@ -16,6 +16,7 @@ import {
   reopen,
   settle,
   signInAgain,
+  signInOn,
   stored,
   submissionsOf,
   submitOn,
@@ -54,11 +55,6 @@ async function sendWhatTheServerThenLoses(
   await reconnect(phone);
   expect(await outboxOf(phone)).toEqual([]);
   phone.network.intercept(null);
-}
-
-async function signInOn(phone, person) {
-  await phone.runtime.signIn((await signInAgain(person)).signIn);
-  await sync(phone);
 }
 
 test("a submission that a restored server lost is sent again, with its photo", async () => {

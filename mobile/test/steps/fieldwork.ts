@@ -158,3 +158,8 @@ export async function uploadStatesOf(reader, sent) {
 export async function submissionsOf(reader) {
   return (await ok(reader.get("/submissions"))).items;
 }
+
+export async function signInOn(phone, person) {
+  await phone.runtime.signIn((await signInAgain(person)).signIn);
+  await sync(phone);
+}

@@ -17,11 +17,11 @@ function sit(phone, form) {
 
 /** An operator who has just opened a new form with these fields. */
 export async function startSitting(fields?) {
-  const { phone, version, supervisor } = await crew({ fields });
+  const { phone, version, supervisor, operator } = await crew({ fields });
   const form = await openTemplate(phone.session, {
     templateId: version.template_id,
   });
-  return { supervisor, ...sit(phone, form) };
+  return { supervisor, operator, ...sit(phone, form) };
 }
 
 export async function resumeSitting(phone, draftId) {

@@ -1,6 +1,11 @@
 import { expect, test } from "vitest";
 import { read } from "../../../../../core/test/submissions";
-import { keepPhoto, stored, sync } from "../../../../test/steps/fieldwork";
+import {
+  keepPhoto,
+  signInOn,
+  stored,
+  sync,
+} from "../../../../test/steps/fieldwork";
 import { resumeSitting, startSitting } from "../../../../test/steps/sitting";
 import { getDraft, listDrafts } from "../../../store/drafts";
 import { listOwnSubmissions } from "../../../store/submissions";
@@ -43,6 +48,23 @@ test("the draft is whole before the gallery opens", async () => {
   const savedOnOpening = await whileAway(() => savedValues(phone, draftId));
 
   expect(savedOnOpening).toEqual({ note: "Guard rail loose" });
+});
+
+test("being signed out with a form open keeps its latest answers and its photo", async () => {
+  const { phone, operator, supervisor, session, draftId } =
+    await startSitting();
+  const photo = await keepPhoto(phone, { submissionId: draftId });
+  session.setAnswer("photos", [photo]);
+  session.setAnswer("note", "Guard rail loose");
+
+  await phone.runtime.signOut();
+
+  await signInOn(phone, operator);
+  const resumed = await resumeSitting(phone, draftId);
+  expect(await submitted(resumed, supervisor)).toMatchObject({
+    values: { note: "Guard rail loose" },
+    media: [{ id: photo, upload_state: "uploaded" }],
+  });
 });
 
 test("a default that was cleared stays cleared when the draft is resumed", async () => {

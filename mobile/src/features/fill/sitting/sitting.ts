@@ -43,7 +43,7 @@ export function openSitting(
   atoms: Runtime["atoms"],
   { draft, version, isNew }: OpenForm,
 ): Sitting {
-  const { device } = account;
+  const { device, credentials } = account;
   const stopwatch = createStopwatch(device, draft.durationMs);
   const contextNow = (): FormContext =>
     formContextOf(device, { ...draft, durationMs: stopwatch.elapsedMs() });
@@ -84,6 +84,11 @@ export function openSitting(
     if (touched) autosave.changed();
   }
 
+  function saveAtOnce(): void {
+    noteTime();
+    void autosave.flush();
+  }
+
   const whileAway: WhileAway = (visit) => {
     noteTime();
     const visiting = autosave.flush().then(() => stopwatch.through(visit));
@@ -106,12 +111,12 @@ export function openSitting(
   function enter(onOvertaken: () => void): Unsubscribe {
     void checkIfOvertaken(onOvertaken);
     const stopTiming = stopwatch.run();
-    const stopListening = device.lifecycle.onChange(() => {
-      noteTime();
-      void autosave.flush();
-    });
+    const stopListening = device.lifecycle.onChange(saveAtOnce);
+    // The server can end a sign-in at any moment, and the store may close before the form does.
+    credentials.ended.addEventListener("abort", saveAtOnce);
     return () => {
       stopListening();
+      credentials.ended.removeEventListener("abort", saveAtOnce);
       stopTiming();
       locators.cancelAll();
       noteTime();
