@@ -1,10 +1,11 @@
 import { afterAll, expect, inject, test } from "vitest";
 import { openStage } from "../stage";
+import { FAULTS } from "./faults";
 import { simulate } from "./simulate";
 
 /** `npm run simulate` hands in its own. A single one is being looked into, so its failure is shrunk. */
 const askedSeeds = inject("seeds");
-const seeds = askedSeeds ?? [1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
+const seeds = askedSeeds ?? [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
 const shrink = seeds.length === 1;
 
 const counts = {};
@@ -27,3 +28,10 @@ test.each(seeds)(
     ).resolves.toBeUndefined();
   },
 );
+
+if (!askedSeeds)
+  test("those seeds met every kind of fault", () => {
+    expect(Object.keys(counts.Fault).sort()).toEqual(
+      Object.keys(FAULTS).sort(),
+    );
+  });
