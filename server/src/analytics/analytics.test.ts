@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { addDays, dateIn, instantAt } from "@fieldwork/core/calendar";
-import { expect, test } from "vitest";
+import { beforeEach, expect, test } from "vitest";
 import { sendBack } from "../../../core/test/submissions";
 import { templateWith } from "../../test/analytics";
 import { ok, refusalOf, serverForFile } from "../../test/harness";
@@ -12,6 +12,13 @@ const TODAY = dateIn(new Date(), ROME);
 const day = (offset) => addDays(TODAY, offset);
 const at = (offset, time = "12:00") =>
   instantAt({ date: day(offset), time }, ROME);
+
+function setClock(instant) {
+  server.clock.aheadMs = Date.parse(instant) - Date.now();
+}
+
+// Or a run that passes midnight would count its days from two todays.
+beforeEach(() => setClock(at(0)));
 
 const PASS = { rail: "pass" };
 const FAIL = { rail: "fail" };
@@ -45,12 +52,12 @@ async function railCheck() {
         priority: "high",
         due_on,
       };
-      server.clock.aheadMs = Date.parse(submitted_at) - Date.now();
+      setClock(submitted_at);
       await template.send(FAIL, {
         submitted_at,
         remarks: { rail: { action } },
       });
-      server.clock.aheadMs = 0;
+      setClock(at(0));
       return action;
     },
   };

@@ -6,6 +6,9 @@ import { ok, serverForFile } from "../../test/harness";
 import { subjectsTo, toldTo } from "../../test/notices";
 import { sendNoticesJob } from "./send-job";
 
+// The tests say when it runs. On its own it could come between two steps of one.
+delete sendNoticesJob.cron;
+
 const server = await serverForFile();
 const sendNotices = () => sendNoticesJob.run(server.parts);
 

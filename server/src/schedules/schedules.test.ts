@@ -4,6 +4,9 @@ import { fieldTeam } from "../../../core/test/tasks";
 import { ok, refusalOf, serverForFile } from "../../test/harness";
 import { planSchedulesJob } from "./plan-job";
 
+// The tests say when it runs. On its own it could come between two steps of one.
+delete planSchedulesJob.cron;
+
 const server = await serverForFile();
 
 const weekly = (...weekdays) => ({ kind: "weekly", every: 1, weekdays });

@@ -39,6 +39,8 @@ async function answerToUnfinished(route, start, headers = {}) {
   onTestFinished(() => void request.destroy());
   request.write(start);
   const [response] = await once(request, "response");
+  // Having answered, the server may hang up on the rest of the body.
+  request.on("error", () => {});
   return `${response.statusCode} ${(await json(response)).error.message}`;
 }
 

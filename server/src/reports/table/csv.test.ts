@@ -21,21 +21,21 @@ async function csvOf(scene, details?) {
 }
 
 test("each submission is a row, oldest first, timed in the organization's zone", async () => {
+  server.clock.aheadMs = Date.parse("2027-01-02") - Date.now();
   const scene = await sceneWith(server, [TEXT]);
-  const year = new Date().getFullYear();
   await scene.submit(
     { text: "second" },
-    { submitted_at: `${year}-01-01T08:00:00Z` },
+    { submitted_at: "2027-01-01T08:00:00Z" },
   );
   await scene.submit(
     { text: "first" },
-    { submitted_at: `${year}-01-01T07:14:00Z` },
+    { submitted_at: "2027-01-01T07:14:00Z" },
   );
 
   expect(await csvOf(scene)).toMatchObject([
     {
       Text: "first",
-      submitted_at: `${year}-01-01 08:14`,
+      submitted_at: "2027-01-01 08:14",
       submitted_by: "Fran Founder",
     },
     { Text: "second", state: "To review" },
