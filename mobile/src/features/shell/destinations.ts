@@ -73,6 +73,19 @@ const ALWAYS_UNDER_MORE: Destination[] = [
     role: "supervisor",
   },
   {
+    path: "/schedules",
+    label: "Schedules",
+    detail: "Tasks that repeat",
+    icon: "calendar-sync",
+    role: "supervisor",
+  },
+  {
+    path: "/sites",
+    label: "Sites",
+    detail: "The places where you work",
+    icon: "map-marker-multiple",
+  },
+  {
     path: "/report-layouts",
     label: "Report layouts",
     detail: "Saved titles and fields for reports",
@@ -85,19 +98,6 @@ const ALWAYS_UNDER_MORE: Destination[] = [
     detail: "Its name, time zone and logo",
     icon: "domain",
     role: "admin",
-  },
-  {
-    path: "/schedules",
-    label: "Schedules",
-    detail: "Tasks that repeat",
-    icon: "calendar-sync",
-    role: "supervisor",
-  },
-  {
-    path: "/sites",
-    label: "Sites",
-    detail: "The places where you work",
-    icon: "map-marker-multiple",
   },
   {
     path: "/outbox",
