@@ -12,7 +12,11 @@ export default defineConfig({
     expect: { poll: { timeout: 20_000 } },
     projects: [
       { extends: true, test: { name: "core", dir: "core" } },
-      { extends: true, test: { name: "server", dir: "server" } },
+      // Each file starts a server of its own, so loading its code again would isolate nothing more.
+      {
+        extends: true,
+        test: { name: "server", dir: "server", isolate: false },
+      },
       { extends: true, test: { name: "dev", dir: "dev" } },
       {
         extends: true,

@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 // Whole-app tests (*.test.tsx). Tests without screens (*.test.ts) run in vitest.
 function project(platform) {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
@@ -24,6 +26,8 @@ module.exports = {
   projects: [project("android"), project("ios")],
   globalSetup: "<rootDir>/test/jest-start.cjs",
   globalTeardown: "<rootDir>/test/jest-stop.cjs",
+  // Jest would leave a core free, which on two cores doubles the time.
+  maxWorkers: Math.min(6, availableParallelism()),
   testTimeout: 120_000,
   workerIdleMemoryLimit: "1500MB",
 };
