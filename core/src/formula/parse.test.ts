@@ -121,16 +121,14 @@ const { anyFormula } = fc.letrec((tie) => ({
       )
       .map((parts) => `(${parts.join(" ")})`),
     tie("anyFormula").map((inner) => `\${r}[${inner}]/x`),
-    fc
-      .constantFrom(...FUNCTIONS)
-      .chain(([name, { takes }]) =>
-        fc
-          .array(tie("anyFormula"), {
-            minLength: takes[0],
-            maxLength: Math.min(takes[1], 3),
-          })
-          .map((args) => `${name}(${args.join(", ")})`),
-      ),
+    fc.constantFrom(...FUNCTIONS).chain(([name, { takes }]) =>
+      fc
+        .array(tie("anyFormula"), {
+          minLength: takes[0],
+          maxLength: Math.min(takes[1], 3),
+        })
+        .map((args) => `${name}(${args.join(", ")})`),
+    ),
   ),
 }));
 
