@@ -13,7 +13,27 @@ export const NOT_AN_OPTION = "Choose from the options offered.";
 
 const TIME_OF_DAY = /^([01]\d|2[0-3]):[0-5]\d(:[0-5]\d)?$/;
 
-/** A schema for a rule that one check and one message cover. */
+/** Gives the reason why a value is refused, if it is. */
+type Check = (value: unknown) => string | undefined;
+
+/** Most answers have only one rule, and running it through yup would cost many times more. */
+function oneRule(message: string, allows: (value: unknown) => boolean): Check {
+  return (value) => (allows(value) ? undefined : message);
+}
+
+function bySchema(schema: yup.Schema): Check {
+  return (value) => {
+    try {
+      schema.validateSync(value, { strict: true, disableStackTrace: true });
+      return undefined;
+    } catch (error) {
+      if (!yup.ValidationError.isError(error)) throw error;
+      return error.message;
+    }
+  };
+}
+
+/** A schema for a part of an answer that one rule covers. */
 function satisfying(
   message: string,
   check: (value: unknown) => boolean,
@@ -154,19 +174,22 @@ const signatureSchema = yup
   .typeError(NOT_A_SIGNATURE)
   .noUnknown(NOT_A_SIGNATURE);
 
-const dateSchema = satisfying(
+const checkDate = oneRule(
   "Enter a real date, such as 2027-03-28.",
   (value) => typeof value === "string" && isCalendarDate(value),
 );
 
-const timeSchema = satisfying(
+const checkTime = oneRule(
   "Enter a time of day, such as 14:30.",
   (value) => typeof value === "string" && TIME_OF_DAY.test(value),
 );
 
-const yesNoSchema = yup.boolean().typeError("Answer Yes or No.");
+const checkYesNo = oneRule(
+  "Answer Yes or No.",
+  (value) => typeof value === "boolean",
+);
 
-const resultSchema = satisfying(
+const checkResult = oneRule(
   "The result must be a text, a number, true or false.",
   (value) =>
     typeof value === "string"
@@ -174,69 +197,67 @@ const resultSchema = satisfying(
       : typeof value === "boolean" || Number.isFinite(value),
 );
 
-function buildSchema(field: FieldDef): yup.Schema {
+function buildCheck(field: FieldDef): Check {
   const isOption = (value: unknown): boolean =>
     typeof value === "string" && optionOf(field, value) !== undefined;
 
   switch (field.type) {
     case "text":
-      return textSchema(field);
+      return bySchema(textSchema(field));
     case "number":
-      return numberSchema(field);
+      return bySchema(numberSchema(field));
     case "date":
-      return dateSchema;
+      return checkDate;
     case "time":
-      return timeSchema;
+      return checkTime;
     case "yesno":
-      return yesNoSchema;
+      return checkYesNo;
     case "choice":
-      return satisfying(NOT_AN_OPTION, isOption);
+      return oneRule(NOT_AN_OPTION, isOption);
     case "multichoice": {
       const most = field.max_items ?? Infinity;
-      return listSchema(NOT_AN_OPTION, isOption).max(
-        most,
-        `Choose at most ${most}.`,
+      return bySchema(
+        listSchema(NOT_AN_OPTION, isOption).max(
+          most,
+          `Choose at most ${most}.`,
+        ),
       );
     }
     case "photo":
     case "video":
     case "audio": {
       const most = Math.min(field.max_items ?? Infinity, MAX_MEDIA_ITEMS);
-      return listSchema(
-        "The answer must list media ids.",
-        (id) => id !== "",
-      ).max(most, `Add at most ${most}.`);
+      return bySchema(
+        listSchema("The answer must list media ids.", (id) => id !== "").max(
+          most,
+          `Add at most ${most}.`,
+        ),
+      );
     }
     case "gps":
-      return gpsSchema;
+      return bySchema(gpsSchema);
     case "signature":
-      return signatureSchema;
+      return bySchema(signatureSchema);
     case "calculated":
-      return resultSchema;
+      return checkResult;
     case "section":
     case "note":
-      return satisfying("This field takes no answer.", () => false);
+      return oneRule("This field takes no answer.", () => false);
   }
 }
 
 /** Built on a field's first answer, so that opening a form builds none. */
-const schemas = new WeakMap<FieldDef, yup.Schema>();
+const checks = new WeakMap<FieldDef, Check>();
 
 /** Why a value breaks the rules that need no other answer; undefined if it keeps them. */
 export function answerError(
   field: FieldDef,
   value: unknown,
 ): string | undefined {
-  let schema = schemas.get(field);
-  if (!schema) {
-    schema = buildSchema(field);
-    schemas.set(field, schema);
+  let check = checks.get(field);
+  if (!check) {
+    check = buildCheck(field);
+    checks.set(field, check);
   }
-  try {
-    schema.validateSync(value, { strict: true, disableStackTrace: true });
-    return undefined;
-  } catch (error) {
-    if (!yup.ValidationError.isError(error)) throw error;
-    return error.message;
-  }
+  return check(value);
 }

@@ -90,14 +90,17 @@ function recordVerdict(
   }
 }
 
+function usedMedia(cell: Cell, ids: string[], kind: MediaKind): UsedMedia[] {
+  const path = pathOfCell(cell);
+  return ids.map((id) => ({ id, field_key: cell.field.def.key, kind, path }));
+}
+
 function recordMedia({ media }: CheckedSubmission, cell: Cell): void {
-  const { key, type } = cell.field.def;
-  function add(ids: string[], kind: MediaKind): void {
-    for (const id of ids)
-      media.push({ id, field_key: key, kind, path: pathOfCell(cell) });
-  }
-  if (isMediaKind(type)) add(itemsOf(cell.answer), type);
-  if (cell.remark?.photos) add(cell.remark.photos, "photo");
+  const { type } = cell.field.def;
+  if (isMediaKind(type))
+    media.push(...usedMedia(cell, itemsOf(cell.answer), type));
+  if (cell.remark?.photos)
+    media.push(...usedMedia(cell, cell.remark.photos, "photo"));
 }
 
 function recordPosition(checked: CheckedSubmission, position: GpsAnswer): void {

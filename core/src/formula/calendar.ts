@@ -4,6 +4,7 @@
 import { DAY_MS, DAY_SECONDS } from "../calendar";
 
 /** Formulas put dates together from numbers, which have no leading zeros. */
+const WRITTEN_IN_FULL = /^(?!0000)\d{4}-\d\d-\d\d$/;
 const DATE = /^(\d{4})-(\d\d?)-(\d\d?)$/;
 const TIME =
   /^([01]\d|2[0-3]):([0-5]\d)(?::([0-5]\d(?:\.\d+)?))?(?:Z|[+-]\d\d(?::?\d\d)?)?$/;
@@ -34,7 +35,7 @@ function daysOfTime(text: string): number {
 
 /** Whether a text is a real date, written as `YYYY-MM-DD`. */
 export function isCalendarDate(text: string): boolean {
-  return text !== "" && dateOfDays(daysOfDate(text)) === text;
+  return WRITTEN_IN_FULL.test(text) && !Number.isNaN(daysOfDate(text));
 }
 
 /** A date, an instant or a time of day, in days. NaN for any other text. */
