@@ -26,7 +26,8 @@ async function showOperator(phone) {
   await phone.see("Bolton Academy");
   await save(phone, "home");
 
-  await phone.tap("Bolton Academy");
+  await phone.type("Search", "scaffold bolton");
+  await phone.tap("In progress");
   await phone.tap(/^Continue/);
   await phone.type("Scaffold or tag number", "SC-03 stair tower");
   await phone.tap("Routine");
@@ -44,8 +45,6 @@ async function showSupervisor(phone) {
   await phone.signIn(PEOPLE.supervisor.email);
   await phone.tap("Submissions");
   await phone.see("To review");
-  await save(phone, "submissions");
-
   await phone.app.getByText("To review", { exact: true }).first().click();
   await phone.see("Approve");
   await save(phone, "review");
