@@ -41,6 +41,8 @@ export async function mortalPhoneOf(person, server) {
   };
 
   await phone.launch();
+  // A launch does not wait for its token refresh, whose moments would stray into a test's.
+  await phone.session.credentials.refresh();
   await phone.session.sync.catchUp();
   return phone;
 }
