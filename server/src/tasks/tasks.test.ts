@@ -1,4 +1,4 @@
-import { expect, test, vi } from "vitest";
+import { expect, test } from "vitest";
 import { fieldTeam } from "../../../core/test/tasks";
 import { ok, refusalOf, serverForFile } from "../../test/harness";
 
@@ -186,9 +186,7 @@ test("a reassignment is announced to the former assignee too", async () => {
 
   await ok(supervisor.patch(`/tasks/${id}`, { assignee_id: supervisor.id }));
 
-  await vi.waitFor(() =>
-    expect(heard).toContainEqual([supervisor.id, operator.id]),
-  );
+  await expect.poll(() => heard).toContainEqual([supervisor.id, operator.id]);
 });
 
 test("an operator reads only their own tasks", async () => {
